@@ -38,7 +38,9 @@ async function renderIcon({ name, source, size, scale, opaque, disc }) {
 }
 
 async function renderIllustration(file) {
-  const drawing = load(path.join(festivals, 'source', file)).resize(900, 600).removeAlpha();
+  const drawing = load(path.join(festivals, 'source', file))
+    .resize(900, 600)
+    .removeAlpha();
   // Every illustration ships inside the app, so each gets the best quality that fits the budget.
   for (let quality = 92; quality >= 60; quality -= 2) {
     const webp = await drawing.webp({ quality, effort: 6, smartSubsample: true }).toBuffer();
