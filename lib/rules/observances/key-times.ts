@@ -1,0 +1,17 @@
+import { attempt, dayNumberOf, dayOf, type Place } from '@/lib/engine';
+import { nishita, pradosh } from './day-parts';
+import type { KeyMoment } from './festival-table';
+import type { Occurrence } from './occurrence';
+
+/** An instant has no `end`. */
+export type KeyTime = { moment: KeyMoment; start: number; end?: number };
+
+/** The moment that an observance turns on, for a city. Null if it has none, or the sky does not oblige. */
+export function keyTimeOf({ moment, date }: Occurrence, place: Place): KeyTime | null {
+  const day = moment && attempt(() => dayOf(dayNumberOf(date), place)).value;
+  if (!moment || !day) return null;
+  if (moment === 'pradosh') return { moment, ...pradosh(day) };
+  if (moment === 'nishita') return { moment, ...nishita(day) };
+  const start = day[moment];
+  return start === null ? null : { moment, start };
+}
