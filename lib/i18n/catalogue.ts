@@ -1,0 +1,12 @@
+import * as en from './en';
+import * as hi from './hi';
+
+export const LANGUAGES = ['en', 'hi'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** Each in its own script, so that it can be found from the other. */
+export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', hi: 'हिन्दी' };
+
+export type Words = typeof en & { language: Language };
+
+export const WORDS: Record<Language, Words> = { en: { ...en, language: 'en' }, hi: { ...hi, language: 'hi' } };

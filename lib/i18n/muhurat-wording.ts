@@ -1,0 +1,60 @@
+import { type Day, istDateAt } from '@/lib/engine';
+import type { Location } from '@/lib/places/locations';
+import {
+  clearWindowsOf,
+  kindOfWindow,
+  type Overlap,
+  reasonNames,
+  type Stretch,
+  type Verdict,
+  type WindowName,
+} from '@/lib/rules';
+import type { Words } from './catalogue';
+import { longDate, time, timeRange } from './date-time';
+import { keyTimingLines, placeName, tithiEnd, tithiName } from './panchang-wording';
+
+/** "Amrit Choghadiya", "Venus hora" or "Rahukaal". */
+export function fullWindowName(t: Words, name: WindowName): string {
+  const [short] = t.windows[name];
+  const kind = kindOfWindow(name);
+  return kind === 'choghadiya'
+    ? t.muhurat.choghadiyaNamed(short)
+    : kind === 'hora'
+      ? t.muhurat.horaNamed(short)
+      : short;
+}
+
+/** "Abhijit, Labh" */
+export const windowNames = (t: Words, names: WindowName[]): string =>
+  names.map((name) => t.windows[name][0]).join(', ');
+
+export const stretchNames = (t: Words, stretch: Stretch): string => windowNames(t, reasonNames(stretch));
+
+/** "Good until 11:04 AM" */
+export const answer = (t: Words, verdict: Verdict): string =>
+  t.muhurat.answers[verdict.quality](time(t, verdict.until, istDateAt(verdict.current.start)));
+
+/** "Rahukaal, then Kaal Choghadiya" */
+export const answerReason = (t: Words, verdict: Verdict): string =>
+  reasonNames(verdict.current)
+    .map((name) => fullWindowName(t, name))
+    .join(t.muhurat.then);
+
+/** "Yamaganda until 12:25 PM" */
+export function overlapNote(t: Words, { period, covers, start, end }: Overlap): string {
+  const [name] = t.windows[period];
+  return t.muhurat.overlaps[covers](name, time(t, covers === 'start' ? end : start));
+}
+
+/** The text that Share sends. */
+export const daySummary = (t: Words, day: Day, location: Location): string =>
+  [
+    `${placeName(t, location)} · ${longDate(t, day.date)}`,
+    `${tithiName(t, day.tithi.index)}, ${tithiEnd(t, day)}`,
+    ...keyTimingLines(t, day),
+    '',
+    `${t.muhurat.share.clearWindows}:`,
+    ...clearWindowsOf(day).map((clear) => `• ${timeRange(t, clear, day.date)}`),
+    '',
+    t.app.disclaimer,
+  ].join('\n');

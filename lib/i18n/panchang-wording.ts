@@ -1,0 +1,47 @@
+import { type Day, type LunarMonth, pakshOf } from '@/lib/engine';
+import type { Location } from '@/lib/places/locations';
+import { rahukaalOf } from '@/lib/rules';
+import type { Words } from './catalogue';
+import { time, timeRange } from './date-time';
+
+export function tithiName({ panchang }: Words, index: number): string {
+  if (index % 15 === 0) return index === 15 ? panchang.purnima : panchang.amavasya;
+  return `${panchang.pakshas[pakshOf(index)]} ${panchang.tithis[(index % 15) - 1]}`;
+}
+
+export const nakshatraName = (t: Words, index: number): string => t.panchang.nakshatras[index - 1];
+export const yogName = (t: Words, index: number): string => t.panchang.yogs[index - 1];
+
+export function karanName({ panchang }: Words, index: number): string {
+  if (index === 1) return panchang.firstKaran;
+  return index < 58 ? panchang.cyclingKarans[(index - 2) % 7] : panchang.lastKarans[index - 58];
+}
+
+export const pakshName = (t: Words, day: Day): string => t.panchang.pakshName(t.panchang.pakshas[day.paksh]);
+
+export function monthName({ panchang }: Words, month: LunarMonth, reckoning: 'amanta' | 'purnimanta'): string {
+  const name = panchang.months[month[reckoning] - 1];
+  if (month.kshaya) return panchang.kshaya(name, panchang.months[month[reckoning] % 12]);
+  return month.adhik ? panchang.adhik(name) : name;
+}
+
+export const ownName = (t: Words, location: Location): string =>
+  t.language === 'hi' ? location.nameHi : location.nameEn;
+
+/** Coordinates are for the user's own eyes, so they stay out of anything that might be shared. */
+export const placeName = (t: Words, location: Location): string =>
+  location.source === 'gps' ? t.places.myLocation : ownName(t, location);
+
+/** "until 1:54 AM, 8 Jan" */
+export const tithiEnd = (t: Words, day: Day): string => t.panchang.until(time(t, day.tithi.endsAt, day.date));
+
+/** A label and a value each. */
+export const keyTimings = (t: Words, day: Day): Record<'sunrise' | 'sunset' | 'rahukaal', [string, string]> => ({
+  sunrise: [t.panchang.sunrise, time(t, day.sunrise, day.date)],
+  sunset: [t.panchang.sunset, time(t, day.sunset, day.date)],
+  rahukaal: [t.windows.rahukaal[0], timeRange(t, rahukaalOf(day), day.date)],
+});
+
+/** "Sunrise 7:15 AM" and so on. */
+export const keyTimingLines = (t: Words, day: Day): string[] =>
+  Object.values(keyTimings(t, day)).map((pair) => pair.join(' '));
