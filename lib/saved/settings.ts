@@ -1,0 +1,72 @@
+import * as z from 'zod/mini';
+import { prefersHindi } from '@/lib/device/system';
+import { type Language, LANGUAGES } from '@/lib/i18n';
+import { cityById, DEFAULT_CITY, type Location } from '@/lib/places/locations';
+import { LEAD_MINUTES, type LeadMinutes, REMINDER_TYPES, type ReminderPrefs, type ReminderType } from '@/lib/rules';
+import { type Format, instantSchema } from './format';
+
+export type Settings = {
+  language: Language;
+  locationId: string;
+  /** The place that `locationId` names when it is not a listed city. */
+  gpsLocation: Location | null;
+  hasChosenPlace: boolean;
+  reminderPrefs: ReminderPrefs;
+  bellLeadMinutes: LeadMinutes;
+  lastCalendarRefresh: string | null;
+};
+
+const degrees = (most: number): z.ZodMiniNumber<number> => z.number().check(z.gte(-most), z.lte(most));
+
+const gpsLocationSchema = z.nullable(
+  z.object({
+    id: z.string(),
+    nameEn: z.string(),
+    nameHi: z.string(),
+    lat: degrees(90),
+    lon: degrees(180),
+    source: z.literal('gps'),
+  }),
+);
+
+const prefSchema = z.object({ enabled: z.boolean(), time: z.iso.time({ precision: -1 }) });
+
+const prefsFrom = (prefOf: (type: ReminderType) => ReminderPrefs[ReminderType]): ReminderPrefs =>
+  Object.fromEntries(REMINDER_TYPES.map((type) => [type, prefOf(type)])) as ReminderPrefs;
+
+export const locationOf = ({ gpsLocation, locationId }: Settings): Location =>
+  gpsLocation?.id === locationId ? gpsLocation : (cityById(locationId) ?? DEFAULT_CITY);
+
+export const SETTINGS: Format<Settings> = {
+  name: 'settings',
+
+  empty: () => ({
+    language: prefersHindi() ? 'hi' : 'en',
+    locationId: DEFAULT_CITY.id,
+    gpsLocation: null,
+    hasChosenPlace: false,
+    // Nothing fires until the user asks: the muhurat switch only lets their own bells ring.
+    reminderPrefs: prefsFrom((type) => ({ enabled: type === 'muhurat', time: '06:00' })),
+    bellLeadMinutes: 0,
+    lastCalendarRefresh: null,
+  }),
+
+  read(data, { field, fields }) {
+    const stored = fields(data);
+    const prefs = fields(stored.reminderPrefs);
+    const empty = SETTINGS.empty();
+    const gpsLocation = field<Location | null>(gpsLocationSchema, stored.gpsLocation, null);
+    const knownId = z.string().check(z.refine((id) => id === gpsLocation?.id || cityById(id) !== undefined));
+    const locationId = field<string | null>(knownId, stored.locationId, null);
+    return {
+      language: field(z.enum(LANGUAGES), stored.language, empty.language),
+      locationId: locationId ?? empty.locationId,
+      gpsLocation,
+      // A lost place is asked for again, as another city's times would look right and be wrong.
+      hasChosenPlace: field(z.boolean(), stored.hasChosenPlace, false) && locationId !== null,
+      reminderPrefs: prefsFrom((type) => field(prefSchema, prefs[type], empty.reminderPrefs[type])),
+      bellLeadMinutes: field(z.literal(LEAD_MINUTES), stored.bellLeadMinutes, empty.bellLeadMinutes),
+      lastCalendarRefresh: field(z.nullable(instantSchema), stored.lastCalendarRefresh, null),
+    };
+  },
+};

@@ -1,0 +1,88 @@
+// Loads what is saved, and keeps the clock, the reminders and the widget in step with it.
+import { useEffect, useState } from 'react';
+import { describePage, onForeground } from '@/lib/device/system';
+import { istDayNumberAt, MINUTE } from '@/lib/engine';
+import { OBSERVANCES } from '@/lib/saved/observances';
+import { REMINDERS } from '@/lib/saved/reminders';
+import { SETTINGS } from '@/lib/saved/settings';
+import { redrawWidgets } from '@/lib/widget/home-screen';
+import { useFeed } from './calendar';
+import { startClock, stopClock, useClock } from './clock';
+import { loadDayCache, stopDayCache } from './day-cache';
+import { persist, useStorageStatus } from './persistence';
+import { forgetArmedReminders, syncReminders } from './reminder-sync';
+import { useReminders } from './reminders';
+import { currentWords, useSettings } from './settings';
+import { hideToast } from './toast';
+
+/** Lets the screen paint first, and makes one sync of a burst of changes. */
+const SYNC_DELAY = 100;
+let syncTimer: ReturnType<typeof setTimeout> | undefined;
+
+function syncSoon(): void {
+  clearTimeout(syncTimer);
+  syncTimer = setTimeout(() => {
+    void syncReminders();
+    void redrawWidgets(useSettings.getState(), useFeed.getState().remote);
+  }, SYNC_DELAY);
+}
+
+function onSettingsChange(): void {
+  const t = currentWords();
+  describePage(t.language, t.app.name.join(' '));
+  syncSoon();
+}
+
+function onTick({ now }: { now: number }, before: { now: number }): void {
+  const hasJumped = Math.abs(now - before.now) > MINUTE;
+  // iOS counts down to a reminder instead of watching the clock, so a changed clock needs them set afresh.
+  if (hasJumped) forgetArmedReminders();
+  if (hasJumped || istDayNumberAt(now) !== istDayNumberAt(before.now)) syncSoon();
+}
+
+const whole = <T>(value: T): T => value;
+
+/** Resolves once the screens have what they need, to a function that stops everything. */
+export async function startApp(): Promise<() => void> {
+  useStorageStatus.setState({ trouble: null, isReadOnly: false });
+  forgetArmedReminders();
+  const [, ...stopSaving] = await Promise.all([
+    loadDayCache(),
+    persist(useSettings, SETTINGS, whole, whole),
+    persist(useReminders, REMINDERS, whole, whole),
+    persist(
+      useFeed,
+      OBSERVANCES,
+      ({ remote }) => remote,
+      (remote) => ({ remote }),
+    ),
+  ]);
+  startClock();
+  onSettingsChange();
+
+  const stops = [
+    ...stopSaving,
+    useSettings.subscribe(onSettingsChange),
+    useFeed.subscribe((feed, before) => feed.remote !== before.remote && syncSoon()),
+    useClock.subscribe(onTick),
+    onForeground(() => {
+      startClock();
+      syncSoon();
+    }),
+    () => clearTimeout(syncTimer),
+    stopClock,
+    stopDayCache,
+    hideToast,
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+export function useStartedApp(): boolean {
+  const [isStarted, setIsStarted] = useState(false);
+  useEffect(() => {
+    const starting = startApp();
+    void starting.then(() => setIsStarted(true));
+    return () => void starting.then((stop) => stop());
+  }, []);
+  return isStarted;
+}

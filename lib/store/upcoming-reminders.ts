@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+import { reminderText } from '@/lib/i18n';
+import { candidateOf, isWanted, reminderKey } from '@/lib/rules';
+import { useCalendar } from './calendar';
+import { useNow } from './clock';
+import { usePermission, useReminders } from './reminders';
+import { reminderRoute } from './routes';
+import { useSettings, useWords } from './settings';
+
+export type UpcomingReminder = { key: string; title: string; ringsAt: number; route: string; isScheduled: boolean };
+
+/** Those on the device, and those set by hand that are still too far off to be. Soonest first. */
+export function useUpcomingReminders(): UpcomingReminder[] {
+  const t = useWords();
+  const now = useNow();
+  const calendar = useCalendar();
+  const { choices, records } = useReminders();
+  const prefs = useSettings((settings) => settings.reminderPrefs);
+  const leadMinutes = useSettings((settings) => settings.bellLeadMinutes);
+  const isAllowed = usePermission(({ permission }) => permission === 'granted');
+
+  const all = useMemo(() => {
+    const scheduled = records
+      .filter(({ status }) => status === 'scheduled')
+      .map((record) => ({
+        ...record,
+        key: reminderKey(record),
+        ringsAt: Date.parse(record.fireAt),
+        isScheduled: true,
+      }));
+    const scheduledKeys = new Set(scheduled.map(({ key }) => key));
+    const kept = choices
+      .filter((choice) => isAllowed && isWanted(choice, prefs, choices) && !scheduledKeys.has(reminderKey(choice)))
+      .flatMap((choice) => candidateOf(choice, { calendar, prefs, leadMinutes }) ?? [])
+      .map((candidate) => ({
+        key: reminderKey(candidate),
+        title: reminderText(t, candidate, calendar.place).title,
+        ringsAt: candidate.dueAt,
+        route: reminderRoute(candidate),
+        isScheduled: false,
+      }));
+    return [...scheduled, ...kept].sort((a, b) => a.ringsAt - b.ringsAt);
+  }, [t, calendar, choices, records, prefs, leadMinutes, isAllowed]);
+
+  return all.filter(({ ringsAt }) => ringsAt > now);
+}
