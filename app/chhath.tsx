@@ -1,0 +1,2 @@
+export { ChhathScreen as default } from '@/components/festivals/ChhathScreen';
+export { ErrorBoundary } from '@/components/shell/DeadEnds';

@@ -1,0 +1,2 @@
+export { FestivalDetailScreen as default } from '@/components/festivals/FestivalDetailScreen';
+export { ErrorBoundary } from '@/components/shell/DeadEnds';

@@ -1,0 +1,2 @@
+export { WelcomeScreen as default } from '@/components/welcome/WelcomeScreen';
+export { ErrorBoundary } from '@/components/shell/DeadEnds';

@@ -1,0 +1,41 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import type { Location } from '@/lib/places/locations';
+import { locate, type LocateFailure } from '@/lib/store/place';
+import { useWords } from '@/lib/store/settings';
+
+export function LocateButton({ onFound }: { onFound: (location: Location) => void }): ReactElement {
+  const t = useWords();
+  const [state, setState] = useState<'idle' | 'locating' | LocateFailure>('idle');
+  const isShown = useRef(true);
+
+  useEffect(() => {
+    isShown.current = true;
+    return () => {
+      isShown.current = false;
+    };
+  }, []);
+
+  const find = async (): Promise<void> => {
+    setState('locating');
+    const result = await locate();
+    // A late fix must not replace a city that the user picked while waiting.
+    if (!isShown.current) return;
+    setState(typeof result === 'string' ? result : 'idle');
+    if (typeof result !== 'string') onFound(result);
+  };
+
+  const isLocating = state === 'locating';
+  return (
+    <>
+      <Button
+        icon="locate"
+        label={isLocating ? t.places.locating : t.places.useMyLocation}
+        disabled={isLocating}
+        onPress={find}
+      />
+      {state !== 'idle' && !isLocating && <Notice isProblem message={t.places.failures[state]} />}
+    </>
+  );
+}

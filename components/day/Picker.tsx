@@ -1,0 +1,31 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { type ReactElement, useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { useWords } from '@/lib/store/settings';
+import { nativePickerProps, pickedValue, type PickerProps } from './picker-values';
+
+/** On iOS the picker is a view, so it sits in a sheet. */
+export function Picker({ mode, value, onChange, label, className, children }: PickerProps): ReactElement {
+  const t = useWords();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Pressable role="button" aria-label={label} onPress={() => setIsOpen(true)} className={className}>
+        {children}
+      </Pressable>
+      <Sheet title={mode === 'date' ? t.dates.pick : t.dates.pickTime} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <View className="items-center gap-3 p-4">
+          <DateTimePicker
+            {...nativePickerProps(mode, value)}
+            display={mode === 'date' ? 'inline' : 'spinner'}
+            locale={`${t.language}-IN`}
+            onValueChange={(_, picked) => onChange(pickedValue(mode, picked))}
+          />
+          <Button look="primary" label={t.app.done} onPress={() => setIsOpen(false)} className="self-stretch" />
+        </View>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { memo, type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+import { Bell } from '@/components/reminders/Bell';
+import { Text } from '@/components/ui/Text';
+import { duration, shortDate, shownDateOf, stretchNames, timeRange } from '@/lib/i18n';
+import { clearWindowRef, type Stretch } from '@/lib/rules';
+import { useHasPassed } from '@/lib/store/clock';
+import { useLocation, useWords } from '@/lib/store/settings';
+import { classNames } from '@/lib/theme/class-names';
+
+export function ClearWindowBell({ clear, isOnHero }: { clear: Stretch; isOnHero?: boolean }): ReactElement | null {
+  const t = useWords();
+  const location = useLocation();
+  const refId = useMemo(() => clearWindowRef(clear, location), [clear, location]);
+  const subject = `${t.muhurat.clearWindow}, ${shortDate(t, shownDateOf(clear.start))}, ${timeRange(t, clear)}`;
+  return useHasPassed(clear.start) ? null : <Bell refId={refId} subject={subject} isOnHero={isOnHero} />;
+}
+
+type Props = { label: string; clear: Stretch; dateInView: string; isOnHero?: boolean };
+
+const isSameWindow = (a: Props, b: Props): boolean =>
+  a.label === b.label &&
+  a.dateInView === b.dateInView &&
+  a.clear.start === b.clear.start &&
+  a.clear.end === b.clear.end;
+
+/** Each minute's verdict holds a new copy of the same window, which need not be drawn again. */
+export const ClearWindowRow = memo(function ClearWindowRow({
+  label,
+  clear,
+  dateInView,
+  isOnHero,
+}: Props): ReactElement {
+  const t = useWords();
+  const quiet = isOnHero ? 'on-hero-quiet' : 'quiet';
+  return (
+    <View
+      className={classNames(
+        'ml-4 mr-1.5 flex-row items-center border-t py-2.5',
+        isOnHero ? 'border-hero-veil' : 'border-border',
+      )}
+    >
+      <View accessible className="flex-1">
+        <Text size="caption" tone={quiet}>
+          {label}
+        </Text>
+        <Text tone={isOnHero ? 'on-hero' : 'text'} strong>
+          {timeRange(t, clear, dateInView)}
+        </Text>
+        <Text size="secondary" tone={quiet}>
+          {`${duration(t, clear)} · ${stretchNames(t, clear)}`}
+        </Text>
+      </View>
+      <ClearWindowBell clear={clear} isOnHero={isOnHero} />
+    </View>
+  );
+}, isSameWindow);

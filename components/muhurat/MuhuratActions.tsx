@@ -1,0 +1,48 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Choices } from '@/components/ui/Choices';
+import { Sheet } from '@/components/ui/Sheet';
+import type { Day } from '@/lib/engine';
+import { LEAD_MINUTES } from '@/lib/rules';
+import { useSettings, useWords } from '@/lib/store/settings';
+import { shareDay } from '@/lib/store/share';
+import { FindTime } from './FindTime';
+
+export function MuhuratActions({ day }: { day: Day }): ReactElement {
+  const t = useWords();
+  const leadMinutes = useSettings((settings) => settings.bellLeadMinutes);
+  const [isFinding, setIsFinding] = useState(false);
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-3">
+        <Button
+          look="primary"
+          icon="search"
+          label={t.muhurat.find.title}
+          onPress={() => setIsFinding(true)}
+          className="grow"
+        />
+        <Button
+          icon="share-social-outline"
+          label={t.muhurat.share.action}
+          onPress={() => shareDay(day)}
+          className="grow"
+        />
+      </View>
+      <Card className="p-3">
+        <Choices
+          label={t.reminders.bellsRing}
+          options={LEAD_MINUTES}
+          nameOf={(minutes) => (minutes === 0 ? t.reminders.atStart : t.reminders.before(minutes))}
+          value={leadMinutes}
+          onChange={(bellLeadMinutes) => useSettings.setState({ bellLeadMinutes })}
+        />
+      </Card>
+      <Sheet isTall title={t.muhurat.find.title} isOpen={isFinding} onClose={() => setIsFinding(false)}>
+        <FindTime />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import { Fragment, memo, type ReactElement, useMemo, useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { Card, Divider } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import type { SolarDay } from '@/lib/engine';
+import { longDate, shownDateOf, time } from '@/lib/i18n';
+import { dayWindows, type TimeWindow, type WindowKind } from '@/lib/rules';
+import { useClock, useToday } from '@/lib/store/clock';
+import { useWords } from '@/lib/store/settings';
+import { classNames } from '@/lib/theme/class-names';
+import { WindowRow } from './WindowRow';
+
+const MAIN_KINDS: WindowKind[] = ['abhijit', 'rahukaal', 'yamaganda', 'gulika'];
+const LISTED_KINDS = ['choghadiya', 'hora'] as const;
+type ListedKind = (typeof LISTED_KINDS)[number];
+
+const useWindows = (day: SolarDay): TimeWindow[] => useMemo(() => dayWindows(day), [day]);
+
+export const MainWindows = memo(function MainWindows({ day }: { day: SolarDay }): ReactElement {
+  const t = useWords();
+  const windows = useWindows(day);
+  const main = MAIN_KINDS.flatMap((kind) => windows.filter((window) => window.kind === kind));
+  return (
+    <Card title={t.muhurat.mainWindows}>
+      {main.map((window) => (
+        <WindowRow key={window.kind} date={day.date} window={window} windowsOfDay={windows} />
+      ))}
+    </Card>
+  );
+});
+
+function KindTabs({ kind, onChange }: { kind: ListedKind; onChange: (kind: ListedKind) => void }): ReactElement {
+  const t = useWords();
+  return (
+    <View role="tablist" className="flex-row flex-wrap">
+      {LISTED_KINDS.map((each) => (
+        <Pressable
+          key={each}
+          role="tab"
+          aria-selected={each === kind}
+          onPress={() => onChange(each)}
+          className={classNames(
+            'min-h-12 grow items-center justify-center border-b-2 px-2 active:bg-inset',
+            each === kind ? 'border-active' : 'border-transparent',
+          )}
+        >
+          <Text strong={each === kind} tone={each === kind ? 'active' : 'quiet'}>
+            {t.muhurat[each]}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+type ListProps = {
+  day: SolarDay;
+  /** The date that the first row is taken to be on. */
+  dateInView: string;
+  /** Rows that end by then are left out. */
+  after?: number;
+};
+
+function Rows({ day, kind, dateInView, after = -Infinity }: ListProps & { kind: ListedKind }): ReactElement[] {
+  const t = useWords();
+  const windows = useWindows(day);
+  const rows = windows.filter((window) => window.kind === kind && window.end > after);
+  return rows.map((window, i) => {
+    const startsOn = shownDateOf(window.start);
+    const previousOn = i === 0 ? dateInView : shownDateOf(rows[i - 1].start);
+    return (
+      <Fragment key={window.ordinal}>
+        {window.start === day.sunrise && <Divider label={t.muhurat.day} />}
+        {window.start === day.sunset && <Divider label={t.muhurat.night} />}
+        {startsOn > previousOn && <Divider label={longDate(t, startsOn)} />}
+        <WindowRow isUnderDividers={startsOn >= previousOn} date={day.date} window={window} windowsOfDay={windows} />
+      </Fragment>
+    );
+  });
+}
+
+function TabbedRows({ title, ...list }: ListProps & { title?: string }): ReactElement {
+  const [kind, setKind] = useState<ListedKind>('choghadiya');
+  return (
+    <Card title={title}>
+      <KindTabs kind={kind} onChange={setKind} />
+      <Rows {...list} kind={kind} />
+    </Card>
+  );
+}
+
+export const WindowTabs = memo(function WindowTabs({ day }: { day: SolarDay }): ReactElement {
+  return <TabbedRows day={day} dateInView={day.date} />;
+});
+
+/** What is left of yesterday's night. */
+export function LastNight({ day }: { day: SolarDay }): ReactElement {
+  const t = useWords();
+  const windows = useWindows(day);
+  const lastEnded = useClock(({ now }) => Math.max(...windows.map(({ end }) => (end <= now ? end : -Infinity))));
+  const title = t.muhurat.lastNight(t.dates.weekdays[day.weekday], time(t, day.nextSunrise));
+  return <TabbedRows title={title} day={day} dateInView={useToday()} after={lastEnded} />;
+}

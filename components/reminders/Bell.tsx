@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { IconButton } from '@/components/ui/IconButton';
+import { setReminder } from '@/lib/store/reminder-actions';
+import { useIsDenied, useIsReminderOn } from '@/lib/store/reminders';
+import { useWords } from '@/lib/store/settings';
+
+type Props = { refId: string; subject: string; isOnHero?: boolean };
+
+export function Bell({ refId, subject, isOnHero }: Props): ReactElement {
+  const t = useWords();
+  const ref = { type: 'muhurat', refId } as const;
+  const isOn = useIsReminderOn(ref);
+  return (
+    <IconButton
+      role="switch"
+      aria-checked={isOn}
+      label={t.reminders.remindMeOf(subject)}
+      icon={isOn ? 'notifications' : 'notifications-outline'}
+      color={isOnHero ? 'on-hero' : isOn ? 'active' : 'quiet'}
+      disabled={useIsDenied()}
+      onPress={() => setReminder(ref, !isOn)}
+    />
+  );
+}

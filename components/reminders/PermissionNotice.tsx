@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { Notice } from '@/components/ui/Notice';
+import { openSystemSettings } from '@/lib/device/system';
+import { useIsDenied } from '@/lib/store/reminders';
+import { useWords } from '@/lib/store/settings';
+
+/** One to a screen, wherever there are bells or toggles. */
+export function PermissionNotice(): ReactElement | null {
+  const { reminders } = useWords();
+  if (!useIsDenied()) return null;
+  return openSystemSettings ? (
+    <Notice message={reminders.denied} action={{ label: reminders.enable, onPress: openSystemSettings }} />
+  ) : (
+    <Notice message={`${reminders.denied} ${reminders.enableInBrowser}`} />
+  );
+}

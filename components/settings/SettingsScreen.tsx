@@ -1,0 +1,90 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { LanguageChoice } from '@/components/ui/LanguageChoice';
+import { PlaceSheet } from '@/components/day/PlaceChip';
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { dateAndTime, ownName, placeName } from '@/lib/i18n';
+import { startOfMinute } from '@/lib/rules';
+import { refreshCalendar, useFeed } from '@/lib/store/calendar';
+import { useToday } from '@/lib/store/clock';
+import { useLocation, useSettings, useWords } from '@/lib/store/settings';
+import { ReminderSwitches } from './ReminderSwitches';
+import { UpcomingReminders } from './UpcomingReminders';
+
+function PlaceSetting(): ReactElement {
+  const t = useWords();
+  const location = useLocation();
+  const [isOpen, setIsOpen] = useState(false);
+  const coordinates = location.source === 'gps' ? [ownName(t, location)] : [];
+  return (
+    <Card title={t.settings.place}>
+      <LinkRow title={placeName(t, location)} details={coordinates} onPress={() => setIsOpen(true)} />
+      <PlaceSheet isOpen={isOpen} setIsOpen={setIsOpen} />
+    </Card>
+  );
+}
+
+function CalendarRefresh(): ReactElement {
+  const t = useWords();
+  const today = useToday();
+  const last = useSettings((settings) => settings.lastCalendarRefresh);
+  const isRefreshing = useFeed((feed) => feed.isRefreshing);
+  return (
+    <Card title={t.settings.calendar}>
+      <View className="gap-2 p-4">
+        <Button
+          icon="refresh"
+          label={isRefreshing ? t.refresh.busy : t.refresh.action}
+          disabled={isRefreshing}
+          onPress={refreshCalendar}
+        />
+        <Text size="secondary" tone="quiet">
+          {last ? t.refresh.last(dateAndTime(t, startOfMinute(Date.parse(last)), today)) : t.refresh.never}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+function About(): ReactElement {
+  const { settings } = useWords();
+  return (
+    <Card title={settings.about}>
+      {settings.aboutSections.map(([title, text], i) => (
+        <View key={i} className="gap-1 border-t border-border px-4 py-3">
+          <Text heading={3} strong>
+            {title}
+          </Text>
+          <Text size="secondary" tone="quiet">
+            {text}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+export function SettingsScreen(): ReactElement {
+  const t = useWords();
+  return (
+    <Screen title={t.app.tabs.settings}>
+      <Card title={t.settings.language}>
+        <View className="p-4">
+          <LanguageChoice />
+        </View>
+      </Card>
+      <PlaceSetting />
+      <ReminderSwitches />
+      <AfterFirstPaint>
+        <UpcomingReminders />
+        <CalendarRefresh />
+        <About />
+      </AfterFirstPaint>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { type ReactElement, useMemo } from 'react';
+import { ObservanceList } from '@/components/observances/ObservanceList';
+import { ParanCard } from '@/components/observances/ParanCard';
+import { PermissionNotice } from '@/components/reminders/PermissionNotice';
+import { observanceName } from '@/lib/i18n';
+import { ekadashiNear, paranClosesAt, upcomingObservances } from '@/lib/rules';
+import { useCalendar } from '@/lib/store/calendar';
+import { useHasPassed } from '@/lib/store/clock';
+import { useWords } from '@/lib/store/settings';
+
+export function NearEkadashi({ today }: { today: string }): ReactElement | null {
+  const t = useWords();
+  const calendar = useCalendar();
+  const occurrence = useMemo(() => ekadashiNear(today, calendar), [today, calendar]);
+  const isOver = useHasPassed(occurrence ? paranClosesAt(occurrence.ekadashi) : Infinity);
+  if (!occurrence || isOver) return null;
+  return (
+    <>
+      <ParanCard title={observanceName(t, occurrence)} occurrence={occurrence} />
+      <PermissionNotice />
+    </>
+  );
+}
+
+export function ComingUp({ today }: { today: string }): ReactElement {
+  const t = useWords();
+  const calendar = useCalendar();
+  const occurrences = useMemo(() => upcomingObservances(today, calendar, 3), [today, calendar]);
+  return <ObservanceList title={t.calendar.upcoming} occurrences={occurrences} />;
+}

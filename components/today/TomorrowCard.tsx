@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Card } from '@/components/ui/Card';
+import { FactRow } from '@/components/ui/FactRow';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { openRoute } from '@/components/ui/navigation';
+import { addDays } from '@/lib/engine';
+import { keyTimings, relativeDate, tithiEnd, tithiName } from '@/lib/i18n';
+import { panchangRoute } from '@/lib/store/routes';
+import { useWords } from '@/lib/store/settings';
+import { useDay } from '@/lib/store/sky';
+
+export function TomorrowCard({ today }: { today: string }): ReactElement | null {
+  const t = useWords();
+  const { value: day } = useDay(addDays(today, 1));
+  if (!day) return null;
+  return (
+    <Card title={relativeDate(t, day.date, today)}>
+      <LinkRow
+        title={tithiName(t, day.tithi.index)}
+        details={[tithiEnd(t, day)]}
+        onPress={() => openRoute(panchangRoute(day.date))}
+      />
+      {Object.values(keyTimings(t, day)).map(([label, value]) => (
+        <FactRow key={label} label={label} value={value} />
+      ))}
+    </Card>
+  );
+}

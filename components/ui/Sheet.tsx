@@ -1,0 +1,87 @@
+import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
+import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWords } from '@/lib/store/settings';
+import { useToast } from '@/lib/store/toast';
+import { classNames } from '@/lib/theme/class-names';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Toast } from './Toast';
+import { useIsWide } from './use-is-wide';
+
+const countSheet = (change: number): void =>
+  useToast.setState(({ openSheets }) => ({ openSheets: openSheets + change }));
+
+type Props = {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+  /** Keeps its full height, so that it does not jump as its contents change. */
+  isTall?: boolean;
+  children: ReactNode;
+};
+
+function Panel({ title, isOpen, onClose, onClosed, isTall, children }: Props & { onClosed: () => void }): ReactElement {
+  const t = useWords();
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  const [shown] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    countSheet(1);
+    return () => countSheet(-1);
+  }, []);
+
+  useEffect(() => {
+    Animated.timing(shown, {
+      toValue: isOpen ? 1 : 0,
+      duration: isOpen ? 280 : 220,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    }).start(({ finished }) => finished && !isOpen && onClosed());
+  }, [isOpen, shown, onClosed]);
+
+  const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [isWide ? 24 : 320, 0] });
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <Animated.View style={[StyleSheet.absoluteFill, { opacity: shown }]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} className="flex-1 bg-scrim" />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
+        <Animated.View
+          style={[
+            styles.passThrough,
+            { justifyContent: isWide ? 'center' : 'flex-end', opacity: shown, transform: [{ translateY }] },
+          ]}
+        >
+          <View
+            className={classNames(
+              'max-h-[88%] w-full self-center overflow-hidden rounded-t-2xl bg-card md:w-[420px] md:rounded-2xl',
+              isTall && 'h-[88%]',
+            )}
+            style={{ paddingBottom: isWide ? 0 : insets.bottom }}
+          >
+            <View className="flex-row items-center border-b border-border py-2 pl-4 pr-2">
+              <Text heading={2} size="title" strong className="flex-1">
+                {title}
+              </Text>
+              <IconButton icon="close" label={t.app.close} onPress={onClose} />
+            </View>
+            {children}
+          </View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+      <Toast isInSheet bottom={insets.bottom + 24} />
+    </Modal>
+  );
+}
+
+/** Its children exist only while it is on screen. */
+export function Sheet(props: Props): ReactElement | null {
+  const [isOnScreen, setIsOnScreen] = useState(false);
+  const onClosed = useCallback(() => setIsOnScreen(false), []);
+  if (props.isOpen && !isOnScreen) setIsOnScreen(true);
+  return isOnScreen ? <Panel {...props} onClosed={onClosed} /> : null;
+}
+
+const styles = StyleSheet.create({ passThrough: { flex: 1, pointerEvents: 'box-none' } });
