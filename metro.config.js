@@ -1,9 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+const config = getDefaultConfig(__dirname);
+
+// The feed's address is compiled in, and Metro's cache would otherwise keep the previous one.
+config.cacheVersion = `${config.cacheVersion} ${process.env.EXPO_PUBLIC_CALENDAR_URL ?? ''}`;
+
 // NativeWind's rem is 14 on phones unless told otherwise.
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: './global.css',
-  configPath: './tailwind.config.ts',
-  inlineRem: 16,
-});
+module.exports = withNativeWind(config, { input: './global.css', configPath: './tailwind.config.ts', inlineRem: 16 });

@@ -18,7 +18,7 @@ export function DateTitle({ title, date, onChange }: Props & { title: string }):
       value={date}
       onChange={onChange}
       label={`${title}. ${t.dates.pick}`}
-      className="min-h-11 max-w-full flex-row items-center gap-1 rounded-lg active:opacity-60"
+      className="min-h-11 shrink flex-row items-center gap-1 rounded-lg active:opacity-60"
     >
       <Text strong className="shrink text-center">
         {title}

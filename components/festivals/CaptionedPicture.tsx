@@ -6,7 +6,7 @@ import type { Occurrence } from '@/lib/rules';
 import { useWords } from '@/lib/store/settings';
 import { pictureOf } from './pictures';
 
-const FRAME = { width: '100%', aspectRatio: 3 / 2, borderRadius: 12 } as const;
+const FRAME = { width: '100%', aspectRatio: 3 / 2, borderRadius: 12, marginBottom: 4 } as const;
 
 export function CaptionedPicture({ occurrence }: { occurrence: Occurrence }): ReactElement {
   const { calendar } = useWords();
@@ -15,7 +15,7 @@ export function CaptionedPicture({ occurrence }: { occurrence: Occurrence }): Re
   const credit =
     photograph && calendar.photographBy(photograph.author, photograph.isCc0 ? 'CC0' : calendar.publicDomain);
   return (
-    <View className="gap-1">
+    <View>
       <Image
         source={source}
         style={FRAME}
@@ -24,8 +24,9 @@ export function CaptionedPicture({ occurrence }: { occurrence: Occurrence }): Re
         accessibilityLabel={subject ?? ''}
       />
       <Text size="caption" tone="quiet">
-        {photograph ? `${calendar.photograph} · ${subject} · ${credit}` : calendar.illustration}
+        {photograph ? calendar.photograph : calendar.illustration}
       </Text>
+      {photograph && <Text size="caption" tone="quiet">{`${subject} · ${credit}`}</Text>}
     </View>
   );
 }

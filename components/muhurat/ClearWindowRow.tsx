@@ -36,7 +36,7 @@ export const ClearWindowRow = memo(function ClearWindowRow({
   return (
     <View
       className={classNames(
-        'ml-4 mr-1.5 flex-row items-center border-t py-2.5',
+        'mx-4 flex-row items-center border-t py-2.5',
         isOnHero ? 'border-hero-veil' : 'border-border',
       )}
     >
@@ -51,7 +51,9 @@ export const ClearWindowRow = memo(function ClearWindowRow({
           {`${duration(t, clear)} · ${stretchNames(t, clear)}`}
         </Text>
       </View>
-      <ClearWindowBell clear={clear} isOnHero={isOnHero} />
+      <View className="-mr-2.5">
+        <ClearWindowBell clear={clear} isOnHero={isOnHero} />
+      </View>
     </View>
   );
 }, isSameWindow);

@@ -40,7 +40,7 @@ function KindTabs({ kind, onChange }: { kind: ListedKind; onChange: (kind: Liste
           aria-selected={each === kind}
           onPress={() => onChange(each)}
           className={classNames(
-            'min-h-12 grow items-center justify-center border-b-2 px-2 active:bg-inset',
+            'min-h-12 min-w-[50%] grow items-center justify-center border-b-2 px-2 active:bg-inset',
             each === kind ? 'border-active' : 'border-transparent',
           )}
         >

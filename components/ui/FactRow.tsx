@@ -9,9 +9,9 @@ export function FactRow({ label, value, detail, children }: Props): ReactElement
   return (
     <View
       accessible
-      className="flex-row flex-wrap items-baseline justify-between gap-x-3 border-t border-border px-4 py-3"
+      className="flex-row flex-wrap items-start justify-between gap-x-3 border-t border-border px-4 py-3"
     >
-      <Text size="secondary" tone="quiet" className="max-w-full">
+      <Text size="secondary" tone="quiet" className="max-w-full pt-1">
         {label}
       </Text>
       <View className="max-w-full grow items-end">

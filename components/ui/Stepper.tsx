@@ -6,14 +6,15 @@ import { IconButton } from './IconButton';
 type Arrow = { label: string; onPress?: () => void };
 type Props = { previous: Arrow; next: Arrow; home?: Arrow; children: ReactNode };
 
-/** `home` keeps its place when there is nowhere to return from, so that the arrows stay under the thumb. */
 export function Stepper({ previous, next, home, children }: Props): ReactElement {
   return (
     <View className="-mx-2 -my-1 flex-row items-center">
       <IconButton icon="chevron-back" disabled={!previous.onPress} {...previous} />
-      <View className="flex-1 items-center">{children}</View>
+      <View className="flex-1 flex-row items-center justify-center">
+        {children}
+        {home?.onPress && <IconButton icon="today-outline" color="active" {...home} />}
+      </View>
       <IconButton icon="chevron-forward" disabled={!next.onPress} {...next} />
-      {home && <IconButton icon="today-outline" color="active" disabled={!home.onPress} {...home} />}
     </View>
   );
 }

@@ -34,7 +34,7 @@ export function SwitchRow({ title, hint, label = title, value, disabled, onChang
         )}
       </Pressable>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         disabled={disabled}
         onValueChange={onChange}

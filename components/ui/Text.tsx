@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps } from 'react-native';
 import { classNames } from '@/lib/theme/class-names';
 
 // `compact` and `headline` grow less with the user's text size: a word must still fit a tab, or a small phone.
@@ -12,6 +12,9 @@ const SIZES = {
   headline: 'text-3xl web:text-[length:min(1.75rem,35px)] web:leading-[1.45]',
 };
 const MOST_GROWTH = 1.25;
+
+/** The font sits high in its line. Android pads it by itself. */
+const TOP_PADDING = Platform.OS === 'android' ? '' : 'pt-0.5';
 
 const TONES = {
   text: 'text-text',
@@ -36,7 +39,7 @@ type Props = TextProps & { size?: keyof typeof SIZES; tone?: Tone; strong?: bool
 export function Text({ size = 'body', tone = 'text', strong, heading, className, ...props }: Props): ReactElement {
   return (
     <NativeText
-      className={classNames(SIZES[size], TONES[tone], strong ? 'font-strong' : 'font-regular', className)}
+      className={classNames(TOP_PADDING, SIZES[size], TONES[tone], strong ? 'font-strong' : 'font-regular', className)}
       maxFontSizeMultiplier={size === 'compact' || size === 'headline' ? MOST_GROWTH : undefined}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...props}

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { reminderText } from '@/lib/i18n';
-import { candidateOf, isWanted, reminderKey } from '@/lib/rules';
+import { candidateOf, isDaily, isWanted, reminderKey } from '@/lib/rules';
 import { useCalendar } from './calendar';
 import { useNow } from './clock';
 import { usePermission, useReminders } from './reminders';
@@ -25,6 +25,8 @@ export function useUpcomingReminders(): UpcomingReminder[] {
       .map((record) => ({
         ...record,
         key: reminderKey(record),
+        // A daily one's own title says "Today", which is true only when it rings.
+        title: isDaily(record.type) ? t.reminders.types[record.type][0] : record.title,
         ringsAt: Date.parse(record.fireAt),
         isScheduled: true,
       }));

@@ -6,10 +6,10 @@ import { fastsOf } from '../observances/ekadashi';
 import type { Occurrence } from '../observances/occurrence';
 import { shownParan, type Vrat } from '../observances/paran';
 import { nearestMinute } from '../spans';
-import type { LeadMinutes, ReminderPrefs, ReminderRef } from './preferences';
+import type { DailyType, LeadMinutes, ReminderPrefs, ReminderRef } from './preferences';
 
 export type ReminderSubject =
-  | { type: 'dailyPanchang' | 'tomorrow'; day: Day }
+  | { type: DailyType; day: Day }
   | { type: 'vrat' | 'festival'; occurrence: Occurrence }
   | { type: 'paran'; occurrence: Occurrence; fast: Vrat }
   | { type: 'muhurat'; window: BellWindow };
@@ -24,7 +24,7 @@ const HOUSEHOLDER = '/householder';
 export const occurrenceIdOf = (refId: string): string => refId.replace(HOUSEHOLDER, '');
 
 export function dailyCandidate(
-  type: 'dailyPanchang' | 'tomorrow',
+  type: DailyType,
   deliveryDay: number,
   place: Place,
   time: string,

@@ -9,7 +9,7 @@ import {
   type ReminderSettings,
   ringTimeOf,
 } from './candidates';
-import { isWanted, type ReminderChoice, reminderKey, REMINDER_TYPES } from './preferences';
+import { isDaily, isWanted, type ReminderChoice, reminderKey, REMINDER_TYPES } from './preferences';
 
 export const PLAN_DAYS = 30;
 
@@ -34,7 +34,7 @@ function wantedCandidates(input: PlanInput): Candidate[] {
   const range = { from: dateOf(today - 2), to: dateOf(today + PLAN_DAYS + 2) };
   const deliveryDays = Array.from({ length: PLAN_DAYS + 1 }, (_, i) => today + i);
 
-  const daily = (['dailyPanchang', 'tomorrow'] as const)
+  const daily = REMINDER_TYPES.filter(isDaily)
     .filter((type) => prefs[type].enabled)
     .flatMap((type) => deliveryDays.map((day) => dailyCandidate(type, day, calendar.place, prefs[type].time)));
   const bells = choices

@@ -4,6 +4,9 @@ export type ReminderType = (typeof REMINDER_TYPES)[number];
 /** `time` is the IST delivery time as "HH:mm". Paran and muhurat reminders follow their windows instead. */
 export type ReminderPrefs = Record<ReminderType, { enabled: boolean; time: string }>;
 
+export type DailyType = 'dailyPanchang' | 'tomorrow';
+export const isDaily = (type: ReminderType): type is DailyType => type === 'dailyPanchang' || type === 'tomorrow';
+
 export const hasDeliveryTime = (type: ReminderType): boolean => type !== 'paran' && type !== 'muhurat';
 
 export const LEAD_MINUTES = [0, 10, 30] as const;
