@@ -13,7 +13,8 @@ export function RouteDay({ children }: { children: (day: Day) => ReactNode }): R
   const t = useWords();
   const today = useToday();
   const asked = String(useLocalSearchParams<{ date?: string }>().date ?? '').trim();
-  const date = asked ? (readDate(asked) ?? asked) : today;
+  const read = asked ? readDate(asked) : today;
+  const date = read ?? asked;
   const { value: day, problem } = useDay(date);
   // Today has no date in its link, so that it rolls over at midnight.
   const show = (next: string): void => router.setParams({ date: next === today ? undefined : next });
@@ -26,7 +27,7 @@ export function RouteDay({ children }: { children: (day: Day) => ReactNode }): R
       ) : (
         <Notice
           isProblem
-          message={date === 'ambiguous' ? t.app.ambiguousDate : t.app.problems[problem]}
+          message={read === 'ambiguous' ? t.app.ambiguousDate : t.app.problems[problem]}
           action={backToToday}
         />
       )}

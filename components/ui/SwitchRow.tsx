@@ -34,6 +34,7 @@ export function SwitchRow({ title, hint, label = title, value, disabled, onChang
         )}
       </Pressable>
       <Switch
+        accessible
         accessibilityLabel={label}
         value={value}
         disabled={disabled}

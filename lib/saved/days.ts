@@ -1,30 +1,31 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { type Day, type DayElement, ENGINE_REVISION } from '@/lib/engine';
 import { tithiName, WORDS } from '@/lib/i18n';
-import type { Format } from './format';
+import { type Format, instantSchema, type Schema } from './format';
 
-const instant = z.pipe(z.iso.datetime(), z.transform(Date.parse));
-const count = (first: number, last: number): z.ZodMiniInt => z.int().check(z.gte(first), z.lte(last));
+const instant = v.pipe(instantSchema, v.transform(Date.parse));
+const count = (first: number, last: number): Schema<number> =>
+  v.pipe(v.number(), v.integer(), v.minValue(first), v.maxValue(last));
 
-function elementSchema(cycle: number): z.ZodMiniType<DayElement> {
+function elementSchema(cycle: number): Schema<DayElement> {
   const shape = { index: count(1, cycle), endsAt: instant };
-  return z.object({ ...shape, following: z.array(z.object(shape)) });
+  return v.object({ ...shape, following: v.array(v.object(shape)) });
 }
 
-const daySchema: z.ZodMiniType<Day> = z.object({
-  date: z.string(),
+const daySchema: Schema<Day> = v.object({
+  date: v.string(),
   weekday: count(0, 6),
   sunrise: instant,
   sunset: instant,
   nextSunrise: instant,
-  moonrise: z.nullable(instant),
+  moonrise: v.nullable(instant),
   tithi: elementSchema(30),
-  paksh: z.enum(['Shukla', 'Krishna']),
+  paksh: v.picklist(['Shukla', 'Krishna']),
   nakshatra: elementSchema(27),
   yog: elementSchema(27),
   karan: elementSchema(60),
-  month: z.object({ amanta: count(1, 12), purnimanta: count(1, 12), adhik: z.boolean(), kshaya: z.boolean() }),
-  samvat: z.object({ vikram: z.int(), shaka: z.int() }),
+  month: v.object({ amanta: count(1, 12), purnimanta: count(1, 12), adhik: v.boolean(), kshaya: v.boolean() }),
+  samvat: v.object({ vikram: v.number(), shaka: v.number() }),
 });
 
 const INSTANT_FIELDS = new Set(['sunrise', 'sunset', 'nextSunrise', 'moonrise', 'endsAt']);
@@ -37,7 +38,10 @@ export function toStoredDay(day: Day): unknown {
   return JSON.parse(JSON.stringify(named, withIsoStrings));
 }
 
-export const fromStoredDay = (stored: unknown): Day | undefined => daySchema.safeParse(stored).data;
+export const fromStoredDay = (stored: unknown): Day | undefined => {
+  const result = v.safeParse(daySchema, stored);
+  return result.success ? result.output : undefined;
+};
 
 /** Each day is checked when it is first wanted, not at start. */
 export type SavedDays = { engine: string; days: Record<string, unknown> };

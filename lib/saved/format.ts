@@ -1,30 +1,39 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { attempt, checkDate } from '@/lib/engine';
 
 /** Raise it with any change to a stored shape, and migrate the older ones in `decode`. */
 export const FORMAT_VERSION = 1;
 
+export type Schema<T> = v.GenericSchema<unknown, T>;
+
 /** Keeps what is sound, so that one bad field or record costs no other. */
 export type Salvage = {
-  field<T>(schema: z.ZodMiniType<T>, value: unknown, fallback: T): T;
+  field<T>(schema: Schema<T>, value: unknown, fallback: T): T;
   fields(value: unknown): Record<string, unknown>;
-  records<T>(schema: z.ZodMiniType<T>, value: unknown): T[];
+  records<T>(schema: Schema<T>, value: unknown): T[];
 };
 
 export type Format<T> = { name: string; empty(): T; read(data: unknown, salvage: Salvage): T };
 
 export type Decoded<T> = { value: T; trouble: 'damaged' | 'newer' | null };
 
-export const dateSchema = z.string().check(z.refine((date) => !attempt(() => checkDate(date)).problem));
-export const instantSchema = z.iso.datetime();
+export const dateSchema = v.pipe(
+  v.string(),
+  v.check((date) => !attempt(() => checkDate(date)).problem),
+);
+export const instantSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((text) => !Number.isNaN(Date.parse(text))),
+);
 
-const envelopeSchema = z.object({ version: z.int().check(z.positive()), data: z.unknown() });
+const envelopeSchema = v.object({ version: v.pipe(v.number(), v.integer(), v.minValue(1)), data: v.unknown() });
 
 export const encode = (data: unknown): string => JSON.stringify({ version: FORMAT_VERSION, data });
 
-function envelopeOf(text: string): z.infer<typeof envelopeSchema> | undefined {
+function envelopeOf(text: string): v.InferOutput<typeof envelopeSchema> | undefined {
   try {
-    return envelopeSchema.parse(JSON.parse(text));
+    return v.parse(envelopeSchema, JSON.parse(text));
   } catch {
     return undefined;
   }
@@ -37,15 +46,15 @@ export function decode<T>(format: Format<T>, text: string | null): Decoded<T> {
 
   let isDamaged = false;
   const field: Salvage['field'] = (schema, value, fallback) => {
-    const result = schema.safeParse(value);
+    const result = v.safeParse(schema, value);
     isDamaged ||= !result.success;
-    return result.success ? result.data : fallback;
+    return result.success ? result.output : fallback;
   };
   const value = format.read(envelope.data, {
     field,
-    fields: (object) => field(z.record(z.string(), z.unknown()), object, {}),
-    records: <Item>(schema: z.ZodMiniType<Item>, list: unknown) =>
-      field(z.array(z.unknown()), list, []).flatMap((item) => field<Item | null>(schema, item, null) ?? []),
+    fields: (object) => field(v.record(v.string(), v.unknown()), object, {}),
+    records: <Item>(schema: Schema<Item>, list: unknown) =>
+      field(v.array(v.unknown()), list, []).flatMap((item) => field<Item | null>(schema, item, null) ?? []),
   });
   return { value, trouble: envelope.version > FORMAT_VERSION ? 'newer' : isDamaged ? 'damaged' : null };
 }

@@ -1,16 +1,16 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { Observance } from '@/lib/rules';
 import { dateSchema, type Format, instantSchema } from './format';
 
-const observanceSchema = z.object({
-  id: z.string(),
-  nameEn: z.string(),
-  nameHi: z.nullable(z.string()),
+const observanceSchema = v.object({
+  id: v.string(),
+  nameEn: v.string(),
+  nameHi: v.nullable(v.string()),
   date: dateSchema,
-  type: z.enum(['vrat', 'festival', 'chhath']),
-  description: z.string(),
-  imageRef: z.nullable(z.string()),
-  source: z.enum(['bundled', 'remote']),
+  type: v.picklist(['vrat', 'festival', 'chhath']),
+  description: v.string(),
+  imageRef: v.nullable(v.string()),
+  source: v.picklist(['bundled', 'remote']),
   updatedAt: instantSchema,
 });
 

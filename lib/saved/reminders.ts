@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { ReminderNotice } from '@/lib/device/reminder-scheduler';
 import { REMINDER_TYPES, type ReminderChoice } from '@/lib/rules';
 import { type Format, instantSchema } from './format';
@@ -12,19 +12,19 @@ export type Reminder = ReminderNotice & {
 /** `choices` are what the user asked for; `records` are what the device was last told. */
 export type SavedReminders = { choices: ReminderChoice[]; records: Reminder[] };
 
-const refShape = { type: z.enum(REMINDER_TYPES), refId: z.string().check(z.regex(/^\d{4}-\d\d-\d\d/)) };
+const refShape = { type: v.picklist(REMINDER_TYPES), refId: v.pipe(v.string(), v.regex(/^\d{4}-\d\d-\d\d/)) };
 
-const choiceSchema = z.object({ ...refShape, on: z.boolean() });
+const choiceSchema = v.object({ ...refShape, on: v.boolean() });
 
-const reminderSchema = z.object({
+const reminderSchema = v.object({
   ...refShape,
-  id: z.string(),
+  id: v.string(),
   fireAt: instantSchema,
-  scheduledNotificationId: z.string(),
-  status: z.enum(['scheduled', 'fired', 'cancelled']),
-  title: z.string(),
-  body: z.string(),
-  route: z.string().check(z.startsWith('/')),
+  scheduledNotificationId: v.string(),
+  status: v.picklist(['scheduled', 'fired', 'cancelled']),
+  title: v.string(),
+  body: v.string(),
+  route: v.pipe(v.string(), v.startsWith('/')),
 });
 
 export const REMINDERS: Format<SavedReminders> = {

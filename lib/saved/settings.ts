@@ -1,9 +1,9 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { prefersHindi } from '@/lib/device/system';
 import { type Language, LANGUAGES } from '@/lib/i18n';
 import { cityById, DEFAULT_CITY, type Location } from '@/lib/places/locations';
 import { LEAD_MINUTES, type LeadMinutes, REMINDER_TYPES, type ReminderPrefs, type ReminderType } from '@/lib/rules';
-import { type Format, instantSchema } from './format';
+import { type Format, instantSchema, type Schema } from './format';
 
 export type Settings = {
   language: Language;
@@ -16,20 +16,20 @@ export type Settings = {
   lastCalendarRefresh: string | null;
 };
 
-const degrees = (most: number): z.ZodMiniNumber<number> => z.number().check(z.gte(-most), z.lte(most));
+const degrees = (most: number): Schema<number> => v.pipe(v.number(), v.minValue(-most), v.maxValue(most));
 
-const gpsLocationSchema = z.nullable(
-  z.object({
-    id: z.string(),
-    nameEn: z.string(),
-    nameHi: z.string(),
+const gpsLocationSchema = v.nullable(
+  v.object({
+    id: v.string(),
+    nameEn: v.string(),
+    nameHi: v.string(),
     lat: degrees(90),
     lon: degrees(180),
-    source: z.literal('gps'),
+    source: v.literal('gps'),
   }),
 );
 
-const prefSchema = z.object({ enabled: z.boolean(), time: z.iso.time({ precision: -1 }) });
+const prefSchema = v.object({ enabled: v.boolean(), time: v.pipe(v.string(), v.isoTime()) });
 
 const prefsFrom = (prefOf: (type: ReminderType) => ReminderPrefs[ReminderType]): ReminderPrefs =>
   Object.fromEntries(REMINDER_TYPES.map((type) => [type, prefOf(type)])) as ReminderPrefs;
@@ -56,17 +56,20 @@ export const SETTINGS: Format<Settings> = {
     const prefs = fields(stored.reminderPrefs);
     const empty = SETTINGS.empty();
     const gpsLocation = field<Location | null>(gpsLocationSchema, stored.gpsLocation, null);
-    const knownId = z.string().check(z.refine((id) => id === gpsLocation?.id || cityById(id) !== undefined));
+    const knownId = v.pipe(
+      v.string(),
+      v.check((id) => id === gpsLocation?.id || cityById(id) !== undefined),
+    );
     const locationId = field<string | null>(knownId, stored.locationId, null);
     return {
-      language: field(z.enum(LANGUAGES), stored.language, empty.language),
+      language: field(v.picklist(LANGUAGES), stored.language, empty.language),
       locationId: locationId ?? empty.locationId,
       gpsLocation,
       // A lost place is asked for again, as another city's times would look right and be wrong.
-      hasChosenPlace: field(z.boolean(), stored.hasChosenPlace, false) && locationId !== null,
+      hasChosenPlace: field(v.boolean(), stored.hasChosenPlace, false) && locationId !== null,
       reminderPrefs: prefsFrom((type) => field(prefSchema, prefs[type], empty.reminderPrefs[type])),
-      bellLeadMinutes: field(z.literal(LEAD_MINUTES), stored.bellLeadMinutes, empty.bellLeadMinutes),
-      lastCalendarRefresh: field(z.nullable(instantSchema), stored.lastCalendarRefresh, null),
+      bellLeadMinutes: field(v.picklist(LEAD_MINUTES), stored.bellLeadMinutes, empty.bellLeadMinutes),
+      lastCalendarRefresh: field(v.nullable(instantSchema), stored.lastCalendarRefresh, null),
     };
   },
 };

@@ -1,0 +1,184 @@
+import { act, fireEvent } from 'expo-router/testing-library';
+import { Share } from 'react-native';
+import { WORDS } from '@/lib/i18n';
+import { ist, istText } from '@/tests/support/examples';
+import { scheduler } from '@/tests/support/fake-scheduler';
+import {
+  doesNotSee,
+  flip,
+  openApp,
+  pick,
+  press,
+  reopenApp,
+  returnToApp,
+  rows,
+  screen,
+  searchCity,
+  sees,
+  wait,
+  waitUntil,
+} from '@/tests/support/phone';
+
+const RAHUKAAL_BELL = /^Remind me: Rahukaal/;
+const ringTimes = () => scheduler.reminders.map(({ fireAt }) => istText(Date.parse(fireAt)));
+const bell = (name = RAHUKAAL_BELL) => screen.getByRole('switch', { name });
+
+describe('the answer', () => {
+  test('in Rahukaal says to wait, and the Amrit row notes the overlap', async () => {
+    await openApp('/muhurat', '2027-01-07 14:00');
+    ['Best to wait until 4:21 PM', '2 h 21 min left · Rahukaal, then Kaal Choghadiya', '4:21 – 7:21 PM'].forEach(sees);
+    expect(rows(/^Amrit Choghadiya, 1:45/)).toEqual(['Amrit Choghadiya, 1:45 – 3:03 PM. Shubh. During Rahukaal. Now']);
+    expect(screen.queryByRole('switch', { name: /Yamaganda/ })).toBeNull();
+  });
+
+  test('changes on the minute that it names', async () => {
+    await openApp('/muhurat', '2027-01-07 16:20');
+    sees('Best to wait until 4:21 PM');
+    await waitUntil('2027-01-07 16:21');
+    sees('Good until 7:21 PM');
+    await returnToApp('2027-01-07 19:30');
+    sees(/^Neutral until/);
+  });
+
+  test('before sunrise lists what is left of last night first', async () => {
+    await openApp('/muhurat', '2026-12-22 01:00');
+    ['Monday night, until sunrise 7:10 AM', 'First after sunrise'].forEach(sees);
+    const listed = rows(/^\w+ Choghadiya, /);
+    expect([listed.length, listed[0]]).toEqual([20, 'Udveg Choghadiya, 12:19 – 2:02 AM, 22 Dec. Ashubh. Now']);
+  });
+
+  test('on another date gives the longest clear daytime window, and explains itself', async () => {
+    await openApp('/muhurat?date=2027-01-07', '2027-01-01 09:00');
+    ['12:06 – 1:45 PM', 'Friday, 8 January 2027'].forEach(sees);
+    doesNotSee(/^Now/);
+    await press('button', /Longest clear/);
+    sees(/^Traditions differ/);
+  });
+
+  test('a minute’s tick draws the answer again, but no row', async () => {
+    await openApp('/muhurat', '2027-01-07 14:00');
+    // Each row names its Choghadiya as it renders, and the answer names Kaal.
+    const named = jest.spyOn(WORDS.en.muhurat, 'choghadiyaNamed');
+    await waitUntil('2027-01-07 14:01');
+    sees(/^2 h 20 min left/);
+    expect(named.mock.calls).toEqual([['Kaal']]);
+    named.mockRestore();
+  });
+});
+
+test('there are 24 horas, and a tap on one gives its meaning', async () => {
+  await openApp('/muhurat?date=2027-01-07', '2027-01-01 09:00');
+  await press('tab', 'Hora');
+  expect(rows(/ hora, /)).toHaveLength(24);
+  await press('button', /^Jupiter hora/);
+  sees('Good for puja, learning and money matters.');
+});
+
+describe('a bell', () => {
+  test('asks once on a double tap, survives a restart, rings, and opens its date', async () => {
+    scheduler.reset({ permission: 'undetermined' });
+    await openApp('/muhurat?date=2027-01-07', '2027-01-06 09:00');
+    expect(scheduler.prompts).toBe(0);
+    act(() => [bell(), bell()].forEach((button) => fireEvent.press(button)));
+    await wait();
+    sees('Reminder set for 1:45 PM, Thu 7 Jan.');
+    expect([scheduler.prompts, ringTimes()]).toEqual([1, ['2027-01-07 13:45']]);
+
+    scheduler.forceStop();
+    const app = await reopenApp('/panchang', '2027-01-07 13:44');
+    await waitUntil('2027-01-07 13:45');
+    expect(scheduler.delivered).toMatchObject([
+      { title: 'Rahukaal starts at 1:45 PM', body: '1:45 – 3:03 PM · Ashubh' },
+    ]);
+    act(() => scheduler.tap(scheduler.delivered[0]));
+    await wait();
+    expect(app.getPathnameWithParams()).toBe('/muhurat?date=2027-01-07');
+  });
+
+  test('that launched the app opens its date', async () => {
+    scheduler.launchRoute = '/muhurat?date=2027-01-08';
+    const app = await openApp('/', '2027-01-07 09:00');
+    expect(app.getPathnameWithParams()).toBe('/muhurat?date=2027-01-08');
+  });
+
+  test('follows its lead, the city and the language, and can be turned off', async () => {
+    await openApp('/muhurat', '2027-01-07 09:00');
+    await press('switch', RAHUKAAL_BELL);
+    await press('radio', '10 min before');
+    expect(ringTimes()).toEqual(['2027-01-07 13:35']);
+
+    await press('button', /Change city/);
+    await searchCity('patna');
+    await press('button', /^Patna/);
+    expect(bell()).toBeChecked();
+    // Patna is 32 minutes east of New Delhi.
+    expect(ringTimes()).toEqual([expect.stringMatching(/^2027-01-07 13:0[3-6]$/)]);
+
+    await press('tab', 'Settings');
+    await press('radio', 'हिन्दी');
+    expect(scheduler.reminders).toMatchObject([{ title: expect.stringMatching(/^राहुकाल दोपहर 1:1\d से$/) }]);
+    await press('tab', 'मुहूर्त');
+    await press('switch', /^याद दिलाएँ: राहुकाल/);
+    expect(ringTimes()).toEqual([]);
+  });
+
+  test('over 30 days off is kept, listed, and scheduled once in range', async () => {
+    await openApp('/muhurat?date=2027-03-04', '2027-01-06 09:00');
+    await press('switch', RAHUKAAL_BELL);
+    sees(/^Reminder kept for/);
+    await press('tab', 'Settings');
+    sees(/Scheduled when you open the app nearer/);
+    expect(ringTimes()).toEqual([]);
+    await returnToApp('2027-02-10 09:00');
+    expect(ringTimes()).toEqual([expect.stringMatching(/^2027-03-04/)]);
+  });
+
+  test.each([
+    ['the system refuses', () => (scheduler.refuses = () => true), 'The reminder could not be set. Please try again.'],
+    ['the user says no', () => scheduler.reset({ permission: 'undetermined', answer: 'denied' }), 'Enable in settings'],
+  ])('stays off when %s', async (_, arrange, message) => {
+    arrange();
+    await openApp('/muhurat', '2027-01-07 09:00');
+    await press('switch', RAHUKAAL_BELL);
+    expect(screen.getAllByText(message)).toHaveLength(1);
+    expect(bell()).not.toBeChecked();
+  });
+
+  test('is silenced by its switch, and comes back with it', async () => {
+    await openApp('/muhurat', '2027-01-07 09:00');
+    await press('switch', RAHUKAAL_BELL);
+    await press('tab', 'Settings');
+    await flip('Muhurat bells', false);
+    expect(ringTimes()).toEqual([]);
+    await flip('Muhurat bells', true);
+    expect(ringTimes()).toEqual(['2027-01-07 13:45']);
+  });
+});
+
+test('Find a time lists clear windows within the chosen hours, each with its bell', async () => {
+  await openApp('/muhurat', '2027-01-06 09:00');
+  await press('button', 'Find a time');
+  await press('radio', '45 min');
+  await press('radio', 'Set hours');
+  ['4:21 – 5:39 PM', '12:06 – 1:45 PM', '4:21 – 6:00 PM'].forEach(sees);
+  await pick(/^From/, ist('2020-01-01 12:30'));
+  await press('switch', 'Remind me: Clear window, Thu 7 Jan, 12:30 – 1:45 PM');
+  expect(ringTimes()).toEqual(['2027-01-07 12:30']);
+});
+
+test('Share hands over the day as plain text', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  await openApp('/muhurat', '2027-01-07 09:00');
+  await press('button', 'Share');
+  expect(share.mock.lastCall[0].message.split('\n').slice(0, 9)).toEqual([
+    'New Delhi · Thursday, 7 January 2027',
+    'Amavasya, until 1:54 AM, 8 Jan',
+    'Sunrise 7:15 AM',
+    'Sunset 5:40 PM',
+    'Rahukaal 1:45 – 3:03 PM',
+    '',
+    'Clear windows:',
+    '• 12:06 – 1:45 PM',
+    '• 4:21 – 7:21 PM',
+  ]);
+});

@@ -1,0 +1,178 @@
+import { getLocales } from 'expo-localization';
+import * as Location from 'expo-location';
+import { act, fireEvent } from 'expo-router/testing-library';
+import { WORDS } from '@/lib/i18n';
+import { ist, TROMSO } from '@/tests/support/examples';
+import {
+  doesNotSee,
+  openApp,
+  phoneIsAt,
+  pick,
+  press,
+  reopenApp,
+  returnToApp,
+  screen,
+  sees,
+  stored,
+  wait,
+  waitUntil,
+} from '@/tests/support/phone';
+
+describe('first run', () => {
+  async function startWithGps(at = '2027-01-06 14:00') {
+    const app = await openApp('/', at, { settings: null });
+    await press('button', 'Continue');
+    await press('button', 'Use my location');
+    return app;
+  }
+
+  test('starts in the phone’s language, and offers Bhopal first', async () => {
+    getLocales.mockReturnValue([{ languageCode: 'hi' }]);
+    await openApp('/muhurat', '2027-01-06 09:00', { settings: null });
+    await press('button', 'आगे बढ़ें');
+    expect(screen.getAllByRole('button', { name: /, / })[0]).toHaveAccessibleName('भोपाल, मध्य प्रदेश');
+  });
+
+  test('keeps a GPS place to two decimals, across a restart', async () => {
+    phoneIsAt({ lat: 28.63576, lon: 77.22445 });
+    await startWithGps();
+    expect((await stored('settings')).gpsLocation).toMatchObject({ lat: 28.64, lon: 77.22, source: 'gps' });
+    await reopenApp('/', '2027-01-07 09:00');
+    ['My location', '5:40 PM'].forEach(sees);
+  });
+
+  test.each([
+    [
+      'a denial',
+      () => Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: 'denied' }),
+      /permission was not given/,
+    ],
+    ['a failure', () => Location.getCurrentPositionAsync.mockRejectedValue(new Error('off')), /could not be found/],
+    ['a time-out', () => Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {})), /took too long/],
+    ['Tromsø in winter', () => {}, /Sun does not rise and set/],
+  ])('%s leaves the user on the list, with the reason', async (_, arrange, reason) => {
+    phoneIsAt(TROMSO);
+    arrange();
+    const app = await startWithGps();
+    await wait(15_000);
+    [reason, 'Mumbai'].forEach(sees);
+    expect(app.getPathname()).toBe('/welcome');
+  });
+
+  test.each([
+    // 02:00 IST on the 7th is Wednesday evening in London, and 23:00 IST on the 7th is Friday morning in Auckland.
+    ['London', { lat: 51.51, lon: -0.13 }, '2027-01-07 02:00', 'Wednesday, 6 January 2027'],
+    ['Auckland', { lat: -36.85, lon: 174.76 }, '2027-01-07 23:00', 'Friday, 8 January 2027'],
+  ])('in %s, Today is the day that holds now, and says that times are IST', async (_, place, at, date) => {
+    phoneIsAt(place);
+    await startWithGps(at);
+    [date, /not the local time/].forEach(sees);
+  });
+});
+
+describe('Today', () => {
+  test('before sunrise has the civil date, and yesterday’s night for now', async () => {
+    await openApp('/', '2026-12-22 01:00');
+    ['Tuesday, 22 December 2026', 'Best to wait until 2:02 AM', 'Udveg Choghadiya'].forEach(sees);
+  });
+
+  test('names the running tithi once the day’s own has ended', async () => {
+    await openApp('/', '2027-01-19 07:49');
+    doesNotSee(/^Now /);
+    await waitUntil('2027-01-19 07:50');
+    ['Shukla Ekadashi', /ended 7:50 AM/, 'Now Shukla Dwadashi, until 4:42 AM, 20 Jan'].forEach(sees);
+  });
+
+  test('rolls over at New Year’s midnight, and follows the clock either way on return', async () => {
+    await openApp('/', '2027-12-31 23:59');
+    await waitUntil('2028-01-01 00:00');
+    sees('Saturday, 1 January 2028');
+    await returnToApp('2027-01-08 09:00');
+    sees('Friday, 8 January 2027');
+    await returnToApp('2031-06-01 09:00');
+    sees('Sunday, 1 June 2031');
+  });
+
+  test.each([
+    ['1900-01-01 00:30', 'Monday, 1 January 1900'],
+    ['2100-12-31 23:30', 'Friday, 31 December 2100'],
+    ['2101-01-01 09:00', 'Only dates from 1900 to 2100 are supported.'],
+  ])('at %s shows %j, and every tab opens', async (at, text) => {
+    await openApp('/', at);
+    sees(text);
+    for (const tab of ['Muhurat', 'Festivals', 'Settings']) {
+      await press('tab', tab);
+      doesNotSee(/Something went wrong|NaN|undefined/);
+    }
+  });
+
+  test('shows tomorrow and the next three observances, and opens one', async () => {
+    const app = await openApp('/', '2027-01-07 09:00');
+    ['Tomorrow · Fri 8 Jan', 'Shukla Pratipada', '11:10 AM – 12:28 PM', 'Lohri', 'Makar Sankranti'].forEach(sees);
+    doesNotSee('Putrada Ekadashi');
+    await press('button', /Makar Sankranti/);
+    expect(app.getPathname()).toBe('/festival/2027-01-15_makar-sankranti');
+    ['Friday, 15 January 2027', 'Representative historical image', /Konark Sun Temple/].forEach(sees);
+  });
+
+  test('keeps the Ekadashi card until its last Paran closes', async () => {
+    await openApp('/', '2027-01-20 09:19');
+    ['Paran window could not be calculated; consult local practice.', 'Commonly followed', '7:15 – 9:21 AM'].forEach(
+      sees,
+    );
+    await waitUntil('2027-01-20 09:23');
+    doesNotSee('Commonly followed');
+  });
+});
+
+describe('Panchang', () => {
+  test('opens once from a double tap on Today, and steps and picks dates in IST', async () => {
+    const app = await openApp('/', '2027-01-07 09:00');
+    const hero = screen.getByRole('button', { name: /Thursday, 7 January/ });
+    act(() => [hero, hero].forEach((button) => fireEvent.press(button)));
+    await wait();
+    ['None before the next sunrise', 'Paush', 'Margashirsh', '2083', '1948'].forEach(sees);
+    await press('button', 'Next day');
+    expect(app.getPathnameWithParams()).toBe('/panchang?date=2027-01-08');
+    const picker = await pick(/Choose a date/, ist('2027-01-19 12:00'));
+    expect(picker).toMatchObject({ timeZoneName: 'Asia/Kolkata', value: new Date(ist('2027-01-08 12:00')) });
+    sees('then Shukla Dwadashi, until 4:42 AM, 20 Jan');
+    await press('button', 'Back');
+    expect(app.getPathname()).toBe('/');
+  });
+
+  test.each([
+    ['1900-01-01', 'Previous day'],
+    ['2100-12-31', 'Next day'],
+  ])('stops at %s', async (date, arrow) => {
+    await openApp(`/panchang?date=${date}`, '2027-01-07 09:00');
+    expect(screen.getByRole('button', { name: arrow })).toBeDisabled();
+  });
+});
+
+test.each([
+  ['/muhurat?date=2027-02-30', 'That is not a valid date.'],
+  ['/muhurat?date=ambiguous', 'That is not a valid date.'],
+  ['/muhurat?date=2101-01-01', 'Only dates from 1900 to 2100 are supported.'],
+  ['/panchang?date=03/04/2027', /could be either way round/],
+  ['/festival/2027-01-15_nothing', 'This vrat or festival is not in the calendar.'],
+  ['/festival/x', 'This vrat or festival is not in the calendar.'],
+  ['/no/such/page', 'This page does not exist.'],
+])('the link %s gets a message and a way back', async (route, message) => {
+  await openApp(route, '2027-01-07 09:00');
+  sees(message);
+  await press('button', 'Back to today');
+  sees(/Thu(rsday,)? 7 Jan/);
+});
+
+test('a screen that fails to render offers a way back', async () => {
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const broken = jest.spyOn(WORDS.en.panchang, 'then').mockImplementation(() => {
+    throw new Error('A bug');
+  });
+  await openApp('/panchang', '2027-01-07 09:00');
+  sees(/Something went wrong/);
+  await press('button', 'Back to today');
+  sees('Thursday, 7 January 2027');
+  [quiet, broken].forEach((spy) => spy.mockRestore());
+});
