@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { decode } from '@/lib/saved/format';
 import { OBSERVANCES } from '@/lib/saved/observances';
 import { REMINDERS } from '@/lib/saved/reminders';

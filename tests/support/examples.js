@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 export const NEW_DELHI = { lat: 28.64, lon: 77.22 };
 export const PATNA = { lat: 25.59, lon: 85.14 };

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { observanceDescription, observanceName, WORDS } from '@/lib/i18n';
 import { NEW_DELHI, problemOf, seeded } from '@/tests/support/examples';
 import { chhathIn, feedEntriesOf, FeedError, mergeRemote, observancesBetween, readDate, readFeed } from '..';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays, computeDay, solarDayAt } from '@/lib/engine';
 import { daySummary, timeRange, WORDS } from '@/lib/i18n';
 import {

@@ -1,0 +1,61 @@
+import { test as base, expect } from '@playwright/test';
+import { serveExport } from '../tests/support/browser';
+import { ist } from '../tests/support/examples';
+import { savedSettings } from '../tests/support/saved-settings';
+
+/** As `npm run test:browser` builds it in. Tests answer it inside the browser. */
+export const FEED_URL = 'http://127.0.0.1:8793/calendar/2027.json';
+
+export const test = base.extend({
+  site: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async ({}, provide) => {
+      const site = await serveExport('build/e2e');
+      await provide(site.url);
+      site.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** Opens a route at an IST time. With `settings: null` it is a fresh install. */
+  open: async ({ page, site }, provide) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    await provide(async (route, at, { settings = {}, typesOn } = {}) => {
+      await page.clock.install({ time: ist(at) });
+      if (settings) {
+        const seed = (text) => (localStorage['panchang/settings'] ??= text);
+        await page.addInitScript(seed, savedSettings(settings, typesOn));
+      }
+      await page.goto(site + route);
+    });
+    expect(errors).toEqual([]);
+  },
+});
+
+export const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true }).first();
+
+export async function sees(page, ...texts) {
+  for (const text of texts) await expect(shown(page, text)).toBeVisible();
+}
+
+export const press = (page, role, name) => page.getByRole(role, { name }).first().click();
+
+/** Grants permission, and records each notification that the page shows. */
+export async function watchNotifications(page) {
+  await page.context().grantPermissions(['notifications']);
+  await page.addInitScript(() => {
+    window.rung = [];
+    window.Notification = class extends Notification {
+      constructor(title, options) {
+        super(title, options);
+        window.rung.push({ title, at: Date.now(), notification: this });
+      }
+    };
+  });
+  return () => page.evaluate(() => window.rung.map(({ title, at }) => ({ title, at })));
+}
+
+export async function jumpTo(page, at) {
+  await page.clock.fastForward(ist(at) - (await page.evaluate(() => Date.now())));
+}
