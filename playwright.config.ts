@@ -7,5 +7,10 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
-  use: { launchOptions: chromiumOptions(), viewport: { width: 390, height: 844 }, timezoneId: 'UTC', actionTimeout: 20_000 },
+  use: {
+    launchOptions: chromiumOptions(),
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'UTC',
+    actionTimeout: 20_000,
+  },
 });

@@ -22,7 +22,7 @@ const config: Config = {
     colors: { ...colors, ...VEILS, transparent: 'transparent' },
     spacing: { ...spacing, px: '1px' },
     screens: { md: '768px' },
-    fontFamily: { regular: [FONTS.regular], strong: [FONTS.strong] },
+    fontFamily: { regular: [FONTS.regular], strong: [FONTS.strong], icons: ['ionicons'] },
     fontSize: { xs: type(12), sm: type(14), base: type(16), xl: type(20), '3xl': type(28) },
     borderRadius: { none: '0px', DEFAULT: '4px', lg: '8px', xl: '12px', '2xl': '16px', '3xl': '24px', full: '9999px' },
   },

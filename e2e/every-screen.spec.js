@@ -48,11 +48,15 @@ function layoutFaults() {
       range.setEnd(node, index + word.length);
       const box = range.getBoundingClientRect();
       const holder = element.closest('[role=button], [role=tab], [role=radio], [role=main]')?.getBoundingClientRect();
-      if (box.left < (holder?.left ?? 0) - 1 || box.right > Math.min(holder?.right ?? Infinity, innerWidth) + 1) faults.push(`clipped: ${word}`);
-      if (new Set([...range.getClientRects()].map(({ top }) => Math.round(top))).size > 1) faults.push(`split: ${word}`);
+      if (box.left < (holder?.left ?? 0) - 1 || box.right > Math.min(holder?.right ?? Infinity, innerWidth) + 1)
+        faults.push(`clipped: ${word}`);
+      if (new Set([...range.getClientRects()].map(({ top }) => Math.round(top))).size > 1)
+        faults.push(`split: ${word}`);
       // Content scrolls under the floating tab bar.
       const layer = element.closest('[role=navigation]');
-      const crosses = (other) => Math.min(box.right, other.right) - Math.max(box.left, other.left) > 2 && Math.min(box.bottom, other.bottom) - Math.max(box.top, other.top) > 2;
+      const crosses = (other) =>
+        Math.min(box.right, other.right) - Math.max(box.left, other.left) > 2 &&
+        Math.min(box.bottom, other.bottom) - Math.max(box.top, other.top) > 2;
       const under = words.find((other) => other.layer === layer && crosses(other.box));
       if (under) faults.push(`overlaps: ${word}, ${under.word}`);
       words.push({ word, box, layer });
@@ -86,13 +90,20 @@ for (const [language, colorScheme] of [
         if (language === 'hi') {
           const text = await page.locator('body').innerText();
           const credits = /शहर: GeoNames.*/;
-          expect(text.replace(credits, '').replace('English', '').match(/[a-z]+/gi)).toBeNull();
+          expect(
+            text
+              .replace(credits, '')
+              .replace('English', '')
+              .match(/[a-z]+/gi),
+          ).toBeNull();
         }
 
         for (const [width, textPercent] of LAYOUTS) {
           await page.setViewportSize({ width, height: 844 });
           await page.evaluate((percent) => (document.documentElement.style.fontSize = `${percent}%`), textPercent);
-          await expect.poll(() => page.evaluate(layoutFaults), { message: `${width} px, ${textPercent}%`, timeout: 3000 }).toEqual([]);
+          await expect
+            .poll(() => page.evaluate(layoutFaults), { message: `${width} px, ${textPercent}%`, timeout: 3000 })
+            .toEqual([]);
         }
       });
     }

@@ -24,11 +24,20 @@ test('a minute’s tick changes only the answer’s words and the marker', async
   await page.evaluate(() => {
     window.changed = new Set();
     const note = (records) => records.forEach(({ target }) => window.changed.add(target.tagName ?? target.data));
-    new MutationObserver(note).observe(document.body, { subtree: true, attributes: true, childList: true, characterData: true });
+    new MutationObserver(note).observe(document.body, {
+      subtree: true,
+      attributes: true,
+      childList: true,
+      characterData: true,
+    });
   });
   await page.clock.runFor(60_000);
   await sees(page, 'Now · 2:01 PM IST');
-  expect((await page.evaluate(() => [...window.changed])).sort()).toEqual(['2 h 20 min left · Rahukaal, then Kaal Choghadiya', 'Now · 2:01 PM IST', 'line']);
+  expect((await page.evaluate(() => [...window.changed])).sort()).toEqual([
+    '2 h 20 min left · Rahukaal, then Kaal Choghadiya',
+    'Now · 2:01 PM IST',
+    'line',
+  ]);
 });
 
 test('a bell survives a reload, fires on time, and opens its date', async ({ page, open }) => {
@@ -45,7 +54,9 @@ test('a bell survives a reload, fires on time, and opens its date', async ({ pag
   await jumpTo(page, '2027-01-07 12:05:30');
   expect(await rung()).toEqual([]);
   await page.clock.runFor(31_000);
-  expect(await rung()).toEqual([{ title: 'Abhijit starts at 12:06 PM', at: expect.closeTo(ist('2027-01-07 12:06'), -3.3) }]);
+  expect(await rung()).toEqual([
+    { title: 'Abhijit starts at 12:06 PM', at: expect.closeTo(ist('2027-01-07 12:06'), -3.3) },
+  ]);
   await page.evaluate(() => window.rung[0].notification.onclick());
   await expect(page).toHaveURL(/\/muhurat\?date=2027-01-07$/);
 });
@@ -55,7 +66,9 @@ test('Find a time gives a clear 45 minutes this week', async ({ page, open }) =>
   await press(page, 'button', 'Find a time');
   await press(page, 'radio', '45 min');
   await press(page, 'radio', 'Set hours');
-  await expect(page.getByRole('dialog')).toContainText(/Wed 6 Jan4:21 – 5:39 PM.*Thu 7 Jan12:06 – 1:45 PM.*Thu 7 Jan4:21 – 6:00 PM/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /Wed 6 Jan4:21 – 5:39 PM.*Thu 7 Jan12:06 – 1:45 PM.*Thu 7 Jan4:21 – 6:00 PM/,
+  );
   await page.getByLabel(/^To, /).fill('17:30');
   await sees(page, '4:21 – 5:30 PM');
 });

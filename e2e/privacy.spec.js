@@ -3,11 +3,18 @@ import { FEED_URL, press, sees, test } from './app';
 
 test.use({ geolocation: { latitude: 25.594095, longitude: 85.137566 }, permissions: ['geolocation', 'notifications'] });
 
-test('with a GPS place, the refresh is the only request that leaves the app, and it says nothing of the user', async ({ page, context, open, site }) => {
+test('with a GPS place, the refresh is the only request that leaves the app, and it says nothing of the user', async ({
+  page,
+  context,
+  open,
+  site,
+}) => {
   const requests = [];
   context.on('request', (request) => requests.push(request));
   page.on('websocket', (socket) => requests.push(socket));
-  await page.route(FEED_URL, (route) => route.fulfill({ json: [{ date: '2027-01-15', name: 'Pongal' }], headers: { 'access-control-allow-origin': '*' } }));
+  await page.route(FEED_URL, (route) =>
+    route.fulfill({ json: [{ date: '2027-01-15', name: 'Pongal' }], headers: { 'access-control-allow-origin': '*' } }),
+  );
 
   await open('/', '2027-01-06 09:00', { settings: null });
   const tour = [
@@ -33,7 +40,9 @@ test('with a GPS place, the refresh is the only request that leaves the app, and
   }
 
   const outgoing = requests.filter((request) => !request.url().startsWith(`${site}/`));
-  expect(outgoing.map((request) => [request.url(), request.method(), request.postData()])).toEqual([[FEED_URL, 'GET', null]]);
+  expect(outgoing.map((request) => [request.url(), request.method(), request.postData()])).toEqual([
+    [FEED_URL, 'GET', null],
+  ]);
   expect(outgoing[0].headers().referer || undefined).toBeUndefined();
   const everything = JSON.stringify(requests.map((request) => [request.url(), request.headers(), request.postData()]));
   expect(everything).not.toMatch(/25\.59|85\.1[34]/);

@@ -29,8 +29,11 @@ test('2. Rahukaal on a Monday', async ({ page, open }) => {
 
 test('3. Choghadiya labels', async ({ page, open }) => {
   await open('/muhurat?date=2027-01-07', AT);
-  const chips = 'Shubh Ashubh Ashubh Neutral Shubh Shubh Ashubh Shubh Shubh Neutral Ashubh Ashubh Shubh Ashubh Shubh Shubh';
-  await expect(page.getByRole('button', { name: /^\w+ Choghadiya,/ })).toHaveText(chips.split(' ').map((chip) => new RegExp(`[AP]M\\W*${chip}`)));
+  const chips =
+    'Shubh Ashubh Ashubh Neutral Shubh Shubh Ashubh Shubh Shubh Neutral Ashubh Ashubh Shubh Ashubh Shubh Shubh';
+  await expect(page.getByRole('button', { name: /^\w+ Choghadiya,/ })).toHaveText(
+    chips.split(' ').map((chip) => new RegExp(`[AP]M\\W*${chip}`)),
+  );
 });
 
 test('4. Paran reminder', async ({ page, open }) => {
@@ -38,11 +41,15 @@ test('4. Paran reminder', async ({ page, open }) => {
   await open('/', '2027-01-17 10:00');
   await press(page, 'switch', 'Paran, Putrada Ekadashi (Vaishnavas)');
   await sees(page, 'Reminder set for 7:15 AM, Wed 20 Jan.');
-  expect((await stored(page, 'reminders')).records).toMatchObject([{ status: 'scheduled', fireAt: '2027-01-20T01:45:00.000Z' }]);
+  expect((await stored(page, 'reminders')).records).toMatchObject([
+    { status: 'scheduled', fireAt: '2027-01-20T01:45:00.000Z' },
+  ]);
   await jumpTo(page, '2027-01-20 07:14:30');
   expect(await rung()).toEqual([]);
   await page.clock.runFor(31_000);
-  expect(await rung()).toEqual([{ title: 'Paran: Putrada Ekadashi (Vaishnavas)', at: expect.closeTo(ist('2027-01-20 07:15'), -3.3) }]);
+  expect(await rung()).toEqual([
+    { title: 'Paran: Putrada Ekadashi (Vaishnavas)', at: expect.closeTo(ist('2027-01-20 07:15'), -3.3) },
+  ]);
 });
 
 test('5. Permission denied', async ({ page, open }) => {
@@ -66,7 +73,10 @@ test('6. Offline refresh', async ({ page, open }) => {
   await open('/settings', AT);
   await sees(page, 'Language');
   await page.context().setOffline(true);
-  expect(await refreshAndList(page, 'Offline – showing saved calendar.')).toEqual({ lastCalendarRefresh: null, names: ['Lohri', 'Makar Sankranti'] });
+  expect(await refreshAndList(page, 'Offline – showing saved calendar.')).toEqual({
+    lastCalendarRefresh: null,
+    names: ['Lohri', 'Makar Sankranti'],
+  });
 });
 
 test('7. Online refresh, whose text stays text', async ({ page, open }) => {
@@ -92,7 +102,12 @@ test('8. Date out of coverage', async ({ page, open }) => {
 
 test('9. Chhath view', async ({ page, open }) => {
   await open('/chhath', AT, { settings: { locationId: 'patna' } });
-  await expect(page.getByRole('heading', { level: 2 })).toHaveText([/Nahay Khay/, /Kharna/, /Sandhya Arghya/, /Usha Arghya/]);
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText([
+    /Nahay Khay/,
+    /Kharna/,
+    /Sandhya Arghya/,
+    /Usha Arghya/,
+  ]);
   await expect(page.getByRole('main')).toContainText(/Sandhya Arghya.*Sunset5:07 PM.*Usha Arghya.*Sunrise6:00 AM/);
 });
 

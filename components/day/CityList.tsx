@@ -71,7 +71,7 @@ export function CityList({ intro, onChoose }: Props): ReactElement {
           autoComplete="off"
           returnKeyType="search"
           clearButtonMode="while-editing"
-          className="min-h-12 min-w-0 flex-1 rounded-lg px-1 font-regular text-[length:1rem] text-text"
+          className="min-h-12 min-w-0 flex-1 rounded-lg px-1 font-regular text-[length:1rem] text-text web:placeholder:text-quiet"
         />
       </View>
       <FlatList

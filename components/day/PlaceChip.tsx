@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { memo, type ReactElement, useCallback, useState } from 'react';
 import { Pressable } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
@@ -31,7 +31,7 @@ export function PlaceSheet({
   );
 }
 
-export function PlaceChip(): ReactElement {
+export const PlaceChip = memo(function PlaceChip(): ReactElement {
   const t = useWords();
   const name = placeName(t, useLocation());
   const [isOpen, setIsOpen] = useState(false);
@@ -51,4 +51,4 @@ export function PlaceChip(): ReactElement {
       <PlaceSheet isOpen={isOpen} setIsOpen={setIsOpen} />
     </>
   );
-}
+});

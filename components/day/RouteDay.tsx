@@ -1,4 +1,3 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import type { Day } from '@/lib/engine';
@@ -7,17 +6,18 @@ import { useToday } from '@/lib/store/clock';
 import { useWords } from '@/lib/store/settings';
 import { useDay } from '@/lib/store/sky';
 import { DateStepper } from './DateStepper';
+import { useRouteDate } from './use-route-date';
 
 /** The day that the route's `?date=` names, under a stepper; or why there is none. */
 export function RouteDay({ children }: { children: (day: Day) => ReactNode }): ReactElement {
   const t = useWords();
   const today = useToday();
-  const asked = String(useLocalSearchParams<{ date?: string }>().date ?? '').trim();
+  const [asked, ask] = useRouteDate();
   const read = asked ? readDate(asked) : today;
   const date = read ?? asked;
   const { value: day, problem } = useDay(date);
   // Today has no date in its link, so that it rolls over at midnight.
-  const show = (next: string): void => router.setParams({ date: next === today ? undefined : next });
+  const show = (next: string): void => ask(next === today ? '' : next);
   const backToToday = asked ? { label: t.app.backToToday, onPress: () => show(today) } : undefined;
   return (
     <>

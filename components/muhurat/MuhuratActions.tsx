@@ -1,29 +1,26 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Choices';
-import { Sheet } from '@/components/ui/Sheet';
 import type { Day } from '@/lib/engine';
 import { LEAD_MINUTES } from '@/lib/rules';
 import { useSettings, useWords } from '@/lib/store/settings';
 import { shareDay } from '@/lib/store/share';
-import { FindTime } from './FindTime';
 
-export function MuhuratActions({ day }: { day: Day }): ReactElement {
+export const MuhuratActions = memo(function MuhuratActions({
+  day,
+  onFind,
+}: {
+  day: Day;
+  onFind: () => void;
+}): ReactElement {
   const t = useWords();
   const leadMinutes = useSettings((settings) => settings.bellLeadMinutes);
-  const [isFinding, setIsFinding] = useState(false);
   return (
     <>
       <View className="flex-row flex-wrap gap-3">
-        <Button
-          look="primary"
-          icon="search"
-          label={t.muhurat.find.title}
-          onPress={() => setIsFinding(true)}
-          className="grow"
-        />
+        <Button look="primary" icon="search" label={t.muhurat.find.title} onPress={onFind} className="grow" />
         <Button
           icon="share-social-outline"
           label={t.muhurat.share.action}
@@ -40,9 +37,6 @@ export function MuhuratActions({ day }: { day: Day }): ReactElement {
           onChange={(bellLeadMinutes) => useSettings.setState({ bellLeadMinutes })}
         />
       </Card>
-      <Sheet isTall title={t.muhurat.find.title} isOpen={isFinding} onClose={() => setIsFinding(false)}>
-        <FindTime />
-      </Sheet>
     </>
   );
-}
+});

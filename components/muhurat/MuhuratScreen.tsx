@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { DayBar } from '@/components/day/DayBar';
 import { PlacePage } from '@/components/day/PlacePage';
@@ -6,23 +6,27 @@ import { RouteDay } from '@/components/day/RouteDay';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Card } from '@/components/ui/Card';
+import { Sheet } from '@/components/ui/Sheet';
 import { useIsWide } from '@/components/ui/use-is-wide';
 import type { Day } from '@/lib/engine';
 import { useHasPassed, useToday } from '@/lib/store/clock';
 import { useWords } from '@/lib/store/settings';
 import { useRunningDay } from '@/lib/store/sky';
 import { DayAnswer, NowAnswer } from './Answer';
+import { FindTime } from './FindTime';
 import { MuhuratActions } from './MuhuratActions';
 import { LastNight, MainWindows, WindowTabs } from './WindowLists';
 
-function DayMuhurat({ day }: { day: Day }): ReactElement {
+const DayMuhurat = memo(function DayMuhurat({ day, onFind }: { day: Day; onFind: () => void }): ReactElement {
   const isWide = useIsWide();
   const isToday = useToday() === day.date;
   const running = useRunningDay();
   // Before sunrise, "now" belongs to yesterday's night, and both dates answer from it.
   const live = running && (isToday || running.date === day.date) ? running : undefined;
   const isNight = useHasPassed(live?.sunset ?? Infinity);
-  const actions = <MuhuratActions day={day} />;
+  // The long list is below the fold, so it follows the answer, dimmed while it still shows the last date.
+  const listedDay = useDeferredValue(day);
+  const actions = <MuhuratActions day={listedDay} onFind={onFind} />;
   return (
     <View className="gap-3 md:flex-row md:items-start">
       <View className="gap-3 md:flex-1">
@@ -37,18 +41,34 @@ function DayMuhurat({ day }: { day: Day }): ReactElement {
         {live && live.date !== day.date && <LastNight day={live} />}
         <MainWindows day={day} />
         <AfterFirstPaint>
-          <WindowTabs day={day} />
+          <View className={listedDay === day ? 'opacity-100' : 'opacity-40'}>
+            <WindowTabs day={listedDay} />
+          </View>
           {!isWide && actions}
         </AfterFirstPaint>
       </View>
     </View>
   );
-}
+});
 
-export function MuhuratScreen(): ReactElement {
+const MuhuratPage = memo(function MuhuratPage({ onFind }: { onFind: () => void }): ReactElement {
   return (
     <PlacePage hasColumns title={useWords().app.tabs.muhurat}>
-      <RouteDay>{(day) => <DayMuhurat day={day} />}</RouteDay>
+      <RouteDay>{(day) => <DayMuhurat day={day} onFind={onFind} />}</RouteDay>
     </PlacePage>
+  );
+});
+
+export function MuhuratScreen(): ReactElement {
+  const t = useWords();
+  const [isFinding, setIsFinding] = useState(false);
+  const find = useCallback(() => setIsFinding(true), []);
+  return (
+    <>
+      <MuhuratPage onFind={find} />
+      <Sheet isTall title={t.muhurat.find.title} isOpen={isFinding} onClose={() => setIsFinding(false)}>
+        <FindTime />
+      </Sheet>
+    </>
   );
 }

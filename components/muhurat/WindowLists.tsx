@@ -2,6 +2,7 @@ import { Fragment, memo, type ReactElement, useMemo, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { Card, Divider } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useGradualList } from '@/components/ui/use-gradual-list';
 import type { SolarDay } from '@/lib/engine';
 import { longDate, shownDateOf, time } from '@/lib/i18n';
 import { dayWindows, type TimeWindow, type WindowKind } from '@/lib/rules';
@@ -13,6 +14,8 @@ import { WindowRow } from './WindowRow';
 const MAIN_KINDS: WindowKind[] = ['abhijit', 'rahukaal', 'yamaganda', 'gulika'];
 const LISTED_KINDS = ['choghadiya', 'hora'] as const;
 type ListedKind = (typeof LISTED_KINDS)[number];
+
+const SCREENFUL = 6;
 
 const useWindows = (day: SolarDay): TimeWindow[] => useMemo(() => dayWindows(day), [day]);
 
@@ -64,7 +67,8 @@ type ListProps = {
 function Rows({ day, kind, dateInView, after = -Infinity }: ListProps & { kind: ListedKind }): ReactElement[] {
   const t = useWords();
   const windows = useWindows(day);
-  const rows = windows.filter((window) => window.kind === kind && window.end > after);
+  const all = windows.filter((window) => window.kind === kind && window.end > after);
+  const rows = useGradualList(all, SCREENFUL, kind);
   return rows.map((window, i) => {
     const startsOn = shownDateOf(window.start);
     const previousOn = i === 0 ? dateInView : shownDateOf(rows[i - 1].start);

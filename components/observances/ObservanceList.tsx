@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { LinkRow } from '@/components/ui/LinkRow';
@@ -14,7 +14,13 @@ export function TypeChip({ type }: { type: ObservanceType }): ReactElement {
   return <Chip label={useWords().calendar.types[type]} tone={type === 'vrat' ? 'brand' : 'active'} />;
 }
 
-export function ObservanceList({ title, occurrences }: { title: string; occurrences: Occurrence[] }): ReactElement {
+export const ObservanceList = memo(function ObservanceList({
+  title,
+  occurrences,
+}: {
+  title: string;
+  occurrences: Occurrence[];
+}): ReactElement {
   const t = useWords();
   const today = useToday();
   return (
@@ -36,4 +42,4 @@ export function ObservanceList({ title, occurrences }: { title: string; occurren
       )}
     </Card>
   );
-}
+});

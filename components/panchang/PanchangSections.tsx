@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
@@ -17,8 +17,8 @@ function ElementRow({ day, kind }: { day: Day; kind: keyof typeof NAME_OF }): Re
   const until = ({ endsAt }: Element): string => t.panchang.until(time(t, endsAt, day.date));
   return (
     <FactRow label={t.panchang[kind]} value={name(day[kind])} detail={until(day[kind])}>
-      {day[kind].following.map((next) => (
-        <Text key={next.index} size="secondary" tone="quiet" className="w-full text-right">
+      {day[kind].following.map((next, i) => (
+        <Text key={i} size="secondary" tone="quiet" className="w-full text-right">
           {`${t.panchang.then(name(next))}, ${until(next)}`}
         </Text>
       ))}
@@ -26,7 +26,7 @@ function ElementRow({ day, kind }: { day: Day; kind: keyof typeof NAME_OF }): Re
   );
 }
 
-export function PanchangSections({ day }: { day: Day }): ReactElement {
+export const PanchangSections = memo(function PanchangSections({ day }: { day: Day }): ReactElement {
   const t = useWords();
   const { panchang } = t;
   return (
@@ -56,4 +56,4 @@ export function PanchangSections({ day }: { day: Day }): ReactElement {
       <Button icon="time-outline" label={panchang.seeMuhurat} onPress={() => openRoute(muhuratRoute(day.date))} />
     </>
   );
-}
+});

@@ -1,11 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 
 type Props = { label: string; value: string; detail?: string; children?: ReactNode };
 
 /** A label with its value, which drops beneath it when there is no room beside. */
-export function FactRow({ label, value, detail, children }: Props): ReactElement {
+export const FactRow = memo(function FactRow({ label, value, detail, children }: Props): ReactElement {
   return (
     <View
       accessible
@@ -27,4 +27,4 @@ export function FactRow({ label, value, detail, children }: Props): ReactElement
       {children}
     </View>
   );
-}
+});

@@ -32,8 +32,8 @@ export function HeroFact({ kicker, badge, headline, details }: FactProps): React
         {/* A line never breaks between a time and its AM or PM. */}
         {headline.replace(/ (?=[AP]M)/g, '\u00a0')}
       </Text>
-      {details.map((detail) => (
-        <Text key={detail} size="secondary" tone="on-hero-quiet">
+      {details.map((detail, i) => (
+        <Text key={i} size="secondary" tone="on-hero-quiet">
           {detail}
         </Text>
       ))}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 import { classNames } from '@/lib/theme/class-names';
-import type { ColorName } from '@/lib/theme/tokens';
 import { Icon, type IconName } from './Icon';
+import type { Tone } from './Text';
 
-type Props = PressableProps & { icon: IconName; label: string; color?: ColorName };
+type Props = PressableProps & { icon: IconName; label: string; color?: Tone };
 
 export function IconButton({ icon, label, color, disabled, ...props }: Props): ReactElement {
   return (

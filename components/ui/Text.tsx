@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Platform, Text as NativeText, type TextProps } from 'react-native';
 import { classNames } from '@/lib/theme/class-names';
 
@@ -16,7 +16,7 @@ const MOST_GROWTH = 1.25;
 /** The font sits high in its line. Android pads it by itself. */
 const TOP_PADDING = Platform.OS === 'android' ? '' : 'pt-0.5';
 
-const TONES = {
+export const TONES = {
   text: 'text-text',
   quiet: 'text-quiet',
   brand: 'text-brand',
@@ -25,6 +25,7 @@ const TONES = {
   ashubh: 'text-ashubh',
   neutral: 'text-neutral',
   page: 'text-page',
+  saffron: 'text-saffron',
   'on-brand': 'text-on-brand',
   'on-saffron': 'text-on-saffron',
   'on-hero': 'text-on-hero',
@@ -36,7 +37,14 @@ export type Tone = keyof typeof TONES;
 type Props = TextProps & { size?: keyof typeof SIZES; tone?: Tone; strong?: boolean; heading?: 1 | 2 | 3 };
 
 /** All text goes through here, which gives Devanagari its line height and each weight its own font file. */
-export function Text({ size = 'body', tone = 'text', strong, heading, className, ...props }: Props): ReactElement {
+export const Text = memo(function Text({
+  size = 'body',
+  tone = 'text',
+  strong,
+  heading,
+  className,
+  ...props
+}: Props): ReactElement {
   return (
     <NativeText
       className={classNames(TOP_PADDING, SIZES[size], TONES[tone], strong ? 'font-strong' : 'font-regular', className)}
@@ -45,4 +53,4 @@ export function Text({ size = 'body', tone = 'text', strong, heading, className,
       {...props}
     />
   );
-}
+});

@@ -76,7 +76,7 @@ function indexNames(): Map<string, ObservanceKey[]> {
 /** The keys that a name may mean. "Diwali/Deepavali" and "Karaka Chaturthi (Karva Chauth)" give two names each. */
 export function keysOfName(name: string): ObservanceKey[] {
   const index = (keysByName ??= indexNames());
-  const spellings = [name, ...name.split(/[/()]/)].map(normalizedName);
+  const spellings = name.split(/[/()]/).map(normalizedName);
   return spellings.map((spelling) => index.get(spelling)).find(Boolean) ?? [];
 }
 
