@@ -14,10 +14,27 @@ const spacing = Object.fromEntries(STEPS.map((step) => [step, `${step * 4}px`]))
 /** Devanagari needs 1.45 of its size, or vowel marks are cut. */
 const type = (px: number): [string, string] => [`${px / 16}rem`, `${Math.ceil(px * 1.45) / 16}rem`];
 
+/** We use none of these, and their rules for `*` slow every style change in a browser. */
+const STYLE_EVERY_ELEMENT = [
+  'preflight',
+  'transform',
+  'touchAction',
+  'scrollSnapType',
+  'gradientColorStops',
+  'fontVariantNumeric',
+  'ringWidth',
+  'boxShadow',
+  'filter',
+  'backdropFilter',
+  'borderSpacing',
+  'contain',
+];
+
 const config: Config = {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- its type file is not a module
   presets: [require('nativewind/preset')],
+  corePlugins: Object.fromEntries(STYLE_EVERY_ELEMENT.map((name) => [name, false])),
   theme: {
     colors: { ...colors, ...VEILS, transparent: 'transparent' },
     spacing: { ...spacing, px: '1px' },

@@ -1,7 +1,8 @@
-import { memo, type ReactElement, type ReactNode, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { FlatList, Pressable, TextInput, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useHeadFirst } from '@/components/ui/use-head-first';
 import { ownName } from '@/lib/i18n';
 import { prepareCitySearch, searchCities } from '@/lib/places/city-search';
 import type { City, Location } from '@/lib/places/locations';
@@ -10,6 +11,7 @@ import { usePalette } from '@/lib/theme/use-palette';
 import { LocateButton } from './LocateButton';
 
 const LONGEST_QUERY = 60;
+const SCREENFUL = 8;
 
 type RowProps = { city: City; isCurrent: boolean; onChoose: (location: Location) => void };
 
@@ -40,8 +42,7 @@ export function CityList({ intro, onChoose }: Props): ReactElement {
   const t = useWords();
   const palette = usePalette();
   const currentId = useLocation().id;
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed);
+  const [query, setQuery] = useState('');
 
   useEffect(() => {
     const timer = setTimeout(prepareCitySearch, 400);
@@ -64,18 +65,18 @@ export function CityList({ intro, onChoose }: Props): ReactElement {
           aria-label={t.places.search}
           placeholder={t.places.search}
           placeholderTextColor={palette.quiet}
-          value={typed}
-          onChangeText={setTyped}
+          value={query}
+          onChangeText={setQuery}
           maxLength={LONGEST_QUERY}
           autoCorrect={false}
           autoComplete="off"
           returnKeyType="search"
           clearButtonMode="while-editing"
-          className="min-h-12 min-w-0 flex-1 rounded-lg px-1 font-regular text-[length:1rem] text-text web:placeholder:text-quiet"
+          className="min-h-12 min-w-0 flex-1 rounded-lg px-1 font-regular text-[length:1rem] text-text"
         />
       </View>
       <FlatList
-        data={cities}
+        data={useHeadFirst(cities, SCREENFUL)}
         // Keyed by position, so that a keystroke rewrites the rows instead of building new ones.
         keyExtractor={(_, position) => String(position)}
         renderItem={({ item }) => <CityRow city={item} isCurrent={item.id === currentId} onChoose={onChoose} />}
@@ -90,7 +91,7 @@ export function CityList({ intro, onChoose }: Props): ReactElement {
             {t.places.noMatch}
           </Text>
         }
-        initialNumToRender={10}
+        initialNumToRender={SCREENFUL}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
       />

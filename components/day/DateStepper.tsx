@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
@@ -28,7 +28,7 @@ export function DateTitle({ title, date, onChange }: Props & { title: string }):
   );
 }
 
-export function DateStepper({ date, onChange }: Props): ReactElement {
+export const DateStepper = memo(function DateStepper({ date, onChange }: Props): ReactElement {
   const t = useWords();
   const today = useToday();
   return (
@@ -43,4 +43,4 @@ export function DateStepper({ date, onChange }: Props): ReactElement {
       <DateTitle title={relativeDate(t, date, today)} date={date} onChange={onChange} />
     </Stepper>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import type { Day } from '@/lib/engine';
 import { readDate } from '@/lib/rules';
@@ -17,7 +17,7 @@ export function RouteDay({ children }: { children: (day: Day) => ReactNode }): R
   const date = read ?? asked;
   const { value: day, problem } = useDay(date);
   // Today has no date in its link, so that it rolls over at midnight.
-  const show = (next: string): void => ask(next === today ? '' : next);
+  const show = useCallback((next: string) => ask(next === today ? '' : next), [ask, today]);
   const backToToday = asked ? { label: t.app.backToToday, onPress: () => show(today) } : undefined;
   return (
     <>

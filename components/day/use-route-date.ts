@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 const LINK_DELAY = 400;
 
@@ -20,5 +20,5 @@ export function useRouteDate(): [string, (date: string) => void] {
     return () => clearTimeout(timer);
   }, [shown, inLink, navigation]);
 
-  return [shown, (date) => setState({ inLink, shown: date })];
+  return [shown, useCallback((date: string) => setState({ inLink, shown: date }), [inLink])];
 }

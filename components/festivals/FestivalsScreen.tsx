@@ -1,9 +1,9 @@
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { DateTitle } from '@/components/day/DateStepper';
 import { PlacePage } from '@/components/day/PlacePage';
 import { ObservanceList } from '@/components/observances/ObservanceList';
-import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Choices';
 import { LinkRow } from '@/components/ui/LinkRow';
@@ -67,7 +67,7 @@ function DotKey(): ReactElement {
 /** A null month follows today. */
 type Position = { month: string | null; selected: string | null };
 
-export function FestivalsScreen(): ReactElement {
+export const FestivalsScreen = memo(function FestivalsScreen(): ReactElement {
   const t = useWords();
   const today = useToday();
   const calendar = useCalendar();
@@ -126,7 +126,7 @@ export function FestivalsScreen(): ReactElement {
         onChange={setFilter}
       />
       {isPolar(calendar.place) && <Notice message={t.calendar.polar} />}
-      <AfterFirstPaint>
+      <BelowTheFold>
         {list()}
         <Card>
           <LinkRow
@@ -136,7 +136,7 @@ export function FestivalsScreen(): ReactElement {
             onPress={() => openRoute('/chhath')}
           />
         </Card>
-      </AfterFirstPaint>
+      </BelowTheFold>
     </PlacePage>
   );
-}
+});

@@ -1,14 +1,14 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { QualityChip } from '@/components/day/QualityChip';
-import { Hero, HeroFact } from '@/components/ui/Hero';
+import { Hero, HeroFact, type HeroFactProps, type HeroTint } from '@/components/ui/Hero';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { istDateAt, type SolarDay } from '@/lib/engine';
-import { answer, answerReason, duration, stretchNames, time, timeRange } from '@/lib/i18n';
-import { longestClearDaytime } from '@/lib/rules';
+import { answer, answerReason, duration, stretchNames, time, timeRange, type Words } from '@/lib/i18n';
+import { longestClearDaytime, type Verdict } from '@/lib/rules';
 import { useWords } from '@/lib/store/settings';
 import { useVerdict } from '@/lib/store/sky';
 import { ClearWindowBell, ClearWindowRow } from './ClearWindowRow';
@@ -41,57 +41,66 @@ function Explained({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+const INFO_MARK = <Icon name="information-circle-outline" color="on-hero-quiet" />;
+
+type Parts = { tint: HeroTint; fact: HeroFactProps; footer: ReactNode };
+
 /** Is now good, until when, and when is the next clear window. */
-export function NowAnswer(): ReactElement {
-  const t = useWords();
-  const { value: verdict, problem } = useVerdict();
-  if (!verdict) return <Notice isProblem message={t.app.problems[problem]} />;
+function partsOfVerdict(t: Words, verdict: Verdict): Parts {
   const { quality, current, nextClear, firstAfterSunrise } = verdict;
   const today = istDateAt(current.start);
-  const badge = (
-    <View className="flex-row items-center gap-2">
-      <QualityChip quality={quality} isOnHero />
-      <Icon name="information-circle-outline" color="on-hero-quiet" />
-    </View>
-  );
-  return (
-    <Hero tint={quality}>
-      <Explained>
-        <HeroFact
-          kicker={t.muhurat.nowAt(time(t, current.start))}
-          badge={badge}
-          headline={answer(t, verdict)}
-          details={[`${t.muhurat.left(duration(t, current))} · ${answerReason(t, verdict)}`]}
-        />
-      </Explained>
-      <ClearWindowRow isOnHero label={t.muhurat.nextClear} clear={nextClear} dateInView={today} />
-      {firstAfterSunrise && (
-        <ClearWindowRow isOnHero label={t.muhurat.firstAfterSunrise} clear={firstAfterSunrise} dateInView={today} />
-      )}
-    </Hero>
-  );
+  return {
+    tint: quality,
+    fact: {
+      kicker: t.muhurat.nowAt(time(t, current.start)),
+      badge: (
+        <View className="flex-row items-center gap-2">
+          <QualityChip quality={quality} isOnHero />
+          {INFO_MARK}
+        </View>
+      ),
+      headline: answer(t, verdict),
+      details: [`${t.muhurat.left(duration(t, current))} · ${answerReason(t, verdict)}`],
+    },
+    footer: (
+      <>
+        <ClearWindowRow isOnHero label={t.muhurat.nextClear} clear={nextClear} dateInView={today} />
+        {firstAfterSunrise && (
+          <ClearWindowRow isOnHero label={t.muhurat.firstAfterSunrise} clear={firstAfterSunrise} dateInView={today} />
+        )}
+      </>
+    ),
+  };
 }
 
-/** Another date has no "now". */
-export function DayAnswer({ day }: { day: SolarDay }): ReactElement {
-  const t = useWords();
-  const longest = useMemo(() => longestClearDaytime(day), [day]);
-  return (
-    <Hero tint="plain">
-      <Explained>
-        <HeroFact
-          kicker={t.muhurat.longestClear}
-          badge={<Icon name="information-circle-outline" color="on-hero-quiet" />}
-          headline={timeRange(t, longest, day.date)}
-          details={[]}
-        />
-      </Explained>
+function partsOfAnotherDate(t: Words, day: SolarDay): Parts {
+  const longest = longestClearDaytime(day);
+  return {
+    tint: 'plain',
+    fact: { kicker: t.muhurat.longestClear, badge: INFO_MARK, headline: timeRange(t, longest, day.date), details: [] },
+    footer: (
       <View className="-mt-4 mb-1 ml-4 mr-1 min-h-11 flex-row items-center">
         <Text size="secondary" tone="on-hero-quiet" className="flex-1">
           {`${duration(t, longest)} · ${stretchNames(t, longest)}`}
         </Text>
         <ClearWindowBell clear={longest} isOnHero />
       </View>
+    ),
+  };
+}
+
+/** One card serves now and other dates, so that a step rewrites it instead of building another. */
+export function Answer({ day, isLive }: { day: SolarDay; isLive: boolean }): ReactElement {
+  const t = useWords();
+  const { value: verdict, problem } = useVerdict();
+  if (isLive && !verdict) return <Notice isProblem message={t.app.problems[problem]} />;
+  const { tint, fact, footer } = isLive && verdict ? partsOfVerdict(t, verdict) : partsOfAnotherDate(t, day);
+  return (
+    <Hero tint={tint}>
+      <Explained>
+        <HeroFact {...fact} />
+      </Explained>
+      {footer}
     </Hero>
   );
 }

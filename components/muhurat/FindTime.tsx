@@ -1,8 +1,9 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { TimeField } from '@/components/day/TimeField';
 import { Choices } from '@/components/ui/Choices';
 import { Text } from '@/components/ui/Text';
+import { useHeadFirst } from '@/components/ui/use-head-first';
 import { attempt, istDateAt } from '@/lib/engine';
 import { relativeDate, shownDateOf } from '@/lib/i18n';
 import { findTimes } from '@/lib/rules';
@@ -11,6 +12,8 @@ import { useLocation, useWords } from '@/lib/store/settings';
 import { ClearWindowRow } from './ClearWindowRow';
 
 const LENGTHS = [30, 45, 60, 90];
+const SCREENFUL = 4;
+const NONE: never[] = [];
 const HOUR_MODES = ['daytime', 'chosenHours'] as const;
 
 export function FindTime(): ReactElement {
@@ -21,10 +24,12 @@ export function FindTime(): ReactElement {
   const [minutes, setMinutes] = useState(LENGTHS[0]);
   const [mode, setMode] = useState<(typeof HOUR_MODES)[number]>('daytime');
   const [hours, setHours] = useState({ from: '10:00', to: '18:00' });
-  const { value: found, problem } = useMemo(
+  const { value: found = NONE, problem } = useMemo(
     () => attempt(() => findTimes(now, location, minutes, mode === 'daytime' ? mode : hours)),
     [now, location, minutes, mode, hours],
   );
+
+  const listed = useHeadFirst(found, SCREENFUL);
 
   const form = (
     <View className="gap-3 p-4 pb-2">
@@ -42,22 +47,19 @@ export function FindTime(): ReactElement {
     </View>
   );
 
+  const today = istDateAt(now);
   return (
-    <FlatList
-      data={found ?? []}
-      keyExtractor={(_, position) => String(position)}
-      renderItem={({ item }) => {
-        const date = shownDateOf(item.start);
-        return <ClearWindowRow label={relativeDate(t, date, istDateAt(now))} clear={item} dateInView={date} />;
-      }}
-      ListHeaderComponent={form}
-      ListEmptyComponent={
+    <ScrollView>
+      {form}
+      {listed.map((clear, position) => {
+        const date = shownDateOf(clear.start);
+        return <ClearWindowRow key={position} label={relativeDate(t, date, today)} clear={clear} dateInView={date} />;
+      })}
+      {listed.length === 0 && (
         <Text tone="quiet" className="px-4">
           {problem ? t.app.problems[problem] : find.none}
         </Text>
-      }
-      initialNumToRender={6}
-      windowSize={3}
-    />
+      )}
+    </ScrollView>
   );
 }

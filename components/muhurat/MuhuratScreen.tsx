@@ -4,7 +4,7 @@ import { DayBar } from '@/components/day/DayBar';
 import { PlacePage } from '@/components/day/PlacePage';
 import { RouteDay } from '@/components/day/RouteDay';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
-import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Card } from '@/components/ui/Card';
 import { Sheet } from '@/components/ui/Sheet';
 import { useIsWide } from '@/components/ui/use-is-wide';
@@ -12,7 +12,7 @@ import type { Day } from '@/lib/engine';
 import { useHasPassed, useToday } from '@/lib/store/clock';
 import { useWords } from '@/lib/store/settings';
 import { useRunningDay } from '@/lib/store/sky';
-import { DayAnswer, NowAnswer } from './Answer';
+import { Answer } from './Answer';
 import { FindTime } from './FindTime';
 import { MuhuratActions } from './MuhuratActions';
 import { LastNight, MainWindows, WindowTabs } from './WindowLists';
@@ -24,13 +24,13 @@ const DayMuhurat = memo(function DayMuhurat({ day, onFind }: { day: Day; onFind:
   // Before sunrise, "now" belongs to yesterday's night, and both dates answer from it.
   const live = running && (isToday || running.date === day.date) ? running : undefined;
   const isNight = useHasPassed(live?.sunset ?? Infinity);
-  // The long list is below the fold, so it follows the answer, dimmed while it still shows the last date.
+  // On a step, the answer changes first and the rows follow.
   const listedDay = useDeferredValue(day);
   const actions = <MuhuratActions day={listedDay} onFind={onFind} />;
   return (
     <View className="gap-3 md:flex-row md:items-start">
       <View className="gap-3 md:flex-1">
-        {live ? <NowAnswer /> : <DayAnswer day={day} />}
+        <Answer day={day} isLive={live !== undefined} />
         <Card>
           <DayBar day={live ?? day} isNight={isNight} />
         </Card>
@@ -39,13 +39,11 @@ const DayMuhurat = memo(function DayMuhurat({ day, onFind }: { day: Day; onFind:
       </View>
       <View className="gap-3 md:flex-1">
         {live && live.date !== day.date && <LastNight day={live} />}
-        <MainWindows day={day} />
-        <AfterFirstPaint>
-          <View className={listedDay === day ? 'opacity-100' : 'opacity-40'}>
-            <WindowTabs day={listedDay} />
-          </View>
+        <MainWindows day={listedDay} />
+        <BelowTheFold>
+          <WindowTabs day={listedDay} />
           {!isWide && actions}
-        </AfterFirstPaint>
+        </BelowTheFold>
       </View>
     </View>
   );
@@ -59,7 +57,7 @@ const MuhuratPage = memo(function MuhuratPage({ onFind }: { onFind: () => void }
   );
 });
 
-export function MuhuratScreen(): ReactElement {
+export const MuhuratScreen = memo(function MuhuratScreen(): ReactElement {
   const t = useWords();
   const [isFinding, setIsFinding] = useState(false);
   const find = useCallback(() => setIsFinding(true), []);
@@ -71,4 +69,4 @@ export function MuhuratScreen(): ReactElement {
       </Sheet>
     </>
   );
-}
+});

@@ -1,8 +1,8 @@
-import { Fragment, memo, type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { Card, Divider } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useGradualList } from '@/components/ui/use-gradual-list';
+import { useHeadFirst } from '@/components/ui/use-head-first';
 import type { SolarDay } from '@/lib/engine';
 import { longDate, shownDateOf, time } from '@/lib/i18n';
 import { dayWindows, type TimeWindow, type WindowKind } from '@/lib/rules';
@@ -56,52 +56,66 @@ function KindTabs({ kind, onChange }: { kind: ListedKind; onChange: (kind: Liste
   );
 }
 
+/** `previousOn` is the date on which the row above starts. */
+type Row = { day: SolarDay; window: TimeWindow; windowsOfDay: TimeWindow[]; previousOn: string };
+
+const DividedRow = memo(function DividedRow({ day, window, windowsOfDay, previousOn }: Row): ReactElement {
+  const t = useWords();
+  const startsOn = shownDateOf(window.start);
+  return (
+    <>
+      {window.start === day.sunrise && <Divider label={t.muhurat.day} />}
+      {window.start === day.sunset && <Divider label={t.muhurat.night} />}
+      {startsOn > previousOn && <Divider label={longDate(t, startsOn)} />}
+      <WindowRow isUnderDividers={startsOn >= previousOn} date={day.date} window={window} windowsOfDay={windowsOfDay} />
+    </>
+  );
+});
+
 type ListProps = {
   day: SolarDay;
+  title?: string;
   /** The date that the first row is taken to be on. */
-  dateInView: string;
+  dateInView?: string;
   /** Rows that end by then are left out. */
   after?: number;
 };
 
-function Rows({ day, kind, dateInView, after = -Infinity }: ListProps & { kind: ListedKind }): ReactElement[] {
-  const t = useWords();
-  const windows = useWindows(day);
-  const all = windows.filter((window) => window.kind === kind && window.end > after);
-  const rows = useGradualList(all, SCREENFUL, kind);
-  return rows.map((window, i) => {
-    const startsOn = shownDateOf(window.start);
-    const previousOn = i === 0 ? dateInView : shownDateOf(rows[i - 1].start);
-    return (
-      <Fragment key={window.ordinal}>
-        {window.start === day.sunrise && <Divider label={t.muhurat.day} />}
-        {window.start === day.sunset && <Divider label={t.muhurat.night} />}
-        {startsOn > previousOn && <Divider label={longDate(t, startsOn)} />}
-        <WindowRow isUnderDividers={startsOn >= previousOn} date={day.date} window={window} windowsOfDay={windows} />
-      </Fragment>
-    );
-  });
-}
-
-function TabbedRows({ title, ...list }: ListProps & { title?: string }): ReactElement {
+export const WindowTabs = memo(function WindowTabs({
+  day,
+  title,
+  dateInView = day.date,
+  after = -Infinity,
+}: ListProps): ReactElement {
   const [kind, setKind] = useState<ListedKind>('choghadiya');
+  const windowsOfDay = useWindows(day);
+  const rows = useMemo(
+    () =>
+      windowsOfDay
+        .filter((window) => window.kind === kind && window.end > after)
+        .map((window, i, all): Row => ({
+          day,
+          window,
+          windowsOfDay,
+          previousOn: i === 0 ? dateInView : shownDateOf(all[i - 1].start),
+        })),
+    [day, windowsOfDay, kind, after, dateInView],
+  );
   return (
     <Card title={title}>
       <KindTabs kind={kind} onChange={setKind} />
-      <Rows {...list} kind={kind} />
+      {useHeadFirst(rows, SCREENFUL).map((row, position) => (
+        <DividedRow key={position} {...row} />
+      ))}
     </Card>
   );
-}
-
-export const WindowTabs = memo(function WindowTabs({ day }: { day: SolarDay }): ReactElement {
-  return <TabbedRows day={day} dateInView={day.date} />;
 });
 
 /** What is left of yesterday's night. */
-export function LastNight({ day }: { day: SolarDay }): ReactElement {
+export const LastNight = memo(function LastNight({ day }: { day: SolarDay }): ReactElement {
   const t = useWords();
   const windows = useWindows(day);
   const lastEnded = useClock(({ now }) => Math.max(...windows.map(({ end }) => (end <= now ? end : -Infinity))));
   const title = t.muhurat.lastNight(t.dates.weekdays[day.weekday], time(t, day.nextSunrise));
-  return <TabbedRows title={title} day={day} dateInView={useToday()} after={lastEnded} />;
-}
+  return <WindowTabs title={title} day={day} dateInView={useToday()} after={lastEnded} />;
+});

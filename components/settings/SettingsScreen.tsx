@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { LanguageChoice } from '@/components/ui/LanguageChoice';
 import { PlaceSheet } from '@/components/day/PlaceChip';
-import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
@@ -69,7 +69,7 @@ function About(): ReactElement {
   );
 }
 
-export function SettingsScreen(): ReactElement {
+export const SettingsScreen = memo(function SettingsScreen(): ReactElement {
   const t = useWords();
   return (
     <Screen title={t.app.tabs.settings}>
@@ -79,12 +79,12 @@ export function SettingsScreen(): ReactElement {
         </View>
       </Card>
       <PlaceSetting />
-      <ReminderSwitches />
-      <AfterFirstPaint>
+      <BelowTheFold>
+        <ReminderSwitches />
         <UpcomingReminders />
         <CalendarRefresh />
         <About />
-      </AfterFirstPaint>
+      </BelowTheFold>
     </Screen>
   );
-}
+});

@@ -1,16 +1,18 @@
 import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-devanagari/400Regular';
 import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { useFonts } from 'expo-font';
+import { loadAsync } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openRoute } from '@/components/ui/navigation';
 import { TAB_CLEARANCE } from '@/components/ui/Screen';
 import { Toast } from '@/components/ui/Toast';
 import { scheduler } from '@/lib/device/notifications';
-import { useSettings } from '@/lib/store/settings';
+import { isBrowser } from '@/lib/device/system';
+import { WORDS } from '@/lib/i18n';
+import { useSettings, WordsContext } from '@/lib/store/settings';
 import { useStartedApp } from '@/lib/store/start';
 import { FONTS } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/use-palette';
@@ -51,8 +53,20 @@ function Routes(): ReactElement {
   );
 }
 
+function InChosenLanguage({ children }: { children: ReactNode }): ReactElement {
+  return <WordsContext value={useSettings(({ language }) => WORDS[language])}>{children}</WordsContext>;
+}
+
+// Started as the module loads, so that the files arrive while the router is setting up.
+const fontsLoading = loadAsync(FONT_FILES).catch(() => {});
+// A browser redraws text when its font arrives, and a phone does not.
+const fontsReady = isBrowser ? Promise.resolve() : fontsLoading;
+
 export function AppStack(): ReactElement | null {
-  const [hasFonts, fontError] = useFonts(FONT_FILES);
-  const isStarted = useStartedApp();
-  return isStarted && (hasFonts || fontError) ? <Routes /> : null;
+  if (!useStartedApp(fontsReady)) return null;
+  return (
+    <InChosenLanguage>
+      <Routes />
+    </InChosenLanguage>
+  );
 }

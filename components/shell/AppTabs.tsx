@@ -11,7 +11,7 @@ function TabScene({ children }: { children: ReactNode }): ReactElement {
   return <Activity mode={isSelected ? 'visible' : 'hidden'}>{children}</Activity>;
 }
 
-const SCREEN_OPTIONS = { headerShown: false, lazy: false };
+const SCREEN_OPTIONS = { headerShown: false };
 
 export function AppTabs(): ReactElement {
   return (

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { PlacePage } from '@/components/day/PlacePage';
-import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Notice } from '@/components/ui/Notice';
 import { useToday } from '@/lib/store/clock';
 import { useWords } from '@/lib/store/settings';
@@ -10,7 +10,7 @@ import { NowCard } from './NowCard';
 import { TithiHero } from './TithiHero';
 import { TomorrowCard } from './TomorrowCard';
 
-export function TodayScreen(): ReactElement {
+export const TodayScreen = memo(function TodayScreen(): ReactElement {
   const t = useWords();
   const { value: day, problem } = useDay(useToday());
   return (
@@ -19,15 +19,15 @@ export function TodayScreen(): ReactElement {
         <>
           <TithiHero day={day} />
           <NowCard day={day} />
-          <AfterFirstPaint>
+          <BelowTheFold>
             <TomorrowCard today={day.date} />
             <NearEkadashi today={day.date} />
             <ComingUp today={day.date} />
-          </AfterFirstPaint>
+          </BelowTheFold>
         </>
       ) : (
         <Notice isProblem message={t.app.problems[problem]} />
       )}
     </PlacePage>
   );
-}
+});

@@ -8,7 +8,9 @@ const TOP_LEFT = { x: 0, y: 0 };
 const BOTTOM_RIGHT = { x: 1, y: 1 };
 const ROUNDED = { borderRadius: 12 };
 
-export function Hero({ tint, children }: { tint: keyof typeof HERO_GRADIENTS; children: ReactNode }): ReactElement {
+export type HeroTint = keyof typeof HERO_GRADIENTS;
+
+export function Hero({ tint, children }: { tint: HeroTint; children: ReactNode }): ReactElement {
   return (
     <LinearGradient colors={HERO_GRADIENTS[tint]} start={TOP_LEFT} end={BOTTOM_RIGHT} style={ROUNDED}>
       {children}
@@ -16,10 +18,10 @@ export function Hero({ tint, children }: { tint: keyof typeof HERO_GRADIENTS; ch
   );
 }
 
-type FactProps = { kicker: string; badge?: ReactNode; headline: string; details: string[] };
+export type HeroFactProps = { kicker: string; badge?: ReactNode; headline: string; details: string[] };
 
 /** A small kicker, one large fact, and quiet detail. */
-export function HeroFact({ kicker, badge, headline, details }: FactProps): ReactElement {
+export function HeroFact({ kicker, badge, headline, details }: HeroFactProps): ReactElement {
   return (
     <View className="gap-0.5 p-4">
       <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -37,24 +37,26 @@ const prefsFrom = (prefOf: (type: ReminderType) => ReminderPrefs[ReminderType]):
 export const locationOf = ({ gpsLocation, locationId }: Settings): Location =>
   gpsLocation?.id === locationId ? gpsLocation : (cityById(locationId) ?? DEFAULT_CITY);
 
+export const DEFAULT_SETTINGS: Settings = {
+  language: 'en',
+  locationId: DEFAULT_CITY.id,
+  gpsLocation: null,
+  hasChosenPlace: false,
+  // Nothing fires until the user asks: the muhurat switch only lets their own bells ring.
+  reminderPrefs: prefsFrom((type) => ({ enabled: type === 'muhurat', time: '06:00' })),
+  bellLeadMinutes: 0,
+  lastCalendarRefresh: null,
+};
+
+const phoneLanguage = (): Language => (prefersHindi() ? 'hi' : 'en');
+
 export const SETTINGS: Format<Settings> = {
   name: 'settings',
-
-  empty: () => ({
-    language: prefersHindi() ? 'hi' : 'en',
-    locationId: DEFAULT_CITY.id,
-    gpsLocation: null,
-    hasChosenPlace: false,
-    // Nothing fires until the user asks: the muhurat switch only lets their own bells ring.
-    reminderPrefs: prefsFrom((type) => ({ enabled: type === 'muhurat', time: '06:00' })),
-    bellLeadMinutes: 0,
-    lastCalendarRefresh: null,
-  }),
+  empty: () => ({ ...DEFAULT_SETTINGS, language: phoneLanguage() }),
 
   read(data, { field, fields }) {
     const stored = fields(data);
     const prefs = fields(stored.reminderPrefs);
-    const empty = SETTINGS.empty();
     const gpsLocation = field<Location | null>(gpsLocationSchema, stored.gpsLocation, null);
     const knownId = v.pipe(
       v.string(),
@@ -62,13 +64,13 @@ export const SETTINGS: Format<Settings> = {
     );
     const locationId = field<string | null>(knownId, stored.locationId, null);
     return {
-      language: field(v.picklist(LANGUAGES), stored.language, empty.language),
-      locationId: locationId ?? empty.locationId,
+      language: field<Language | null>(v.picklist(LANGUAGES), stored.language, null) ?? phoneLanguage(),
+      locationId: locationId ?? DEFAULT_SETTINGS.locationId,
       gpsLocation,
       // A lost place is asked for again, as another city's times would look right and be wrong.
       hasChosenPlace: field(v.boolean(), stored.hasChosenPlace, false) && locationId !== null,
-      reminderPrefs: prefsFrom((type) => field(prefSchema, prefs[type], empty.reminderPrefs[type])),
-      bellLeadMinutes: field(v.picklist(LEAD_MINUTES), stored.bellLeadMinutes, empty.bellLeadMinutes),
+      reminderPrefs: prefsFrom((type) => field(prefSchema, prefs[type], DEFAULT_SETTINGS.reminderPrefs[type])),
+      bellLeadMinutes: field(v.picklist(LEAD_MINUTES), stored.bellLeadMinutes, DEFAULT_SETTINGS.bellLeadMinutes),
       lastCalendarRefresh: field(v.nullable(instantSchema), stored.lastCalendarRefresh, null),
     };
   },

@@ -22,15 +22,11 @@ let syncTimer: ReturnType<typeof setTimeout> | undefined;
 function syncSoon(): void {
   clearTimeout(syncTimer);
   syncTimer = setTimeout(() => {
+    const t = currentWords();
+    describePage(t.language, t.app.name.join(' '));
     void syncReminders();
     void redrawWidgets(useSettings.getState(), useFeed.getState().remote);
   }, SYNC_DELAY);
-}
-
-function onSettingsChange(): void {
-  const t = currentWords();
-  describePage(t.language, t.app.name.join(' '));
-  syncSoon();
 }
 
 function onTick({ now }: { now: number }, before: { now: number }): void {
@@ -58,11 +54,11 @@ export async function startApp(): Promise<() => void> {
     ),
   ]);
   startClock();
-  onSettingsChange();
+  syncSoon();
 
   const stops = [
     ...stopSaving,
-    useSettings.subscribe(onSettingsChange),
+    useSettings.subscribe(syncSoon),
     useFeed.subscribe((feed, before) => feed.remote !== before.remote && syncSoon()),
     useClock.subscribe(onTick),
     onForeground(() => {
@@ -77,12 +73,12 @@ export async function startApp(): Promise<() => void> {
   return () => stops.forEach((stop) => stop());
 }
 
-export function useStartedApp(): boolean {
+export function useStartedApp(alsoAwaited: Promise<unknown>): boolean {
   const [isStarted, setIsStarted] = useState(false);
   useEffect(() => {
     const starting = startApp();
-    void starting.then(() => setIsStarted(true));
+    void Promise.all([starting, alsoAwaited]).then(() => setIsStarted(true));
     return () => void starting.then((stop) => stop());
-  }, []);
+  }, [alsoAwaited]);
   return isStarted;
 }
