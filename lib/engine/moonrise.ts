@@ -1,3 +1,4 @@
+import { HOUR } from './civil-time';
 import { daysAfter, type Epoch, instantAfter } from './epoch';
 import { type Bearing, bearingOf, crossesHorizon, type Horizon, TURN, withinHalfTurn } from './horizon';
 import { RADIANS_PER_DEGREE } from './longitudes';
@@ -46,7 +47,13 @@ export function moonriseDuring(day: SolarDay, epoch: Epoch, horizon: Horizon, lo
     const days = early - (pastEarly * (late - early)) / (pastLate - pastEarly);
     const bearing = bearingAt(days);
     const past = pastRising(days, bearing);
-    if (Math.abs(past) < SETTLED || i === MOST_STEPS) return crossesHorizon(bearing) ? instantAfter(epoch, days) : null;
+    if (Math.abs(past) < SETTLED || i === MOST_STEPS) {
+      const instant = instantAfter(epoch, days);
+      // A Moon that stayed up or down this time round may still rise on the next.
+      return crossesHorizon(bearing)
+        ? instant
+        : moonriseDuring({ ...day, sunrise: instant + HOUR }, epoch, horizon, longitude);
+    }
     if (past < 0) {
       early = days;
       pastEarly = past;
