@@ -24,6 +24,7 @@ export const calendar = {
     nishita: 'Nishita',
     sunset: 'Sunset',
     sunrise: 'Sunrise',
+    bhadraEnd: 'Bhadra ends',
   } satisfies Record<KeyMoment, string>,
   photograph: 'Representative historical image',
   illustration: 'Illustration',

@@ -18,7 +18,7 @@ import {
 export type ObservanceType = 'vrat' | 'festival' | 'chhath';
 
 /** The time of day that people observing it need to know. */
-export type KeyMoment = 'moonrise' | 'pradosh' | 'nishita' | 'sunset' | 'sunrise';
+export type KeyMoment = 'moonrise' | 'pradosh' | 'nishita' | 'sunset' | 'sunrise' | 'bhadraEnd';
 
 export type TithiRule = {
   /** Amanta, from Chaitra. A rule without one recurs in every month, adhik included. */
@@ -97,7 +97,7 @@ export const LUNAR_FESTIVALS = {
   'mauni-amavasya': { ...krishna(PAUSH, 15), on: atSunrise },
   'vasant-panchami': { ...shukla(MAGH, 5), on: begunBy(0.4) },
   'maha-shivaratri': { ...krishna(MAGH, 14), ...inNishita },
-  'holika-dahan': { ...holika, moment: 'pradosh' },
+  'holika-dahan': { ...holika, moment: 'bhadraEnd' },
   holi: { ...holika, shift: 1 },
 } satisfies Record<string, TithiRule>;
 

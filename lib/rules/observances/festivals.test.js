@@ -1,8 +1,10 @@
+import { computeDay } from '@/lib/engine';
 import { clock, NEW_DELHI, PATNA, TROMSO } from '@/tests/support/examples';
 import {
   chhathIn,
   festivalsIn,
   isCovered,
+  keyTimeOf,
   nextChhathYear,
   observanceById,
   observancesBetween,
@@ -90,6 +92,13 @@ test('every year of 1900–2100 has each festival once, through adhik and kshaya
 
 test('Ganga Dussehra keeps to an adhik Jyeshtha', () => {
   expect(festivalsIn(2026).find(({ key }) => key === 'ganga-dussehra').date).toMatch(/^2026-05-2/);
+});
+
+test('Holika Dahan gives the end of Bhadra, which is that night’s Vishti karan', () => {
+  const { karan } = computeDay('2027-03-21', NEW_DELHI);
+  const vishti = karan.following.find(({ index }) => index === 29);
+  const keyTime = keyTimeOf(observanceById('2027-03-21_holika-dahan', DELHI), NEW_DELHI);
+  expect(keyTime).toEqual({ moment: 'bhadraEnd', start: expect.closeTo(vishti.endsAt, -3) });
 });
 
 test('a lunar month has each recurring vrat, an adhik one too', () => {

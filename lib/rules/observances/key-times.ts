@@ -7,7 +7,9 @@ import type { Occurrence } from './occurrence';
 export type KeyTime = { moment: KeyMoment; start: number; end?: number };
 
 /** The moment that an observance turns on, for a city. Null if it has none, or the sky does not oblige. */
-export function keyTimeOf({ moment, date }: Occurrence, place: Place): KeyTime | null {
+export function keyTimeOf({ moment, date, tithi }: Occurrence, place: Place): KeyTime | null {
+  // Pradosh would mislead for Holika Dahan, as it often falls in Bhadra, the first half of Purnima.
+  if (moment === 'bhadraEnd') return tithi ? { moment, start: tithi.halfway } : null;
   const day = moment && attempt(() => dayOf(dayNumberOf(date), place)).value;
   if (!moment || !day) return null;
   if (moment === 'pradosh') return { moment, ...pradosh(day) };
