@@ -14,7 +14,7 @@ const widget: WithAndroidWidgetsParams = {
       name: 'Panchang',
       label: 'Panchang · पंचांग',
       minWidth: '110dp',
-      minHeight: '110dp',
+      minHeight: '90dp',
       targetCellWidth: 4,
       targetCellHeight: 2,
       resizeMode: 'horizontal|vertical',

@@ -21,6 +21,10 @@ test('in Rahukaal it says to wait, notes the overlap, and changes by itself', as
 test('a minute’s tick changes only the answer’s words and the marker', async ({ page, open }) => {
   await open('/muhurat', '2027-01-07 14:00');
   await sees(page, 'Find a time');
+  // The other tabs are drawn in the first seconds.
+  await page.clock.runFor(5000);
+  for (const text of ['Amavasya', 'Vrats', 'City or location'])
+    await expect(page.getByText(text).first()).toBeAttached();
   await page.evaluate(() => {
     window.changed = new Set();
     const note = (records) => records.forEach(({ target }) => window.changed.add(target.tagName ?? target.data));

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { attempt, checkDate } from '@/lib/engine';
 
 /** Raise it with any change to a stored shape, and migrate the older ones in `decode`. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export type Schema<T> = v.GenericSchema<unknown, T>;
 

@@ -6,16 +6,16 @@ import { type ColorName, FONTS, type Palette } from '@/lib/theme/tokens';
 import type { DaySnapshot, Snapshot } from './snapshot';
 
 /** It names no date, so that it opens the day on which it is tapped. */
-export const WIDGET_LINK = 'panchangmuhurat://panchang';
+const WIDGET_LINK = 'panchangmuhurat://panchang';
 
-export type WidgetSize = 'small' | 'medium' | 'large';
+type WidgetSize = 'small' | 'medium' | 'large';
 type Line = { text: string; size: number; color: ColorName; isStrong?: true };
 
 /** A line of this font is about 1.35 times its size. */
 const heightOf = (lines: Line[]): number => lines.reduce((sum, { size }) => sum + size * 1.35, 0);
 
 /** In dp. Each size starts where its lines fit. */
-export const sizeOf = ({ width, height }: { width: number; height: number }): WidgetSize =>
+const sizeOf = ({ width, height }: { width: number; height: number }): WidgetSize =>
   width < 200 ? 'small' : height < 190 ? 'medium' : 'large';
 
 function linesOf(day: DaySnapshot, size: WidgetSize): Line[] {

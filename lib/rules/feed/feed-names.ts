@@ -60,7 +60,7 @@ const GENERIC: Record<string, ObservanceKey[]> = {
 
 /** Spacing and a closing "vrat" or "puja" make no difference. */
 export const normalizedName = (name: string): string =>
-  foldText(name.replace(/\*.*/, ''))
+  foldText(name)
     .replace(/ (vrat|puja|pooja)$/, '')
     .replace(/ /g, '') || name.trim().toLowerCase();
 

@@ -29,6 +29,8 @@ const LONGEST_DESCRIPTION = 1000;
 
 const RELIGIOUS_TYPE = /^$|religio|festival|hindu|vrat|fast|chhath|व्रत|पर्व|त्योहार/;
 const VRAT_TYPE = /vrat|\bfast|व्रत/;
+/** As in "Rama Navami *Smarta". */
+const FOOTNOTE = / \*\w+$/;
 /** "Kartika, Krishna Amavasya" or "day before Makara Sankranti" says when, not what. */
 const BARE_DATE_RULE =
   /^(\S+,? (shukla|krishna) \S+$|fixed day|first day of|based on|day (before|after)|(observed )?on \S+ sankranti|sun in )/i;
@@ -44,7 +46,7 @@ export function identityOf(name: string): string {
 }
 
 function readEntry(entry: FeedEntry, updatedAt: string): Observance | 'bad' | 'ambiguous' | 'not-ours' {
-  const name = tidy(entry.name).replace(/ ?\*.*/, '');
+  const name = tidy(entry.name).replace(FOOTNOTE, '');
   const date = readDate(tidy(entry.date));
   if (date === 'ambiguous') return date;
   if (!date || !name || name.length > LONGEST_NAME) return 'bad';

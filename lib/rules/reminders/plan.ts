@@ -11,7 +11,7 @@ import {
 } from './candidates';
 import { isDaily, isWanted, type ReminderChoice, reminderKey, REMINDER_TYPES } from './preferences';
 
-export const PLAN_DAYS = 30;
+const PLAN_DAYS = 30;
 
 export type PlanInput = ReminderSettings & {
   now: number;
