@@ -34,6 +34,8 @@ const config: Config = {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- its type file is not a module
   presets: [require('nativewind/preset')],
+  // Dark follows the system through the variables below. Under 'media', NativeWind's web development build throws.
+  darkMode: (process.env.NATIVEWIND_OS ?? 'web') === 'web' ? 'class' : 'media',
   corePlugins: Object.fromEntries(STYLE_EVERY_ELEMENT.map((name) => [name, false])),
   theme: {
     colors: { ...colors, ...VEILS, transparent: 'transparent' },
