@@ -24,16 +24,15 @@ const DayMuhurat = memo(function DayMuhurat({ day, onFind }: { day: Day; onFind:
   // Before sunrise, "now" belongs to yesterday's night, and both dates answer from it.
   const live = running && (isToday || running.date === day.date) ? running : undefined;
   const isNight = useHasPassed(live?.sunset ?? Infinity);
-  // On a step, the answer changes first and the rows follow.
+  // On a step, the answer changes first, and the bar and rows follow.
   const listedDay = useDeferredValue(day);
+  const bar = useDeferredValue(<DayBar day={live ?? day} isNight={isNight} />);
   const actions = <MuhuratActions day={listedDay} onFind={onFind} />;
   return (
     <View className="gap-3 md:flex-row md:items-start">
       <View className="gap-3 md:flex-1">
         <Answer day={day} isLive={live !== undefined} />
-        <Card>
-          <DayBar day={live ?? day} isNight={isNight} />
-        </Card>
+        <Card>{bar}</Card>
         <PermissionNotice />
         {isWide && actions}
       </View>
