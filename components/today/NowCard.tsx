@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { openRoute } from '@/components/ui/navigation';
 import type { Day } from '@/lib/engine';
-import { answer, answerReason } from '@/lib/i18n';
+import { answer, runningPeriod } from '@/lib/i18n';
 import { useWords } from '@/lib/store/settings';
 import { useVerdict } from '@/lib/store/sky';
 
@@ -17,7 +17,7 @@ function OneLineAnswer(): ReactElement | null {
     <LinkRow
       isFirst
       title={answer(t, verdict)}
-      details={[answerReason(t, verdict)]}
+      details={[runningPeriod(t, verdict)]}
       badge={<QualityChip quality={verdict.quality} />}
       onPress={() => openRoute('/muhurat')}
     />

@@ -34,11 +34,14 @@ export const stretchNames = (t: Words, stretch: Stretch): string => windowNames(
 export const answer = (t: Words, verdict: Verdict): string =>
   t.muhurat.answers[verdict.quality](time(t, verdict.until, istDateAt(verdict.current.start)));
 
-/** "Rahukaal, then Kaal Choghadiya" */
-export const answerReason = (t: Words, verdict: Verdict): string =>
-  reasonNames(verdict.current)
-    .map((name) => fullWindowName(t, name))
-    .join(t.muhurat.then);
+export const runningPeriod = (t: Words, verdict: Verdict): string => fullWindowName(t, reasonNames(verdict.current)[0]);
+
+/** "Rahukaal, then Kaal Choghadiya", or "Yamaganda, then Kaal, Gulika, Rahukaal". */
+export function answerReason(t: Words, verdict: Verdict): string {
+  const later = reasonNames(verdict.current).slice(1);
+  const then = later.length === 1 ? fullWindowName(t, later[0]) : windowNames(t, later);
+  return runningPeriod(t, verdict) + (then && t.muhurat.then + then);
+}
 
 /** "Yamaganda until 12:25 PM" */
 export function overlapNote(t: Words, { period, covers, start, end }: Overlap): string {

@@ -40,6 +40,15 @@ describe('the answer', () => {
     sees(/^Neutral until/);
   });
 
+  test('is up to date on a tab that was drawn earlier, and names each period still to pass', async () => {
+    await openApp('/', '2027-01-05 20:00');
+    await wait(5000);
+    await returnToApp('2027-01-06 09:00');
+    ['Best to wait until 3:03 PM', 'Yamaganda'].forEach(sees);
+    await press('tab', 'Muhurat');
+    ['Today · Wed 6 Jan', '6 h 3 min left · Yamaganda, then Kaal, Gulika, Rahukaal, Udveg'].forEach(sees);
+  });
+
   test('before sunrise lists what is left of last night first', async () => {
     await openApp('/muhurat', '2026-12-22 01:00');
     ['Monday night, until sunrise 7:10 AM', 'First after sunrise'].forEach(sees);
