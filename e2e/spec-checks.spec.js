@@ -1,4 +1,4 @@
-// The specification's acceptance checks that a browser can show: all but the widget's.
+// The numbered acceptance checks that a browser can show: all but the widget's.
 import { expect } from '@playwright/test';
 import { ist } from '../tests/support/examples';
 import { FEED_URL, jumpTo, press, sees, shown, test, watchNotifications } from './app';

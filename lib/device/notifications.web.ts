@@ -1,4 +1,4 @@
-// A page cannot hand a reminder to the system, so these ring only while it is open.
+// A page cannot hand a reminder to the system, so these ring only while it is open. Phone browsers show none.
 import { MINUTE } from '@/lib/engine';
 import type { Permission, ReminderNotice, ReminderScheduler } from './reminder-scheduler';
 

@@ -1,4 +1,4 @@
-// The specification's acceptance checks, on the real routes. Check 10 is in widget-tap.android.test.js.
+// The numbered acceptance checks, on the real routes. Check 10 is in widget-tap.android.test.js.
 import { Linking } from 'react-native';
 import { fetchCalendar } from '@/lib/device/calendar-feed';
 import { FeedError } from '@/lib/rules';

@@ -27,7 +27,7 @@ export const reminders = {
   enableInBrowser: 'Enable in settings: allow notifications for this site in your browser.',
   battery: 'Battery saving and background limits can delay reminders and the widget. Let this app run unrestricted.',
   openSettings: 'Open system settings',
-  browserOnly: 'In a browser, reminders ring only while this page is open.',
+  browserOnly: 'In a browser, reminders ring only on a computer, while this page is open.',
   outcomes: {
     set: (when: string): string => `Reminder set for ${when}.`,
     kept: (when: string): string =>
