@@ -12,7 +12,7 @@ export function useRouteDate(): [string, (date: string) => void] {
   const inLink = String(useLocalSearchParams<{ date?: string }>().date ?? '').trim();
   const [state, setState] = useState({ inLink, shown: inLink });
   if (state.inLink !== inLink) setState({ inLink, shown: inLink });
-  const shown = state.inLink === inLink ? state.shown : inLink;
+  const { shown } = state;
 
   useEffect(() => {
     if (shown === inLink) return undefined;

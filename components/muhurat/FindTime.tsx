@@ -13,7 +13,6 @@ import { ClearWindowRow } from './ClearWindowRow';
 
 const LENGTHS = [30, 45, 60, 90];
 const SCREENFUL = 4;
-const NONE: never[] = [];
 const HOUR_MODES = ['daytime', 'chosenHours'] as const;
 
 export function FindTime(): ReactElement {
@@ -24,7 +23,7 @@ export function FindTime(): ReactElement {
   const [minutes, setMinutes] = useState(LENGTHS[0]);
   const [mode, setMode] = useState<(typeof HOUR_MODES)[number]>('daytime');
   const [hours, setHours] = useState({ from: '10:00', to: '18:00' });
-  const { value: found = NONE, problem } = useMemo(
+  const { value: found, problem } = useMemo(
     () => attempt(() => findTimes(now, location, minutes, mode === 'daytime' ? mode : hours)),
     [now, location, minutes, mode, hours],
   );

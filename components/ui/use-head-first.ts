@@ -3,7 +3,7 @@ import { useDeferredValue, useMemo } from 'react';
 const NONE: never[] = [];
 
 /** When a list changes, its first screenful changes at once and the rest follows. `items` must be memoised. */
-export function useHeadFirst<Item>(items: Item[], screenful: number): Item[] {
+export function useHeadFirst<Item>(items: Item[] = NONE, screenful: number): Item[] {
   const lagging = useDeferredValue<Item[]>(items, NONE);
   return useMemo(
     () =>

@@ -16,7 +16,7 @@ export const LAST_DATE = '2100-12-31';
 export type Span = { start: number; end: number };
 
 const DATE_SHAPE = /^\d{4}-\d\d-\d\d$/;
-const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
+export const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
 
 export function dateOf(dayNumber: number): string {
   const utc = new Date(dayNumber * DAY);

@@ -8,6 +8,7 @@ import {
   MINUTE,
   monthOf,
   type Span,
+  twoDigits,
   weekdayOf,
   yearOf,
 } from '@/lib/engine';
@@ -38,13 +39,12 @@ export function relativeDate(t: Words, date: string, today: string): string {
 }
 
 type Clock = { digits: string; period: string; date: string };
-const padded = (value: number): string => String(value).padStart(2, '0');
 
 function clockAt(t: Words, instant: number, hasSeconds: boolean): Clock {
   const shown = hasSeconds ? instant : nearestMinute(instant);
   const ist = new Date(shown + IST_OFFSET);
   const hour = ist.getUTCHours();
-  const digits = `${hour % 12 || 12}:${padded(ist.getUTCMinutes())}${hasSeconds ? `:${padded(ist.getUTCSeconds())}` : ''}`;
+  const digits = `${hour % 12 || 12}:${twoDigits(ist.getUTCMinutes())}${hasSeconds ? `:${twoDigits(ist.getUTCSeconds())}` : ''}`;
   return { digits, period: t.dates.periodOf(hour), date: istDateAt(shown) };
 }
 

@@ -16,12 +16,13 @@ import { useSettings } from './settings';
 export const useReminders = create<SavedReminders>(() => REMINDERS.empty());
 export const usePermission = create<{ permission: Permission }>(() => ({ permission: 'undetermined' }));
 
+export const useIsAllowed = (): boolean => usePermission(({ permission }) => permission === 'granted');
 export const useIsDenied = (): boolean => usePermission(({ permission }) => permission === 'denied');
 
 /** A bell looks set only if it will ring. */
 export function useIsReminderOn(ref: ReminderRef): boolean {
   const prefs = useSettings((settings) => settings.reminderPrefs);
-  const isAllowed = usePermission(({ permission }) => permission === 'granted');
+  const isAllowed = useIsAllowed();
   return useReminders(({ choices }) => isWanted(ref, prefs, choices)) && isAllowed;
 }
 

@@ -3,7 +3,7 @@ import { reminderText } from '@/lib/i18n';
 import { candidateOf, isDaily, isWanted, reminderKey } from '@/lib/rules';
 import { useCalendar } from './calendar';
 import { useNow } from './clock';
-import { usePermission, useReminders } from './reminders';
+import { useIsAllowed, useReminders } from './reminders';
 import { reminderRoute } from './routes';
 import { useSettings, useWords } from './settings';
 
@@ -17,7 +17,7 @@ export function useUpcomingReminders(): UpcomingReminder[] {
   const { choices, records } = useReminders();
   const prefs = useSettings((settings) => settings.reminderPrefs);
   const leadMinutes = useSettings((settings) => settings.bellLeadMinutes);
-  const isAllowed = usePermission(({ permission }) => permission === 'granted');
+  const isAllowed = useIsAllowed();
 
   const all = useMemo(() => {
     const scheduled = records

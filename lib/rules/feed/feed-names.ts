@@ -80,6 +80,12 @@ export function keysOfName(name: string): ObservanceKey[] {
   return spellings.map((spelling) => index.get(spelling)).find(Boolean) ?? [];
 }
 
+/** Null where the name means none of ours, or could mean several. */
+export function soleKeyOf(name: string): ObservanceKey | null {
+  const keys = keysOfName(name);
+  return keys.length === 1 ? keys[0] : null;
+}
+
 /** The feed files these beside Hindu, Sikh, Jain and Buddhist days. */
 const OTHER_TRADITIONS =
   /\b(christmas|easter|good friday|maundy|palm sunday|ash wednesday|eid|id ul|bakrid|ramadan|ramzan|muharram|ashura|milad|jamat|hazarat|hazrat|shab e|islamic|parsi|nowruz|navroz|english new year|new years (day|eve)|equinox|solstice|(shortest|longest) day)\b/;

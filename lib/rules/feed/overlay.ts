@@ -1,7 +1,7 @@
 // Lays the feed's observances over the calculated ones. None of ours is ever removed.
 import { addDays, dayNumberOf } from '@/lib/engine';
 import { byDate, lastDateOf, type Occurrence } from '../observances/occurrence';
-import { keysOfName } from './feed-names';
+import { keysOfName, soleKeyOf } from './feed-names';
 import { daysApart, identityOf, type Observance, SAME_FESTIVAL_DAYS } from './remote-observances';
 
 /** An entry can move a day of Chhath, the other three of which lie up to three days further. */
@@ -32,9 +32,8 @@ function feedOnly(entries: Observance[]): Occurrence[] {
     const previous = lastListed.get(identity);
     if (previous && daysApart(previous, entry.date) <= SAME_FESTIVAL_DAYS) return [];
     lastListed.set(identity, entry.date);
-    const keys = keysOfName(entry.nameEn);
     const { id, date, type } = entry;
-    return [{ id, key: keys.length === 1 ? keys[0] : null, date, type, feed: feedFields(entry, null) }];
+    return [{ id, key: soleKeyOf(entry.nameEn), date, type, feed: feedFields(entry, null) }];
   });
 }
 

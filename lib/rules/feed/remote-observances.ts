@@ -4,7 +4,7 @@ import type { ObservanceType } from '../observances/festival-table';
 import { byDate, occurrenceId } from '../observances/occurrence';
 import { readDate } from '../read-date';
 import { FeedError } from './feed-error';
-import { isOfAnotherTradition, keysOfName, normalizedName } from './feed-names';
+import { isOfAnotherTradition, keysOfName, normalizedName, soleKeyOf } from './feed-names';
 import { type FeedEntry, MOST_FEED_ENTRIES } from './feed-shapes';
 
 export type Observance = {
@@ -40,10 +40,7 @@ const tidy = (value: unknown): string => (typeof value === 'string' ? value.repl
 export const daysApart = (a: string, b: string): number => Math.abs(dayNumberOf(a) - dayNumberOf(b));
 
 /** Our key where the name means exactly one, so that "Rakhi" and "Raksha Bandhan" are the same. */
-export function identityOf(name: string): string {
-  const keys = keysOfName(name);
-  return keys.length === 1 ? keys[0] : normalizedName(name);
-}
+export const identityOf = (name: string): string => soleKeyOf(name) ?? normalizedName(name);
 
 function readEntry(entry: FeedEntry, updatedAt: string): Observance | 'bad' | 'ambiguous' | 'not-ours' {
   const name = tidy(entry.name).replace(FOOTNOTE, '');
