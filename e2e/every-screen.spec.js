@@ -41,7 +41,7 @@ function layoutFaults() {
   while (walker.nextNode()) {
     const node = walker.currentNode;
     const element = node.parentElement;
-    if (!element.checkVisibility() || element.closest('script, noscript')) continue;
+    if (!element.checkVisibility({ visibilityProperty: true }) || element.closest('script, noscript')) continue;
     for (const { 0: word, index } of node.data.matchAll(/[^\s–-]+/g)) {
       const range = document.createRange();
       range.setStart(node, index);
@@ -62,7 +62,7 @@ function layoutFaults() {
       words.push({ word, box, layer });
     }
   }
-  for (const target of root.querySelectorAll('[role=button], [role=tab], [role=radio], div[role=switch][tabindex]')) {
+  for (const target of root.querySelectorAll('[role=button], [role=tab], [role=radio], button[role=switch]')) {
     const { width, height } = target.getBoundingClientRect();
     if (width > 0 && Math.min(width, height) < 43.5) faults.push(`small: ${target.ariaLabel ?? target.textContent}`);
   }

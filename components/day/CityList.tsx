@@ -1,5 +1,6 @@
 import { memo, type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
-import { FlatList, Pressable, TextInput, View } from 'react-native';
+import { FlatList, TextInput } from 'react-native';
+import { Pressable, View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useHeadFirst } from '@/components/ui/use-head-first';

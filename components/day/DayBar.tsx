@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/Text';
 import type { SolarDay } from '@/lib/engine';
 import { fullWindowName, time, timeRange } from '@/lib/i18n';

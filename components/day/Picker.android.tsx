@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable } from '@/components/ui/elements';
 import { useWords } from '@/lib/store/settings';
 import { nativePickerProps, pickedValue, type PickerProps } from './picker-values';
 

@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { type ReactElement, useState } from 'react';
-import { Pressable, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Pressable, View } from '@/components/ui/elements';
 import { Sheet } from '@/components/ui/Sheet';
 import { useWords } from '@/lib/store/settings';
 import { nativePickerProps, pickedValue, type PickerProps } from './picker-values';

@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useCallback, useState } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -9,13 +9,9 @@ import { choosePlace } from '@/lib/store/place';
 import { useLocation, useWords } from '@/lib/store/settings';
 import { CityList } from './CityList';
 
-export function PlaceSheet({
-  isOpen,
-  setIsOpen,
-}: {
-  isOpen: boolean;
-  setIsOpen: (isOpen: boolean) => void;
-}): ReactElement {
+type SheetProps = { isOpen: boolean; setIsOpen: (isOpen: boolean) => void; isRehearsed?: boolean };
+
+export function PlaceSheet({ isOpen, setIsOpen, isRehearsed }: SheetProps): ReactElement {
   const t = useWords();
   const choose = useCallback(
     (location: Location) => {
@@ -25,7 +21,13 @@ export function PlaceSheet({
     [setIsOpen],
   );
   return (
-    <Sheet isTall title={t.places.chooseCity} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+    <Sheet
+      isTall
+      isRehearsed={isRehearsed}
+      title={t.places.chooseCity}
+      isOpen={isOpen}
+      onClose={() => setIsOpen(false)}
+    >
       <CityList onChoose={choose} />
     </Sheet>
   );

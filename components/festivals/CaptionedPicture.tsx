@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/Text';
 import type { Occurrence } from '@/lib/rules';
 import { useWords } from '@/lib/store/settings';

@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
-import { View } from 'react-native';
 import { PlacePage } from '@/components/day/PlacePage';
 import { Card } from '@/components/ui/Card';
+import { View } from '@/components/ui/elements';
 import { FactRow } from '@/components/ui/FactRow';
 import { goBack } from '@/components/ui/navigation';
 import { Notice } from '@/components/ui/Notice';

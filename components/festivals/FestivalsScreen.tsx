@@ -1,14 +1,15 @@
 import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { DateTitle } from '@/components/day/DateStepper';
 import { PlacePage } from '@/components/day/PlacePage';
 import { ObservanceList } from '@/components/observances/ObservanceList';
 import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Choices';
+import { View } from '@/components/ui/elements';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { openRoute } from '@/components/ui/navigation';
 import { Notice } from '@/components/ui/Notice';
+import { Rehearsal } from '@/components/ui/Rehearsal';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { FIRST_DATE, LAST_DATE } from '@/lib/engine';
@@ -27,6 +28,7 @@ import { useCalendar } from '@/lib/store/calendar';
 import { useToday } from '@/lib/store/clock';
 import { useWords } from '@/lib/store/settings';
 import { Dot, MonthGrid } from './MonthGrid';
+import { ObservanceDetail } from './ObservanceDetail';
 
 const FILTERS = {
   all: (): boolean => true,
@@ -137,6 +139,7 @@ export const FestivalsScreen = memo(function FestivalsScreen(): ReactElement {
           />
         </Card>
       </BelowTheFold>
+      <Rehearsal>{occurrences[0] && <ObservanceDetail occurrence={occurrences[0]} />}</Rehearsal>
     </PlacePage>
   );
 });

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/Text';
 import { dayOfMonth } from '@/lib/engine';
 import { longDate, observanceName } from '@/lib/i18n';

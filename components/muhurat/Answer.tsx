@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { QualityChip } from '@/components/day/QualityChip';
+import { Pressable, View } from '@/components/ui/elements';
 import { Hero, HeroFact, type HeroFactProps, type HeroTint } from '@/components/ui/Hero';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';

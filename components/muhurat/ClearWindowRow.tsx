@@ -1,6 +1,6 @@
 import { memo, type ReactElement, useMemo } from 'react';
-import { View } from 'react-native';
 import { Bell } from '@/components/reminders/Bell';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/Text';
 import { duration, shortDate, shownDateOf, stretchNames, timeRange } from '@/lib/i18n';
 import { clearWindowRef, type Stretch } from '@/lib/rules';

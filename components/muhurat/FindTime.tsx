@@ -1,7 +1,8 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { TimeField } from '@/components/day/TimeField';
 import { Choices } from '@/components/ui/Choices';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/Text';
 import { useHeadFirst } from '@/components/ui/use-head-first';
 import { attempt, istDateAt } from '@/lib/engine';

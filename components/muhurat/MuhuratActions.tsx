@@ -1,12 +1,28 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Choices';
+import { View } from '@/components/ui/elements';
 import type { Day } from '@/lib/engine';
 import { LEAD_MINUTES } from '@/lib/rules';
 import { useSettings, useWords } from '@/lib/store/settings';
 import { shareDay } from '@/lib/store/share';
+
+const BellLead = memo(function BellLead(): ReactElement {
+  const t = useWords();
+  const leadMinutes = useSettings((settings) => settings.bellLeadMinutes);
+  return (
+    <Card className="p-3">
+      <Choices
+        label={t.reminders.bellsRing}
+        options={LEAD_MINUTES}
+        nameOf={(minutes) => (minutes === 0 ? t.reminders.atStart : t.reminders.before(minutes))}
+        value={leadMinutes}
+        onChange={(bellLeadMinutes) => useSettings.setState({ bellLeadMinutes })}
+      />
+    </Card>
+  );
+});
 
 export const MuhuratActions = memo(function MuhuratActions({
   day,
@@ -16,7 +32,6 @@ export const MuhuratActions = memo(function MuhuratActions({
   onFind: () => void;
 }): ReactElement {
   const t = useWords();
-  const leadMinutes = useSettings((settings) => settings.bellLeadMinutes);
   return (
     <>
       <View className="flex-row flex-wrap gap-3">
@@ -28,15 +43,7 @@ export const MuhuratActions = memo(function MuhuratActions({
           className="grow"
         />
       </View>
-      <Card className="p-3">
-        <Choices
-          label={t.reminders.bellsRing}
-          options={LEAD_MINUTES}
-          nameOf={(minutes) => (minutes === 0 ? t.reminders.atStart : t.reminders.before(minutes))}
-          value={leadMinutes}
-          onChange={(bellLeadMinutes) => useSettings.setState({ bellLeadMinutes })}
-        />
-      </Card>
+      <BellLead />
     </>
   );
 });

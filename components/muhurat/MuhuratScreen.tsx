@@ -1,11 +1,11 @@
-import { memo, type ReactElement, useCallback, useDeferredValue, useState } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement, useCallback, useState } from 'react';
 import { DayBar } from '@/components/day/DayBar';
 import { PlacePage } from '@/components/day/PlacePage';
 import { RouteDay } from '@/components/day/RouteDay';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Card } from '@/components/ui/Card';
+import { View } from '@/components/ui/elements';
 import { Sheet } from '@/components/ui/Sheet';
 import { useIsWide } from '@/components/ui/use-is-wide';
 import type { Day } from '@/lib/engine';
@@ -24,23 +24,22 @@ const DayMuhurat = memo(function DayMuhurat({ day, onFind }: { day: Day; onFind:
   // Before sunrise, "now" belongs to yesterday's night, and both dates answer from it.
   const live = running && (isToday || running.date === day.date) ? running : undefined;
   const isNight = useHasPassed(live?.sunset ?? Infinity);
-  // On a step, the answer changes first, and the bar and rows follow.
-  const listedDay = useDeferredValue(day);
-  const bar = useDeferredValue(<DayBar day={live ?? day} isNight={isNight} />);
-  const actions = <MuhuratActions day={listedDay} onFind={onFind} />;
+  const actions = <MuhuratActions day={day} onFind={onFind} />;
   return (
     <View className="gap-3 md:flex-row md:items-start">
       <View className="gap-3 md:flex-1">
         <Answer day={day} isLive={live !== undefined} />
-        <Card>{bar}</Card>
+        <Card>
+          <DayBar day={live ?? day} isNight={isNight} />
+        </Card>
         <PermissionNotice />
         {isWide && actions}
       </View>
       <View className="gap-3 md:flex-1">
         {live && live.date !== day.date && <LastNight day={live} />}
-        <MainWindows day={listedDay} />
+        <MainWindows day={day} />
         <BelowTheFold>
-          <WindowTabs day={listedDay} />
+          <WindowTabs day={day} />
           {!isWide && actions}
         </BelowTheFold>
       </View>
@@ -63,7 +62,7 @@ export const MuhuratScreen = memo(function MuhuratScreen(): ReactElement {
   return (
     <>
       <MuhuratPage onFind={find} />
-      <Sheet isTall title={t.muhurat.find.title} isOpen={isFinding} onClose={() => setIsFinding(false)}>
+      <Sheet isTall isRehearsed title={t.muhurat.find.title} isOpen={isFinding} onClose={() => setIsFinding(false)}>
         <FindTime />
       </Sheet>
     </>

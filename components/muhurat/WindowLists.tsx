@@ -1,6 +1,6 @@
 import { memo, type ReactElement, useMemo, useState } from 'react';
-import { Pressable, View } from 'react-native';
 import { Card, Divider } from '@/components/ui/Card';
+import { Pressable, View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/Text';
 import { useHeadFirst } from '@/components/ui/use-head-first';
 import type { SolarDay } from '@/lib/engine';

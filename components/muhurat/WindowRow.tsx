@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useState } from 'react';
-import { Pressable, View } from 'react-native';
 import { QualityChip } from '@/components/day/QualityChip';
 import { Bell } from '@/components/reminders/Bell';
+import { Pressable, View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { fullWindowName, overlapNote, timeRange } from '@/lib/i18n';
@@ -36,7 +36,10 @@ export const WindowRow = memo(function WindowRow({ date, window, windowsOfDay, i
 
   return (
     <View
-      className={classNames('flex-row items-center border-t border-border', phase === 'running' && 'bg-active-fill')}
+      className={classNames(
+        'flex-row items-center border-t border-border',
+        phase === 'running' && 'relative bg-active-fill',
+      )}
     >
       {phase === 'running' && <View className="absolute inset-y-0 left-0 w-1 bg-saffron" />}
       <Pressable

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
@@ -38,22 +39,24 @@ export const PanchangSections = memo(function PanchangSections({ day }: { day: D
         <ElementRow day={day} kind="karan" />
         <FactRow label={panchang.weekday} value={t.dates.weekdays[day.weekday]} />
       </Card>
-      <Card title={panchang.sunAndMoon}>
-        <FactRow label={panchang.sunrise} value={time(t, day.sunrise, day.date)} />
-        <FactRow label={panchang.sunset} value={time(t, day.sunset, day.date)} />
-        <FactRow
-          label={panchang.moonrise}
-          value={day.moonrise === null ? panchang.noMoonrise : time(t, day.moonrise, day.date)}
-        />
-      </Card>
-      <Card title={panchang.monthAndYear}>
-        <FactRow label={panchang.paksh} value={pakshName(t, day)} />
-        <FactRow label={panchang.purnimanta} value={monthName(t, day.month, 'purnimanta')} />
-        <FactRow label={panchang.amanta} value={monthName(t, day.month, 'amanta')} />
-        <FactRow label={panchang.vikram} value={String(day.samvat.vikram)} />
-        <FactRow label={panchang.shaka} value={String(day.samvat.shaka)} />
-      </Card>
-      <Button icon="time-outline" label={panchang.seeMuhurat} onPress={() => openRoute(muhuratRoute(day.date))} />
+      <BelowTheFold>
+        <Card title={panchang.sunAndMoon}>
+          <FactRow label={panchang.sunrise} value={time(t, day.sunrise, day.date)} />
+          <FactRow label={panchang.sunset} value={time(t, day.sunset, day.date)} />
+          <FactRow
+            label={panchang.moonrise}
+            value={day.moonrise === null ? panchang.noMoonrise : time(t, day.moonrise, day.date)}
+          />
+        </Card>
+        <Card title={panchang.monthAndYear}>
+          <FactRow label={panchang.paksh} value={pakshName(t, day)} />
+          <FactRow label={panchang.purnimanta} value={monthName(t, day.month, 'purnimanta')} />
+          <FactRow label={panchang.amanta} value={monthName(t, day.month, 'amanta')} />
+          <FactRow label={panchang.vikram} value={String(day.samvat.vikram)} />
+          <FactRow label={panchang.shaka} value={String(day.samvat.shaka)} />
+        </Card>
+        <Button icon="time-outline" label={panchang.seeMuhurat} onPress={() => openRoute(muhuratRoute(day.date))} />
+      </BelowTheFold>{' '}
     </>
   );
 });

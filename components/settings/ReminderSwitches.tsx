@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { TimeField } from '@/components/day/TimeField';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { Card } from '@/components/ui/Card';
+import { View } from '@/components/ui/elements';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { openSystemSettings } from '@/lib/device/system';

@@ -1,10 +1,10 @@
 import { memo, type ReactElement, useState } from 'react';
-import { View } from 'react-native';
-import { LanguageChoice } from '@/components/ui/LanguageChoice';
+import { View } from '@/components/ui/elements';
 import { PlaceSheet } from '@/components/day/PlaceChip';
 import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { LanguageChoice } from '@/components/ui/LanguageChoice';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -24,7 +24,7 @@ function PlaceSetting(): ReactElement {
   return (
     <Card title={t.settings.place}>
       <LinkRow title={placeName(t, location)} details={coordinates} onPress={() => setIsOpen(true)} />
-      <PlaceSheet isOpen={isOpen} setIsOpen={setIsOpen} />
+      <PlaceSheet isRehearsed isOpen={isOpen} setIsOpen={setIsOpen} />
     </Card>
   );
 }

@@ -2,20 +2,24 @@ import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-deva
 import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
-import { SplashScreen, Stack } from 'expo-router';
+import { SplashScreen, Stack, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
+import { Lagging } from '@/components/ui/Lagging';
 import { openRoute } from '@/components/ui/navigation';
 import { TAB_CLEARANCE } from '@/components/ui/Screen';
 import { Toast } from '@/components/ui/Toast';
 import { scheduler } from '@/lib/device/notifications';
 import { isBrowser } from '@/lib/device/system';
 import { WORDS } from '@/lib/i18n';
-import { useSettings, WordsContext } from '@/lib/store/settings';
+import { locationOf } from '@/lib/saved/settings';
+import { ReaderContext, useSettings } from '@/lib/store/settings';
 import { useStartedApp } from '@/lib/store/start';
 import { FONTS } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/use-palette';
+import { Scene } from './Scene';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -24,6 +28,14 @@ const FONT_FILES = {
   [FONTS.strong]: NotoSansDevanagari_600SemiBold,
   ...Ionicons.font,
 };
+
+/** A phone's stack hides a covered screen itself. The browser's would throw its layout away, so a Scene does it. */
+const PRESENTATION = isBrowser ? 'transparentModal' : 'card';
+
+function StackScene({ children }: { children: ReactNode }): ReactElement {
+  const isFocused = useIsFocused();
+  return isBrowser ? <Scene isShown={isFocused}>{children}</Scene> : <Lagging isOn={!isFocused}>{children}</Lagging>;
+}
 
 function Routes(): ReactElement {
   const palette = usePalette();
@@ -37,7 +49,14 @@ function Routes(): ReactElement {
   return (
     <>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}>
+      <Stack
+        screenLayout={({ children }) => <StackScene>{children}</StackScene>}
+        screenOptions={{
+          presentation: PRESENTATION,
+          headerShown: false,
+          contentStyle: { backgroundColor: palette.page },
+        }}
+      >
         <Stack.Protected guard={hasChosenPlace}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="panchang" />
@@ -53,8 +72,11 @@ function Routes(): ReactElement {
   );
 }
 
-function InChosenLanguage({ children }: { children: ReactNode }): ReactElement {
-  return <WordsContext value={useSettings(({ language }) => WORDS[language])}>{children}</WordsContext>;
+function ForTheReader({ children }: { children: ReactNode }): ReactElement {
+  const reader = useSettings(
+    useShallow((settings) => ({ words: WORDS[settings.language], location: locationOf(settings) })),
+  );
+  return <ReaderContext value={reader}>{children}</ReaderContext>;
 }
 
 // Started as the module loads, so that the files arrive while the router is setting up.
@@ -65,8 +87,8 @@ const fontsReady = isBrowser ? Promise.resolve() : fontsLoading;
 export function AppStack(): ReactElement | null {
   if (!useStartedApp(fontsReady)) return null;
   return (
-    <InChosenLanguage>
+    <ForTheReader>
       <Routes />
-    </InChosenLanguage>
+    </ForTheReader>
   );
 }

@@ -1,26 +1,57 @@
-import { useRoute } from 'expo-router';
-import { Tabs } from 'expo-router/js-tabs';
-import { useNavigationState } from 'expo-router/react-navigation';
-import { Activity, type ReactElement, type ReactNode } from 'react';
-import { FloatingTabBar, TAB_ICONS } from './FloatingTabBar';
+import { router, TabRouter, useFocusEffect, withLayoutContext } from 'expo-router';
+import { useNavigationBuilder } from 'expo-router/react-navigation';
+import { type ReactElement, type ReactNode, startTransition, useEffect, useState } from 'react';
+import { View } from '@/components/ui/elements';
+import { FloatingTabBar, TAB_NAMES, type TabName } from './FloatingTabBar';
+import { Scene } from './Scene';
 
-/** React draws a hidden tab in idle time, so it is ready when tapped, and spares it each minute's tick. */
-function TabScene({ children }: { children: ReactNode }): ReactElement {
-  const { key } = useRoute();
-  const isSelected = useNavigationState((state) => state.routes[state.index].key === key);
-  return <Activity mode={isSelected ? 'visible' : 'hidden'}>{children}</Activity>;
+/** Screens are drawn before they are asked for, one at a time, while the user reads the first. */
+const READYING_GAP = 400;
+
+type TabSceneProps = { position: number; isSelected: boolean; children: ReactNode };
+
+function TabScene({ position, isSelected, children }: TabSceneProps): ReactElement | null {
+  const [isDrawn, setIsDrawn] = useState(isSelected);
+  if (isSelected && !isDrawn) setIsDrawn(true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setIsDrawn(true)), READYING_GAP * (position + 1));
+    return () => clearTimeout(timer);
+  }, [position]);
+
+  return isDrawn ? <Scene isShown={isSelected}>{children}</Scene> : null;
 }
 
-const SCREEN_OPTIONS = { headerShown: false };
+/** Going back discards the Panchang screen, so it is readied on each return. */
+function readyPanchang(): () => void {
+  const timer = setTimeout(() => router.prefetch('/panchang'), READYING_GAP);
+  return () => clearTimeout(timer);
+}
+
+/** The router's tabs without its tab view, whose headers and animations we do not use. */
+function TabNavigator(options: { children: ReactNode }): ReactElement {
+  const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(TabRouter, options);
+  return (
+    <NavigationContent>
+      <View className="relative flex-1">
+        {state.routes.map(({ key }, position) => (
+          <TabScene key={key} position={position} isSelected={position === state.index}>
+            {descriptors[key].render()}
+          </TabScene>
+        ))}
+        <FloatingTabBar selected={state.routes[state.index].name as TabName} onSelect={navigation.navigate} />
+      </View>
+    </NavigationContent>
+  );
+}
+
+const Tabs = withLayoutContext(TabNavigator);
 
 export function AppTabs(): ReactElement {
+  useFocusEffect(readyPanchang);
   return (
-    <Tabs
-      tabBar={(props) => <FloatingTabBar {...props} />}
-      screenOptions={SCREEN_OPTIONS}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-    >
-      {Object.keys(TAB_ICONS).map((name) => (
+    <Tabs>
+      {TAB_NAMES.map((name) => (
         <Tabs.Screen key={name} name={name} />
       ))}
     </Tabs>

@@ -1,28 +1,26 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { memo, type ReactElement, useEffect } from 'react';
-import { Pressable, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Pressable, View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/lib/store/settings';
 import { classNames } from '@/lib/theme/class-names';
 import { SHADOWS } from '@/lib/theme/tokens';
 
-export const TAB_ICONS = { index: 'sunny', muhurat: 'time', festivals: 'calendar', settings: 'settings' } as const;
-type TabName = keyof typeof TAB_ICONS;
+const TAB_ICONS = { index: 'sunny', muhurat: 'time', festivals: 'calendar', settings: 'settings' } as const;
+export type TabName = keyof typeof TAB_ICONS;
+export const TAB_NAMES = Object.keys(TAB_ICONS) as TabName[];
 
-/** The other tabs are readied once the first has settled. */
-const PRELOAD_DELAY = 800;
+type TabProps = { name: TabName; isActive: boolean; onSelect: (name: TabName) => void };
 
-type TabProps = { name: TabName; isActive: boolean; navigation: BottomTabBarProps['navigation'] };
-
-const Tab = memo(function Tab({ name, isActive, navigation }: TabProps): ReactElement {
+const Tab = memo(function Tab({ name, isActive, onSelect }: TabProps): ReactElement {
   const t = useWords();
   const tone = isActive ? 'active' : 'quiet';
   return (
     <Pressable
       role="tab"
       aria-selected={isActive}
-      onPress={() => navigation.navigate(name)}
+      onPress={() => onSelect(name)}
       className={classNames(
         'min-h-12 flex-1 items-center justify-center rounded-[20px] pt-1 active:opacity-60',
         isActive && 'bg-active-fill',
@@ -36,15 +34,10 @@ const Tab = memo(function Tab({ name, isActive, navigation }: TabProps): ReactEl
   );
 });
 
-export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      const { routes, index } = navigation.getState();
-      routes.filter((_, position) => position !== index).forEach(({ name }) => navigation.preload(name));
-    }, PRELOAD_DELAY);
-    return () => clearTimeout(timer);
-  }, [navigation]);
+type Props = { selected: TabName; onSelect: TabProps['onSelect'] };
 
+export function FloatingTabBar({ selected, onSelect }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
     <View role="navigation" className="absolute inset-x-3 items-center" style={{ bottom: Math.max(insets.bottom, 6) }}>
       <View
@@ -52,8 +45,8 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
         className="w-full max-w-[480px] flex-row rounded-3xl border border-border bg-card p-1"
         style={{ boxShadow: SHADOWS.floating }}
       >
-        {state.routes.map(({ key, name }, position) => (
-          <Tab key={key} name={name as TabName} isActive={position === state.index} navigation={navigation} />
+        {TAB_NAMES.map((name) => (
+          <Tab key={name} name={name} isActive={name === selected} onSelect={onSelect} />
         ))}
       </View>
     </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { DayBar } from '@/components/day/DayBar';
 import { QualityChip } from '@/components/day/QualityChip';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { openRoute } from '@/components/ui/navigation';
@@ -28,7 +29,9 @@ export function NowCard({ day }: { day: Day }): ReactElement {
   return (
     <Card>
       <OneLineAnswer />
-      <DayBar day={day} />
+      <BelowTheFold>
+        <DayBar day={day} />
+      </BelowTheFold>
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, View } from '@/components/ui/elements';
 import { Hero, HeroFact } from '@/components/ui/Hero';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { openRoute } from '@/components/ui/navigation';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { classNames } from '@/lib/theme/class-names';
 import { SHADOWS } from '@/lib/theme/tokens';
+import { View } from './elements';
 import { Text } from './Text';
 
 const SHADOW = { boxShadow: SHADOWS.card };

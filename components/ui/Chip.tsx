@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { classNames } from '@/lib/theme/class-names';
+import { View } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

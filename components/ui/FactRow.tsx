@@ -1,5 +1,5 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from './elements';
 import { Text } from './Text';
 
 type Props = { label: string; value: string; detail?: string; children?: ReactNode };

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactElement } from 'react';
-import { Text } from 'react-native';
+import { BareText } from './elements';
 import { type Tone, TONES } from './Text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -22,8 +22,12 @@ type Props = { name: IconName; color?: Tone; size?: keyof typeof SIZES };
  */
 export const Icon = memo(function Icon({ name, color = 'text', size = 20 }: Props): ReactElement {
   return (
-    <Text aria-hidden allowFontScaling={false} className={`font-icons web:select-none ${SIZES[size]} ${TONES[color]}`}>
+    <BareText
+      aria-hidden
+      allowFontScaling={false}
+      className={`font-icons web:select-none ${SIZES[size]} ${TONES[color]}`}
+    >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </Text>
+    </BareText>
   );
 });

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissStorageTrouble, useStorageStatus } from '@/lib/store/persistence';
 import { useWords } from '@/lib/store/settings';
 import { classNames } from '@/lib/theme/class-names';
+import { View } from './elements';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
 import { Text } from './Text';

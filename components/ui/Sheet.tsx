@@ -1,10 +1,13 @@
-import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
-import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '@/lib/store/settings';
 import { useToast } from '@/lib/store/toast';
 import { classNames } from '@/lib/theme/class-names';
+import { Pressable, View } from './elements';
 import { IconButton } from './IconButton';
+import { Rehearsal } from './Rehearsal';
 import { Text } from './Text';
 import { Toast } from './Toast';
 import { useIsWide } from './use-is-wide';
@@ -18,32 +21,25 @@ type Props = {
   onClose: () => void;
   /** Keeps its full height, so that it does not jump as its contents change. */
   isTall?: boolean;
+  /** For contents that are slow the first time. */
+  isRehearsed?: boolean;
   children: ReactNode;
 };
 
-function Panel({ title, isOpen, onClose, onClosed, isTall, children }: Props & { onClosed: () => void }): ReactElement {
+/** `shown` runs from 0 to 1 as it opens. */
+function Panel({ title, onClose, isTall, children, shown }: Props & { shown: Animated.Value }): ReactElement {
   const t = useWords();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
-  const [shown] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
     countSheet(1);
     return () => countSheet(-1);
   }, []);
 
-  useEffect(() => {
-    Animated.timing(shown, {
-      toValue: isOpen ? 1 : 0,
-      duration: isOpen ? 280 : 220,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
-    }).start(({ finished }) => finished && !isOpen && onClosed());
-  }, [isOpen, shown, onClosed]);
-
   const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [isWide ? 24 : 320, 0] });
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <>
       <Animated.View style={[StyleSheet.absoluteFill, { opacity: shown }]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} className="flex-1 bg-scrim" />
       </Animated.View>
@@ -72,16 +68,56 @@ function Panel({ title, isOpen, onClose, onClosed, isTall, children }: Props & {
         </Animated.View>
       </KeyboardAvoidingView>
       <Toast isInSheet bottom={insets.bottom + 24} />
-    </Modal>
+    </>
   );
 }
 
-/** Its children exist only while it is on screen. */
-export function Sheet(props: Props): ReactElement | null {
+function SlidingModal(props: Props): ReactElement {
+  const { title, isOpen, onClose, isRehearsed } = props;
+  const [shown] = useState(() => new Animated.Value(0));
   const [isOnScreen, setIsOnScreen] = useState(false);
-  const onClosed = useCallback(() => setIsOnScreen(false), []);
-  if (props.isOpen && !isOnScreen) setIsOnScreen(true);
-  return isOnScreen ? <Panel {...props} onClosed={onClosed} /> : null;
+  if (isOpen && !isOnScreen) setIsOnScreen(true);
+
+  // A notification or the browser's Back can leave the screen from under it.
+  const isLeftBehind = !useIsFocused() && isOpen;
+  useEffect(() => {
+    if (isLeftBehind) onClose();
+  }, [isLeftBehind, onClose]);
+
+  useEffect(() => {
+    Animated.timing(shown, {
+      toValue: isOpen ? 1 : 0,
+      duration: isOpen ? 280 : 220,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    }).start(({ finished }) => finished && !isOpen && setIsOnScreen(false));
+  }, [isOpen, shown]);
+
+  return (
+    <>
+      <Modal
+        visible={isOnScreen}
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        aria-label={title}
+        onRequestClose={onClose}
+      >
+        <Panel {...props} shown={shown} />
+      </Modal>
+      {isRehearsed && (
+        <Rehearsal>
+          <Panel {...props} shown={new Animated.Value(0)} />
+        </Rehearsal>
+      )}
+    </>
+  );
+}
+
+/** Its children exist only while it is on screen. The modal itself is set up just after the page. */
+export function Sheet(props: Props): ReactElement | null {
+  const isSetUp = useDeferredValue(true, false);
+  return isSetUp || props.isOpen ? <SlidingModal {...props} /> : null;
 }
 
 const styles = StyleSheet.create({ passThrough: { flex: 1, pointerEvents: 'box-none' } });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, Switch, View } from 'react-native';
+import { Switch } from 'react-native';
 import { usePalette } from '@/lib/theme/use-palette';
+import { Pressable, View } from './elements';
 import { Text } from './Text';
 
 type Props = {

@@ -1,6 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { Platform, Text as NativeText, type TextProps } from 'react-native';
+import { Platform } from 'react-native';
 import { classNames } from '@/lib/theme/class-names';
+import type { BareTextProps } from './element-props';
+import { BareText } from './elements';
 
 // `compact` and `headline` grow less with the user's text size: a word must still fit a tab, or a small phone.
 const SIZES = {
@@ -13,8 +15,9 @@ const SIZES = {
 };
 const MOST_GROWTH = 1.25;
 
-/** The font sits high in its line. Android pads it by itself. */
-const TOP_PADDING = Platform.OS === 'android' ? '' : 'pt-0.5';
+/** The font sits high in its line. Android pads it by itself, and so may the caller. */
+const topPadding = (className = ''): string =>
+  Platform.OS === 'android' || /\bp[yt]?-/.test(className) ? '' : 'pt-0.5';
 
 export const TONES = {
   text: 'text-text',
@@ -34,7 +37,7 @@ export const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-type Props = TextProps & { size?: keyof typeof SIZES; tone?: Tone; strong?: boolean; heading?: 1 | 2 | 3 };
+type Props = BareTextProps & { size?: keyof typeof SIZES; tone?: Tone; strong?: boolean; heading?: 1 | 2 | 3 };
 
 /** All text goes through here, which gives Devanagari its line height and each weight its own font file. */
 export const Text = memo(function Text({
@@ -46,8 +49,14 @@ export const Text = memo(function Text({
   ...props
 }: Props): ReactElement {
   return (
-    <NativeText
-      className={classNames(TOP_PADDING, SIZES[size], TONES[tone], strong ? 'font-strong' : 'font-regular', className)}
+    <BareText
+      className={classNames(
+        topPadding(className),
+        SIZES[size],
+        TONES[tone],
+        strong ? 'font-strong' : 'font-regular',
+        className,
+      )}
       maxFontSizeMultiplier={size === 'compact' || size === 'headline' ? MOST_GROWTH : undefined}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...props}

@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { useToast } from '@/lib/store/toast';
 import { SHADOWS } from '@/lib/theme/tokens';
+import { View } from './elements';
 import { Text } from './Text';
 
 type Props = { bottom: number; isInSheet?: boolean };
@@ -16,8 +17,8 @@ export function Toast({ bottom, isInSheet = false }: Props): ReactElement {
     <View
       role="status"
       aria-live="polite"
-      className="absolute inset-x-4 items-center"
-      style={{ bottom, pointerEvents: 'none' }}
+      className="pointer-events-none absolute inset-x-4 items-center"
+      style={{ bottom }}
     >
       {message && (
         <View className="max-w-[480px] rounded-xl bg-text px-4 py-3" style={{ boxShadow: SHADOWS.floating }}>

@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { CityList } from '@/components/day/CityList';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { View } from '@/components/ui/elements';
 import { Hero } from '@/components/ui/Hero';
 import { Icon } from '@/components/ui/Icon';
 import { LanguageChoice } from '@/components/ui/LanguageChoice';

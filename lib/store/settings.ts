@@ -6,11 +6,14 @@ import { DEFAULT_SETTINGS, locationOf, type Settings } from '@/lib/saved/setting
 
 export const useSettings = create<Settings>(() => DEFAULT_SETTINGS);
 
-/** A context, so that part of a screen can change language after the rest. */
-export const WordsContext = createContext<Words | null>(null);
-
-export const useWords = (): Words => use(WordsContext) ?? currentWords();
-export const useLocation = (): Location => useSettings(locationOf);
-
 export const currentWords = (): Words => WORDS[useSettings.getState().language];
 export const currentLocation = (): Location => locationOf(useSettings.getState());
+
+/** The language and place that screens are drawn for. It is a context, so that some can change after the rest. */
+type Reader = { words: Words; location: Location };
+export const ReaderContext = createContext<Reader | null>(null);
+
+/** Only the error screen is ever outside the context. */
+export const useReader = (): Reader => use(ReaderContext) ?? { words: currentWords(), location: currentLocation() };
+export const useWords = (): Words => useReader().words;
+export const useLocation = (): Location => useReader().location;

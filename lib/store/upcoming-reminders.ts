@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { reminderText } from '@/lib/i18n';
 import { candidateOf, isDaily, isWanted, reminderKey } from '@/lib/rules';
 import { useCalendar } from './calendar';
-import { useNow } from './clock';
+import { useClock } from './clock';
 import { useIsAllowed, useReminders } from './reminders';
 import { reminderRoute } from './routes';
 import { useSettings, useWords } from './settings';
@@ -12,7 +12,6 @@ export type UpcomingReminder = { key: string; title: string; ringsAt: number; ro
 /** Those on the device, and those set by hand that are still too far off to be. Soonest first. */
 export function useUpcomingReminders(): UpcomingReminder[] {
   const t = useWords();
-  const now = useNow();
   const calendar = useCalendar();
   const { choices, records } = useReminders();
   const prefs = useSettings((settings) => settings.reminderPrefs);
@@ -44,5 +43,5 @@ export function useUpcomingReminders(): UpcomingReminder[] {
     return [...scheduled, ...kept].sort((a, b) => a.ringsAt - b.ringsAt);
   }, [t, calendar, choices, records, prefs, leadMinutes, isAllowed]);
 
-  return all.filter(({ ringsAt }) => ringsAt > now);
+  return all.slice(useClock(({ now }) => all.filter(({ ringsAt }) => ringsAt <= now).length));
 }

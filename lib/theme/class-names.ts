@@ -1,5 +1,1 @@
-import { type ClassValue, clsx } from 'clsx';
-import { twMerge } from 'tailwind-merge';
-
-/** Joins classes; of two that set the same property, the later wins. */
-export const classNames = (...classes: ClassValue[]): string => twMerge(clsx(classes));
+export { clsx as classNames } from 'clsx';
