@@ -71,6 +71,16 @@ module.exports = defineConfig([
     files: source('app', 'components', 'lib'),
     rules: { ...restrict(), 'import/no-restricted-paths': ['error', { zones }] },
   },
+  {
+    files: source('components'),
+    ignores: ['components/ui/elements.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'react-native', importNames: ['View', 'Text', 'Pressable'], message: 'Take it from components/ui.' },
+      ],
+    },
+  },
   { files: source('lib/widget'), rules: restrict(HOOK) },
   {
     files: source('lib/engine', 'lib/rules', 'lib/i18n'),

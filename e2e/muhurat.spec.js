@@ -25,6 +25,8 @@ test('a minute’s tick changes only the answer’s words and the marker', async
   await page.clock.runFor(5000);
   for (const text of ['Amavasya', 'Vrats', 'City or location'])
     await expect(page.getByText(text).first()).toBeAttached();
+  // And their rehearsals are cleared away.
+  await page.clock.runFor(5000);
   await page.evaluate(() => {
     window.changed = new Set();
     const note = (records) => records.forEach(({ target }) => window.changed.add(target.tagName ?? target.data));

@@ -2,12 +2,11 @@ import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-deva
 import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
-import { SplashScreen, Stack, useIsFocused } from 'expo-router';
+import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
-import { Lagging } from '@/components/ui/Lagging';
 import { openRoute } from '@/components/ui/navigation';
 import { TAB_CLEARANCE } from '@/components/ui/Screen';
 import { Toast } from '@/components/ui/Toast';
@@ -19,7 +18,7 @@ import { ReaderContext, useSettings } from '@/lib/store/settings';
 import { useStartedApp } from '@/lib/store/start';
 import { FONTS } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/use-palette';
-import { Scene } from './Scene';
+import { PRESENTATION, StackScene } from './StackScene';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -28,14 +27,6 @@ const FONT_FILES = {
   [FONTS.strong]: NotoSansDevanagari_600SemiBold,
   ...Ionicons.font,
 };
-
-/** A phone's stack hides a covered screen itself. The browser's would throw its layout away, so a Scene does it. */
-const PRESENTATION = isBrowser ? 'transparentModal' : 'card';
-
-function StackScene({ children }: { children: ReactNode }): ReactElement {
-  const isFocused = useIsFocused();
-  return isBrowser ? <Scene isShown={isFocused}>{children}</Scene> : <Lagging isOn={!isFocused}>{children}</Lagging>;
-}
 
 function Routes(): ReactElement {
   const palette = usePalette();

@@ -2,7 +2,7 @@ import { router, TabRouter, useFocusEffect, withLayoutContext } from 'expo-route
 import { useNavigationBuilder } from 'expo-router/react-navigation';
 import { type ReactElement, type ReactNode, startTransition, useEffect, useState } from 'react';
 import { View } from '@/components/ui/elements';
-import { FloatingTabBar, TAB_NAMES, type TabName } from './FloatingTabBar';
+import { FloatingTabBar, TABS } from './FloatingTabBar';
 import { Scene } from './Scene';
 
 /** Screens are drawn before they are asked for, one at a time, while the user reads the first. */
@@ -39,7 +39,7 @@ function TabNavigator(options: { children: ReactNode }): ReactElement {
             {descriptors[key].render()}
           </TabScene>
         ))}
-        <FloatingTabBar selected={state.routes[state.index].name as TabName} onSelect={navigation.navigate} />
+        <FloatingTabBar selectedRoute={state.routes[state.index].name} onSelect={navigation.navigate} />
       </View>
     </NavigationContent>
   );
@@ -51,8 +51,8 @@ export function AppTabs(): ReactElement {
   useFocusEffect(readyPanchang);
   return (
     <Tabs>
-      {TAB_NAMES.map((name) => (
-        <Tabs.Screen key={name} name={name} />
+      {TABS.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
       ))}
     </Tabs>
   );

@@ -7,26 +7,30 @@ import { useWords } from '@/lib/store/settings';
 import { classNames } from '@/lib/theme/class-names';
 import { SHADOWS } from '@/lib/theme/tokens';
 
-const TAB_ICONS = { index: 'sunny', muhurat: 'time', festivals: 'calendar', settings: 'settings' } as const;
-export type TabName = keyof typeof TAB_ICONS;
-export const TAB_NAMES = Object.keys(TAB_ICONS) as TabName[];
+export const TABS = [
+  // In a group of its own: beside the layout it has the same pattern, and the router loads a collator to sort the two.
+  { name: 'today', route: '(today)/index', icon: 'sunny' },
+  { name: 'muhurat', route: 'muhurat', icon: 'time' },
+  { name: 'festivals', route: 'festivals', icon: 'calendar' },
+  { name: 'settings', route: 'settings', icon: 'settings' },
+] as const;
 
-type TabProps = { name: TabName; isActive: boolean; onSelect: (name: TabName) => void };
+type TabProps = (typeof TABS)[number] & { isActive: boolean; onSelect: (route: string) => void };
 
-const Tab = memo(function Tab({ name, isActive, onSelect }: TabProps): ReactElement {
+const Tab = memo(function Tab({ name, route, icon, isActive, onSelect }: TabProps): ReactElement {
   const t = useWords();
   const tone = isActive ? 'active' : 'quiet';
   return (
     <Pressable
       role="tab"
       aria-selected={isActive}
-      onPress={() => onSelect(name)}
+      onPress={() => onSelect(route)}
       className={classNames(
         'min-h-12 flex-1 items-center justify-center rounded-[20px] pt-1 active:opacity-60',
         isActive && 'bg-active-fill',
       )}
     >
-      <Icon name={isActive ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} color={tone} />
+      <Icon name={isActive ? icon : `${icon}-outline`} color={tone} />
       <Text size="compact" tone={tone} strong={isActive}>
         {t.app.tabs[name]}
       </Text>
@@ -34,9 +38,9 @@ const Tab = memo(function Tab({ name, isActive, onSelect }: TabProps): ReactElem
   );
 });
 
-type Props = { selected: TabName; onSelect: TabProps['onSelect'] };
+type Props = { selectedRoute: string; onSelect: TabProps['onSelect'] };
 
-export function FloatingTabBar({ selected, onSelect }: Props): ReactElement {
+export function FloatingTabBar({ selectedRoute, onSelect }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View role="navigation" className="absolute inset-x-3 items-center" style={{ bottom: Math.max(insets.bottom, 6) }}>
@@ -45,8 +49,8 @@ export function FloatingTabBar({ selected, onSelect }: Props): ReactElement {
         className="w-full max-w-[480px] flex-row rounded-3xl border border-border bg-card p-1"
         style={{ boxShadow: SHADOWS.floating }}
       >
-        {TAB_NAMES.map((name) => (
-          <Tab key={name} name={name} isActive={name === selected} onSelect={onSelect} />
+        {TABS.map((tab) => (
+          <Tab key={tab.name} {...tab} isActive={tab.route === selectedRoute} onSelect={onSelect} />
         ))}
       </View>
     </View>

@@ -3,12 +3,15 @@ import { View } from '@/components/ui/elements';
 import { Lagging } from '@/components/ui/Lagging';
 import { classNames } from '@/lib/theme/class-names';
 
-/** One of several screens in the same space. A browser keeps the hidden ones laid out, so showing one is only a paint. */
+/** One of several screens in the same space. A browser keeps a hidden one's layout, so showing it again is only a paint. */
 export function Scene({ isShown, children }: { isShown: boolean; children: ReactNode }): ReactElement {
   return (
     <View
       aria-hidden={!isShown}
-      className={classNames('absolute inset-0', !isShown && '-z-10 native:hidden web:[content-visibility:hidden]')}
+      className={classNames(
+        'absolute inset-x-0 inset-y-0',
+        !isShown && 'native:hidden web:-z-10 web:[content-visibility:hidden]',
+      )}
     >
       <Lagging isOn={!isShown}>{children}</Lagging>
     </View>

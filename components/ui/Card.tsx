@@ -10,7 +10,10 @@ type Props = { title?: string; className?: string; children: ReactNode };
 
 export function Card({ title, className, children }: Props): ReactElement {
   return (
-    <View className={classNames('overflow-hidden rounded-xl border border-border bg-card', className)} style={SHADOW}>
+    <View
+      className={classNames('overflow-hidden rounded-xl border border-border bg-card web:[contain:content]', className)}
+      style={SHADOW}
+    >
       {title && (
         <Text heading={2} size="secondary" tone="brand" strong className="bg-brand-fill px-4 py-2.5">
           {title}

@@ -1,76 +1,14 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
-import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useWords } from '@/lib/store/settings';
-import { useToast } from '@/lib/store/toast';
-import { classNames } from '@/lib/theme/class-names';
-import { Pressable, View } from './elements';
-import { IconButton } from './IconButton';
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
+import { Animated, Easing, Modal, Platform } from 'react-native';
 import { Rehearsal } from './Rehearsal';
-import { Text } from './Text';
-import { Toast } from './Toast';
-import { useIsWide } from './use-is-wide';
+import { type PanelProps, SheetPanel } from './SheetPanel';
 
-const countSheet = (change: number): void =>
-  useToast.setState(({ openSheets }) => ({ openSheets: openSheets + change }));
-
-type Props = {
-  title: string;
+type Props = PanelProps & {
   isOpen: boolean;
-  onClose: () => void;
-  /** Keeps its full height, so that it does not jump as its contents change. */
-  isTall?: boolean;
   /** For contents that are slow the first time. */
   isRehearsed?: boolean;
-  children: ReactNode;
 };
-
-/** `shown` runs from 0 to 1 as it opens. */
-function Panel({ title, onClose, isTall, children, shown }: Props & { shown: Animated.Value }): ReactElement {
-  const t = useWords();
-  const isWide = useIsWide();
-  const insets = useSafeAreaInsets();
-
-  useEffect(() => {
-    countSheet(1);
-    return () => countSheet(-1);
-  }, []);
-
-  const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [isWide ? 24 : 320, 0] });
-  return (
-    <>
-      <Animated.View style={[StyleSheet.absoluteFill, { opacity: shown }]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} className="flex-1 bg-scrim" />
-      </Animated.View>
-      <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
-        <Animated.View
-          style={[
-            styles.passThrough,
-            { justifyContent: isWide ? 'center' : 'flex-end', opacity: shown, transform: [{ translateY }] },
-          ]}
-        >
-          <View
-            className={classNames(
-              'max-h-[88%] w-full self-center overflow-hidden rounded-t-2xl bg-card md:w-[420px] md:rounded-2xl',
-              isTall && 'h-[88%]',
-            )}
-            style={{ paddingBottom: isWide ? 0 : insets.bottom }}
-          >
-            <View className="flex-row items-center border-b border-border py-2 pl-4 pr-2">
-              <Text heading={2} size="title" strong className="flex-1">
-                {title}
-              </Text>
-              <IconButton icon="close" label={t.app.close} onPress={onClose} />
-            </View>
-            {children}
-          </View>
-        </Animated.View>
-      </KeyboardAvoidingView>
-      <Toast isInSheet bottom={insets.bottom + 24} />
-    </>
-  );
-}
 
 function SlidingModal(props: Props): ReactElement {
   const { title, isOpen, onClose, isRehearsed } = props;
@@ -103,11 +41,11 @@ function SlidingModal(props: Props): ReactElement {
         aria-label={title}
         onRequestClose={onClose}
       >
-        <Panel {...props} shown={shown} />
+        <SheetPanel {...props} shown={shown} />
       </Modal>
       {isRehearsed && (
         <Rehearsal>
-          <Panel {...props} shown={new Animated.Value(0)} />
+          <SheetPanel {...props} shown={new Animated.Value(0)} />
         </Rehearsal>
       )}
     </>
@@ -119,5 +57,3 @@ export function Sheet(props: Props): ReactElement | null {
   const isSetUp = useDeferredValue(true, false);
   return isSetUp || props.isOpen ? <SlidingModal {...props} /> : null;
 }
-
-const styles = StyleSheet.create({ passThrough: { flex: 1, pointerEvents: 'box-none' } });

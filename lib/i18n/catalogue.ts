@@ -9,4 +9,14 @@ export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', hi: 'рд
 
 export type Words = typeof en & { language: Language };
 
-export const WORDS: Record<Language, Words> = { en: { ...en, language: 'en' }, hi: { ...hi, language: 'hi' } };
+const loaded: Partial<Record<Language, Words>> = {};
+
+/** Each is loaded when it is first read. */
+export const WORDS: Record<Language, Words> = {
+  get en() {
+    return (loaded.en ??= { ...en, language: 'en' });
+  },
+  get hi() {
+    return (loaded.hi ??= { ...hi, language: 'hi' });
+  },
+};

@@ -8,8 +8,7 @@ const withoutSpaces = (text: string): string => text.replace(/ /g, '');
 
 let index: Entry[] | undefined;
 
-/** Call it while the user is still reading, and the first keystroke need not wait. */
-export function prepareCitySearch(): Entry[] {
+function searchIndex(): Entry[] {
   index ??= CITIES.map((city) => {
     const names = [city.nameEn, city.nameHi, ...city.otherNames].map((name) => ` ${foldText(name)}`);
     const state = ` ${foldText(`${city.stateEn} ${city.stateHi}`)}`;
@@ -32,6 +31,9 @@ export function searchCities(query: string): City[] {
     (entry) => entry.joined.some((name) => name.includes(joined)),
   ];
   const ranks: City[][] = tests.map(() => []);
-  for (const entry of prepareCitySearch()) ranks[tests.findIndex((test) => test(entry))]?.push(entry.city);
+  for (const entry of searchIndex()) ranks[tests.findIndex((test) => test(entry))]?.push(entry.city);
   return ranks.flat();
 }
+
+/** Call it while the user is still reading, and the first keystroke need not wait. */
+export const prepareCitySearch = (): void => void searchCities('a');

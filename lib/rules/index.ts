@@ -1,19 +1,43 @@
-export * from './feed/feed-error';
+// Named exports, since `export *` would load every module at start.
+export { FeedError, type FeedProblem } from './feed/feed-error';
 export { type FeedEntry, feedEntriesOf } from './feed/feed-shapes';
 export { type FeedReading, mergeRemote, type Observance, readFeed } from './feed/remote-observances';
 export { foldText } from './fold-text';
 export { clearWindowsOf, findTimes, type Hours, longestClearDaytime } from './muhurat/clear-windows';
-export * from './muhurat/overlaps';
+export { type Overlap, overlapsOf } from './muhurat/overlaps';
 export { reasonNames, type Stretch } from './muhurat/stretches';
-export * from './muhurat/verdict';
-export * from './muhurat/window-refs';
-export * from './muhurat/windows';
-export * from './observances/calendar';
-export * from './observances/chhath';
+export { type Verdict, verdictAt } from './muhurat/verdict';
+export { type BellWindow, clearWindowRef, windowOfRef, windowRef } from './muhurat/window-refs';
+export {
+  type BadPeriod,
+  type Choghadiya,
+  dayWindows,
+  type Hora,
+  isBadPeriod,
+  kindOfWindow,
+  type Quality,
+  rahukaalOf,
+  type TimeWindow,
+  type WindowKind,
+  type WindowName,
+} from './muhurat/windows';
+export {
+  type Calendar,
+  coverageOn,
+  ekadashiNear,
+  type EkadashiOccurrence,
+  hasEkadashi,
+  isCovered,
+  observanceById,
+  observancesBetween,
+  paranClosesAt,
+  upcomingObservances,
+} from './observances/calendar';
+export { type ChhathDay, chhathIn, type ChhathStep, nextChhathYear } from './observances/chhath';
 export { type Ekadashi, type EkadashiKey, ekadashisIn, fastsOf } from './observances/ekadashi';
 export type { FestivalKey, KeyMoment, ObservanceType, RecurringKey } from './observances/festival-table';
 export { festivalsIn } from './observances/festivals';
-export * from './observances/key-times';
+export { type KeyTime, keyTimeOf } from './observances/key-times';
 export { type DateRange, fallsIn, lastDateOf, type ObservanceKey, type Occurrence } from './observances/occurrence';
 export { shownParan, type Vrat } from './observances/paran';
 export {
@@ -24,10 +48,35 @@ export {
   type ReminderSettings,
   ringTimeOf,
 } from './reminders/candidates';
-export * from './reminders/follow-city';
-export * from './reminders/plan';
-export * from './reminders/preferences';
-export * from './spans';
-export * from './today';
-export * from './read-date';
-export * from './months';
+export { choicesAfterMove } from './reminders/follow-city';
+export { type PlanInput, type PlannedReminder, planReminders } from './reminders/plan';
+export {
+  type DailyType,
+  hasDeliveryTime,
+  isDaily,
+  isWanted,
+  LEAD_MINUTES,
+  type LeadMinutes,
+  REMINDER_TYPES,
+  type ReminderChoice,
+  reminderKey,
+  type ReminderPrefs,
+  type ReminderRef,
+  type ReminderType,
+} from './reminders/preferences';
+export {
+  daytimeOf,
+  edgeOf,
+  holds,
+  lengthOf,
+  middleOfMinute,
+  nearestMinute,
+  nightOf,
+  overlaps,
+  partOf,
+  shared,
+  startOfMinute,
+} from './spans';
+export { isNearIndia, isPolar, runningElement, todayAt } from './today';
+export { readDate } from './read-date';
+export { monthStart, rangeOfMonth, weeksOfMonth } from './months';

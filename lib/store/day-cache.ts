@@ -1,7 +1,8 @@
 import { computeDay, type Day, SECOND } from '@/lib/engine';
 import type { Location } from '@/lib/places/locations';
-import { DAYS, fromStoredDay, toStoredDay } from '@/lib/saved/days';
+import { DAYS } from '@/lib/saved/days';
 import { peek, write } from '@/lib/saved/document';
+import { fromStoredDay, toStoredDay } from '@/lib/saved/stored-day';
 
 export const MOST_CACHED_DAYS = 60;
 const SAVE_DELAY = 2 * SECOND;

@@ -2,7 +2,7 @@ import type { PanchangErrorCode } from '@/lib/engine';
 
 export const app = {
   name: ['Panchang', 'Muhurat'],
-  tabs: { index: 'Today', muhurat: 'Muhurat', festivals: 'Festivals', settings: 'Settings' },
+  tabs: { today: 'Today', muhurat: 'Muhurat', festivals: 'Festivals', settings: 'Settings' },
   back: 'Back',
   close: 'Close',
   done: 'Done',

@@ -2,7 +2,7 @@ import type * as en from '../en/common';
 
 export const app: typeof en.app = {
   name: ['पंचांग', 'मुहूर्त'],
-  tabs: { index: 'आज', muhurat: 'मुहूर्त', festivals: 'पर्व', settings: 'सेटिंग' },
+  tabs: { today: 'आज', muhurat: 'मुहूर्त', festivals: 'पर्व', settings: 'सेटिंग' },
   back: 'वापस',
   close: 'बंद करें',
   done: 'ठीक है',

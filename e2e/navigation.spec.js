@@ -1,0 +1,65 @@
+// Hidden screens stay on the page, so they must be out of reach, and right when they are shown.
+import { expect } from '@playwright/test';
+import { press, sees, shown, test } from './app';
+
+async function openAndSettle({ page, open }, route) {
+  await open(route, '2027-01-06 09:00');
+  await page.getByRole('main').waitFor();
+  await page.clock.runFor(5000);
+  await expect(page.getByText('City or location')).toBeAttached();
+  await expect(page.getByText('The five limbs')).toBeAttached();
+}
+
+/** The names of what Tab reaches, once round the page. */
+async function tabStops(page) {
+  const names = new Set();
+  for (let i = 0; i < 25; i += 1) {
+    await page.keyboard.press('Tab');
+    names.add(
+      await page.evaluate(() => {
+        const element = document.activeElement;
+        return element.closest('[aria-hidden=true]') ? 'hidden' : (element.ariaLabel ?? element.role);
+      }),
+    );
+  }
+  return [...names];
+}
+
+test('the keyboard reaches and works only the screen in view', async ({ page, open }) => {
+  await openAndSettle({ page, open }, '/');
+  const onToday = await tabStops(page);
+  expect(onToday).toContain('tab');
+  expect(onToday).not.toContain('hidden');
+
+  await page.getByRole('button', { name: 'Krishna Chaturdashi' }).press('Enter');
+  await sees(page, 'The five limbs');
+  await expect(page).toHaveURL(/\/panchang$/);
+  const onPanchang = await tabStops(page);
+  expect(onPanchang).toContain('Next day');
+  expect(onPanchang).not.toContain('hidden');
+
+  await page.getByRole('button', { name: 'Back', exact: true }).press('Space');
+  await page.getByRole('tab', { name: 'Settings' }).press('Space');
+  await sees(page, 'City or location');
+  await press(page, 'tab', 'Today');
+  await expect(page).toHaveURL(/\d\/$/);
+});
+
+test('a tab keeps its place in the page', async ({ page, open }) => {
+  await openAndSettle({ page, open }, '/muhurat');
+  await shown(page, 'Find a time').scrollIntoViewIfNeeded();
+  await press(page, 'tab', 'Settings');
+  await sees(page, 'City or location');
+  await press(page, 'tab', 'Muhurat');
+  await expect(shown(page, 'Find a time')).toBeInViewport();
+});
+
+test('the browser’s Back closes the sheet of the screen that it leaves', async ({ page, open }) => {
+  await openAndSettle({ page, open }, '/');
+  await press(page, 'tab', 'Muhurat');
+  await press(page, 'button', 'Find a time');
+  await sees(page, 'How long do you need?');
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await sees(page, 'Krishna Chaturdashi');
+});
