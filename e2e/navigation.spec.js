@@ -63,3 +63,16 @@ test('the browser’s Back closes the sheet of the screen that it leaves', async
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await sees(page, 'Krishna Chaturdashi');
 });
+
+test('the Muhurat tab opens on today, whatever date it was left on', async ({ page, open }) => {
+  await openAndSettle({ page, open }, '/');
+  await press(page, 'tab', 'Muhurat');
+  await press(page, 'button', 'Next day');
+  await expect(page).toHaveURL(/date=2027-01-07$/);
+  await press(page, 'tab', 'Festivals');
+  await page.clock.runFor(1000);
+  await expect(page).toHaveURL(/festivals$/);
+  await press(page, 'tab', 'Muhurat');
+  await sees(page, 'Today · Wed 6 Jan');
+  await expect(page).toHaveURL(/muhurat$/);
+});

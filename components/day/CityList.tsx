@@ -39,7 +39,7 @@ const CityRow = memo(function CityRow({ city, isCurrent, onChoose }: RowProps): 
 
 type Props = { intro?: ReactNode; onChoose: (location: Location) => void };
 
-export function CityList({ intro, onChoose }: Props): ReactElement {
+export const CityList = memo(function CityList({ intro, onChoose }: Props): ReactElement {
   const t = useWords();
   const palette = usePalette();
   const currentId = useLocation().id;
@@ -98,4 +98,4 @@ export function CityList({ intro, onChoose }: Props): ReactElement {
       />
     </View>
   );
-}
+});

@@ -8,9 +8,15 @@ import { Scene } from './Scene';
 /** Screens are drawn before they are asked for, one at a time, while the user reads the first. */
 const READYING_GAP = 400;
 
-type TabSceneProps = { position: number; isSelected: boolean; children: ReactNode };
+type TabSceneProps = {
+  position: number;
+  isSelected: boolean;
+  params?: object;
+  replaceParams: (params: object) => void;
+  children: ReactNode;
+};
 
-function TabScene({ position, isSelected, children }: TabSceneProps): ReactElement | null {
+function TabScene({ position, isSelected, params = {}, replaceParams, children }: TabSceneProps): ReactElement | null {
   const [isDrawn, setIsDrawn] = useState(isSelected);
   if (isSelected && !isDrawn) setIsDrawn(true);
 
@@ -18,6 +24,14 @@ function TabScene({ position, isSelected, children }: TabSceneProps): ReactEleme
     const timer = setTimeout(() => startTransition(() => setIsDrawn(true)), READYING_GAP * (position + 1));
     return () => clearTimeout(timer);
   }, [position]);
+
+  // A tap on a tab opens it on today, so it goes back there while it is hidden.
+  const isLeftOnADate = !isSelected && Object.keys(params).length > 0;
+  useEffect(() => {
+    if (!isLeftOnADate) return undefined;
+    const timer = setTimeout(() => replaceParams({}), READYING_GAP);
+    return () => clearTimeout(timer);
+  }, [isLeftOnADate, replaceParams]);
 
   return isDrawn ? <Scene isShown={isSelected}>{children}</Scene> : null;
 }
@@ -34,8 +48,14 @@ function TabNavigator(options: { children: ReactNode }): ReactElement {
   return (
     <NavigationContent>
       <View className="relative flex-1">
-        {state.routes.map(({ key }, position) => (
-          <TabScene key={key} position={position} isSelected={position === state.index}>
+        {state.routes.map(({ key, params }, position) => (
+          <TabScene
+            key={key}
+            position={position}
+            isSelected={position === state.index}
+            params={params}
+            replaceParams={descriptors[key].navigation.replaceParams}
+          >
             {descriptors[key].render()}
           </TabScene>
         ))}

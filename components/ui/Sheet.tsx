@@ -1,6 +1,6 @@
-import { useIsFocused } from 'expo-router';
 import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
 import { Animated, Easing, Modal, Platform } from 'react-native';
+import { Lagging } from './Lagging';
 import { Rehearsal } from './Rehearsal';
 import { type PanelProps, SheetPanel } from './SheetPanel';
 
@@ -15,12 +15,6 @@ function SlidingModal(props: Props): ReactElement {
   const [shown] = useState(() => new Animated.Value(0));
   const [isOnScreen, setIsOnScreen] = useState(false);
   if (isOpen && !isOnScreen) setIsOnScreen(true);
-
-  // A notification or the browser's Back can leave the screen from under it.
-  const isLeftBehind = !useIsFocused() && isOpen;
-  useEffect(() => {
-    if (isLeftBehind) onClose();
-  }, [isLeftBehind, onClose]);
 
   useEffect(() => {
     Animated.timing(shown, {
@@ -41,7 +35,9 @@ function SlidingModal(props: Props): ReactElement {
         aria-label={title}
         onRequestClose={onClose}
       >
-        <SheetPanel {...props} shown={shown} />
+        <Lagging isOn={!isOpen}>
+          <SheetPanel {...props} shown={shown} />
+        </Lagging>
       </Modal>
       {isRehearsed && (
         <Rehearsal>

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Animated, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,6 +38,12 @@ export function SheetPanel({
     countSheet(1);
     return () => countSheet(-1);
   }, []);
+
+  // A notification or the browser's Back can leave the screen from under it.
+  const isLeftBehind = !useIsFocused();
+  useEffect(() => {
+    if (isLeftBehind) onClose();
+  }, [isLeftBehind, onClose]);
 
   const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [isWide ? 24 : 320, 0] });
   return (
