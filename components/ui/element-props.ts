@@ -6,7 +6,12 @@ type Shared = { className?: string; role?: Extract<Role, AriaRole>; children?: R
 
 type PlainStyle = { [Key in 'paddingTop' | 'paddingBottom' | 'paddingLeft' | 'paddingRight' | 'bottom']?: number };
 
-export type ViewProps = Shared & { style?: PlainStyle & { boxShadow?: string }; accessible?: boolean; testID?: string };
+export type ViewProps = Shared & {
+  style?: PlainStyle & { boxShadow?: string };
+  id?: string;
+  accessible?: boolean;
+  testID?: string;
+};
 
 export type PressableProps = Shared & {
   onPress?: () => void;

@@ -26,3 +26,8 @@ export function describePage(language: string, title: string): void {
   document.documentElement.lang = language;
   document.title = title;
 }
+
+/** A browser lays out a hidden screen only when something deep inside it is measured. */
+export function layOutNow(elementId: string): void {
+  if (isBrowser) document.getElementById(elementId)?.querySelector('[role=main] span')?.getBoundingClientRect();
+}
