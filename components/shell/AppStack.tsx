@@ -2,7 +2,7 @@ import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-deva
 import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
-import { SplashScreen, Stack } from 'expo-router';
+import { SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,8 +17,7 @@ import { locationOf } from '@/lib/saved/settings';
 import { ReaderContext, useSettings } from '@/lib/store/settings';
 import { useStartedApp } from '@/lib/store/start';
 import { FONTS } from '@/lib/theme/tokens';
-import { usePalette } from '@/lib/theme/use-palette';
-import { PRESENTATION, StackScene } from './StackScene';
+import { ScreenStack } from './ScreenStack';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -29,7 +28,6 @@ const FONT_FILES = {
 };
 
 function Routes(): ReactElement {
-  const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   const hasChosenPlace = useSettings((settings) => settings.hasChosenPlace);
 
@@ -40,24 +38,17 @@ function Routes(): ReactElement {
   return (
     <>
       <StatusBar style="auto" />
-      <Stack
-        screenLayout={({ children }) => <StackScene>{children}</StackScene>}
-        screenOptions={{
-          presentation: PRESENTATION,
-          headerShown: false,
-          contentStyle: { backgroundColor: palette.page },
-        }}
-      >
-        <Stack.Protected guard={hasChosenPlace}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="panchang" />
-          <Stack.Screen name="chhath" />
-          <Stack.Screen name="festival/[id]" />
-        </Stack.Protected>
-        <Stack.Protected guard={!hasChosenPlace}>
-          <Stack.Screen name="welcome" />
-        </Stack.Protected>
-      </Stack>
+      <ScreenStack>
+        <ScreenStack.Protected guard={hasChosenPlace}>
+          <ScreenStack.Screen name="(tabs)" />
+          <ScreenStack.Screen name="panchang" />
+          <ScreenStack.Screen name="chhath" />
+          <ScreenStack.Screen name="festival/[id]" />
+        </ScreenStack.Protected>
+        <ScreenStack.Protected guard={!hasChosenPlace}>
+          <ScreenStack.Screen name="welcome" />
+        </ScreenStack.Protected>
+      </ScreenStack>
       <Toast bottom={bottom + TAB_CLEARANCE} />
     </>
   );

@@ -29,5 +29,9 @@ export function describePage(language: string, title: string): void {
 
 /** A browser lays out a hidden screen only when something deep inside it is measured. */
 export function layOutNow(elementId: string): void {
-  if (isBrowser) document.getElementById(elementId)?.querySelector('[role=main] span')?.getBoundingClientRect();
+  if (!isBrowser) return;
+  const text = document.getElementById(elementId)?.querySelector('[role=main] span');
+  // After a change, Chromium's first measurement there brings only the styles up to date.
+  text?.getBoundingClientRect();
+  text?.getBoundingClientRect();
 }
