@@ -83,6 +83,7 @@ for (const [language, colorScheme] of [
         if (button) await page.getByRole('button', { name: button }).click();
         await page.clock.runFor(1000);
         await page.evaluate(() => document.fonts.ready);
+        await page.evaluate(() => Promise.all(document.getAnimations().map(({ finished }) => finished)));
 
         const { violations } = await new AxeBuilder({ page }).analyze();
         expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`)).toEqual([]);

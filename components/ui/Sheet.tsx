@@ -1,29 +1,26 @@
 import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
-import { Animated, Easing, Modal, Platform } from 'react-native';
+import { Modal } from 'react-native';
 import { Lagging } from './Lagging';
 import { Rehearsal } from './Rehearsal';
+import { CLOSING_TIME } from './sheet-motion';
 import { type PanelProps, SheetPanel } from './SheetPanel';
 
 type Props = PanelProps & {
-  isOpen: boolean;
   /** For contents that are slow the first time. */
   isRehearsed?: boolean;
 };
 
-function SlidingModal(props: Props): ReactElement {
-  const { title, isOpen, onClose, isRehearsed } = props;
-  const [shown] = useState(() => new Animated.Value(0));
+function SlidingModal({ isRehearsed, ...panel }: Props): ReactElement {
+  const { title, isOpen, onClose } = panel;
   const [isOnScreen, setIsOnScreen] = useState(false);
   if (isOpen && !isOnScreen) setIsOnScreen(true);
 
+  const isClosing = isOnScreen && !isOpen;
   useEffect(() => {
-    Animated.timing(shown, {
-      toValue: isOpen ? 1 : 0,
-      duration: isOpen ? 280 : 220,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
-    }).start(({ finished }) => finished && !isOpen && setIsOnScreen(false));
-  }, [isOpen, shown]);
+    if (!isClosing) return undefined;
+    const timer = setTimeout(() => setIsOnScreen(false), CLOSING_TIME);
+    return () => clearTimeout(timer);
+  }, [isClosing]);
 
   return (
     <>
@@ -36,12 +33,12 @@ function SlidingModal(props: Props): ReactElement {
         onRequestClose={onClose}
       >
         <Lagging isOn={!isOpen}>
-          <SheetPanel {...props} shown={shown} />
+          <SheetPanel {...panel} />
         </Lagging>
       </Modal>
       {isRehearsed && (
         <Rehearsal>
-          <SheetPanel {...props} shown={new Animated.Value(0)} />
+          <SheetPanel {...panel} />
         </Rehearsal>
       )}
     </>
