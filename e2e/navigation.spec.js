@@ -64,6 +64,38 @@ test('the browser’s Back closes the sheet of the screen that it leaves', async
   await sees(page, 'Krishna Chaturdashi');
 });
 
+test('the browser’s Back and Forward walk through readied screens', async ({ page, open }) => {
+  await openAndSettle({ page, open }, '/festivals');
+  await press(page, 'button', /^Lohri/);
+  await expect(page.getByRole('heading', { name: 'Lohri' })).toBeVisible();
+  await page.goBack();
+  await sees(page, 'Vrats');
+  await page.clock.runFor(1000);
+  await page.goForward();
+  await expect(page.getByRole('heading', { name: 'Lohri' })).toBeVisible();
+  await expect(page).toHaveURL(/lohri$/);
+});
+
+test('Panchang leads to that day’s Muhurat, with the tabs back in view', async ({ page, open }) => {
+  await openAndSettle({ page, open }, '/');
+  await press(page, 'button', 'Krishna Chaturdashi');
+  await press(page, 'button', 'Next day');
+  await press(page, 'button', 'Muhurat for this day');
+  await expect(page).toHaveURL(/muhurat\?date=2027-01-07$/);
+  await expect(page.getByRole('tab', { name: 'Muhurat', selected: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Back', exact: true })).toHaveCount(0);
+});
+
+test('a tap beside a sheet closes it, and one inside does not', async ({ page, open }) => {
+  await openAndSettle({ page, open }, '/muhurat');
+  await press(page, 'button', 'Find a time');
+  await shown(page, 'How long do you need?').click();
+  await page.clock.runFor(1000);
+  await expect(page.getByRole('dialog')).toHaveCount(1);
+  await page.mouse.click(10, 10);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('the Muhurat tab opens on today, whatever date it was left on', async ({ page, open }) => {
   await openAndSettle({ page, open }, '/');
   await press(page, 'tab', 'Muhurat');

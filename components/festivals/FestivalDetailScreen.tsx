@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { PlacePage } from '@/components/day/PlacePage';
 import { goBack, openRoute } from '@/components/ui/navigation';
 import { Notice } from '@/components/ui/Notice';
@@ -8,7 +8,7 @@ import { useCalendar } from '@/lib/store/calendar';
 import { useWords } from '@/lib/store/settings';
 import { ObservanceDetail } from './ObservanceDetail';
 
-export function FestivalDetailScreen(): ReactElement {
+export const FestivalDetailScreen = memo(function FestivalDetailScreen(): ReactElement {
   const t = useWords();
   const calendar = useCalendar();
   const id = String(useLocalSearchParams<{ id: string }>().id);
@@ -26,4 +26,4 @@ export function FestivalDetailScreen(): ReactElement {
       )}
     </PlacePage>
   );
-}
+});

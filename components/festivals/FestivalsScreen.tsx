@@ -9,7 +9,6 @@ import { View } from '@/components/ui/elements';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { openRoute } from '@/components/ui/navigation';
 import { Notice } from '@/components/ui/Notice';
-import { Rehearsal } from '@/components/ui/Rehearsal';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { FIRST_DATE, LAST_DATE } from '@/lib/engine';
@@ -28,7 +27,6 @@ import { useCalendar } from '@/lib/store/calendar';
 import { useToday } from '@/lib/store/clock';
 import { useWords } from '@/lib/store/settings';
 import { Dot, MonthGrid } from './MonthGrid';
-import { ObservanceDetail } from './ObservanceDetail';
 
 const FILTERS = {
   all: (): boolean => true,
@@ -139,7 +137,6 @@ export const FestivalsScreen = memo(function FestivalsScreen(): ReactElement {
           />
         </Card>
       </BelowTheFold>
-      <Rehearsal>{occurrences[0] && <ObservanceDetail occurrence={occurrences[0]} />}</Rehearsal>
     </PlacePage>
   );
 });

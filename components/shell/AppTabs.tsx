@@ -1,12 +1,10 @@
-import { router, TabRouter, useFocusEffect, withLayoutContext } from 'expo-router';
+import { TabRouter, withLayoutContext } from 'expo-router';
 import { useNavigationBuilder } from 'expo-router/react-navigation';
 import { type ReactElement, type ReactNode, startTransition, useEffect, useState } from 'react';
 import { View } from '@/components/ui/elements';
 import { FloatingTabBar, TABS } from './FloatingTabBar';
 import { Scene } from './Scene';
-
-/** Screens are drawn before they are asked for, one at a time, while the user reads the first. */
-const READYING_GAP = 400;
+import { READYING_GAP, useReadiedScreens } from './use-readied-screens';
 
 type TabSceneProps = {
   position: number;
@@ -36,12 +34,6 @@ function TabScene({ position, isSelected, params = {}, replaceParams, children }
   return isDrawn ? <Scene isShown={isSelected}>{children}</Scene> : null;
 }
 
-/** Going back discards the Panchang screen, so it is readied on each return. */
-function readyPanchang(): () => void {
-  const timer = setTimeout(() => router.prefetch('/panchang'), READYING_GAP);
-  return () => clearTimeout(timer);
-}
-
 /** The router's tabs without its tab view, whose headers and animations we do not use. */
 function TabNavigator(options: { children: ReactNode }): ReactElement {
   const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(TabRouter, options);
@@ -68,7 +60,7 @@ function TabNavigator(options: { children: ReactNode }): ReactElement {
 const Tabs = withLayoutContext(TabNavigator);
 
 export function AppTabs(): ReactElement {
-  useFocusEffect(readyPanchang);
+  useReadiedScreens();
   return (
     <Tabs>
       {TABS.map(({ route }) => (

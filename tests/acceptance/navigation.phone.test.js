@@ -1,7 +1,7 @@
 // Screens are drawn before they are asked for, and must still show what is true when they are.
-import { act } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { openRoute } from '@/components/ui/navigation';
-import { doesNotSee, openApp, press, searchCity, sees, wait, waitUntil } from '@/tests/support/phone';
+import { doesNotSee, flip, openApp, press, searchCity, sees, wait, waitUntil } from '@/tests/support/phone';
 
 async function openAndSettle(route, at = '2027-01-06 09:00') {
   const app = await openApp(route, at);
@@ -24,6 +24,21 @@ test('the readied Panchang turns over at midnight', async () => {
   await waitUntil('2027-01-07 00:01');
   await press('button', /^Thursday, 7 January/);
   ['The five limbs', 'Today · Thu 7 Jan'].forEach(sees);
+});
+
+test('the readied festival screen shows each festival that is opened, with its own reminder', async () => {
+  const app = await openAndSettle('/festivals');
+  await press('button', /^Makar Sankranti/);
+  expect(app.getPathname()).toMatch(/makar-sankranti$/);
+  await flip('Remind me: Makar Sankranti', true);
+  await press('button', 'Back');
+  await wait(5000);
+
+  await press('button', /^Lohri/);
+  expect(screen.getByRole('switch', { name: 'Remind me: Lohri' })).not.toBeChecked();
+  doesNotSee('Makar Sankranti');
+  await press('button', 'Back');
+  expect(app.getPathname()).toBe('/festivals');
 });
 
 test('hidden screens follow a change of city and language', async () => {
