@@ -56,6 +56,12 @@ const HOOK = {
   selector: 'CallExpression[callee.name=/^use[A-Z]/]',
   message: 'The widget runs without React’s renderer.',
 };
+// Neither a browser nor the test renderer minds this, and a phone does.
+const BARE_TEXT = {
+  selector:
+    ':matches(JSXText[value=/\\S/], :matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal):not(JSXElement[openingElement.name.name=/Text$/] *)',
+  message: 'Put it in a Text.',
+};
 
 const source = (...folders) => folders.map((folder) => `${folder}/**/*.{ts,tsx}`);
 const restrict = (...syntax) => ({ 'no-restricted-syntax': ['error', ...NOT_ON_HERMES, LOCAL_TIME, ...syntax] });
@@ -75,6 +81,7 @@ module.exports = defineConfig([
     files: source('components'),
     ignores: ['components/ui/elements.tsx'],
     rules: {
+      ...restrict(BARE_TEXT),
       'no-restricted-imports': [
         'error',
         { name: 'react-native', importNames: ['View', 'Text', 'Pressable'], message: 'Take it from components/ui.' },

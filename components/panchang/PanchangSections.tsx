@@ -56,7 +56,7 @@ export const PanchangSections = memo(function PanchangSections({ day }: { day: D
           <FactRow label={panchang.shaka} value={String(day.samvat.shaka)} />
         </Card>
         <Button icon="time-outline" label={panchang.seeMuhurat} onPress={() => openRoute(muhuratRoute(day.date))} />
-      </BelowTheFold>{' '}
+      </BelowTheFold>
     </>
   );
 });
