@@ -41,7 +41,7 @@ function layoutFaults() {
   while (walker.nextNode()) {
     const node = walker.currentNode;
     const element = node.parentElement;
-    if (!element.checkVisibility({ visibilityProperty: true }) || element.closest('script, noscript')) continue;
+    if (!element.checkVisibility() || element.closest('script, noscript')) continue;
     for (const { 0: word, index } of node.data.matchAll(/[^\s–-]+/g)) {
       const range = document.createRange();
       range.setStart(node, index);

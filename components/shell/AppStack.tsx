@@ -12,9 +12,7 @@ import { TAB_CLEARANCE } from '@/components/ui/Screen';
 import { Toast } from '@/components/ui/Toast';
 import { scheduler } from '@/lib/device/notifications';
 import { isBrowser } from '@/lib/device/system';
-import { WORDS } from '@/lib/i18n';
-import { locationOf } from '@/lib/saved/settings';
-import { ReaderContext, useSettings } from '@/lib/store/settings';
+import { ReaderContext, readerOf, useSettings } from '@/lib/store/settings';
 import { useStartedApp } from '@/lib/store/start';
 import { FONTS } from '@/lib/theme/tokens';
 import { ScreenStack } from './ScreenStack';
@@ -55,9 +53,7 @@ function Routes(): ReactElement {
 }
 
 function ForTheReader({ children }: { children: ReactNode }): ReactElement {
-  const reader = useSettings(
-    useShallow((settings) => ({ words: WORDS[settings.language], location: locationOf(settings) })),
-  );
+  const reader = useSettings(useShallow(readerOf));
   return <ReaderContext value={reader}>{children}</ReaderContext>;
 }
 

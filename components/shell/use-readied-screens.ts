@@ -5,7 +5,7 @@ import { upcomingObservances } from '@/lib/rules';
 import { currentCalendar } from '@/lib/store/calendar';
 import { observanceRoute } from '@/lib/store/routes';
 
-/** Screens are drawn before they are asked for, one at a time, while the user reads the first. */
+/** Screens are drawn before they are asked for, in stages, while the user reads the first. */
 export const READYING_GAP = 400;
 
 function readyFestival(): void {

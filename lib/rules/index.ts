@@ -9,7 +9,6 @@ export { reasonNames, type Stretch } from './muhurat/stretches';
 export { type Verdict, verdictAt } from './muhurat/verdict';
 export { type BellWindow, clearWindowRef, windowOfRef, windowRef } from './muhurat/window-refs';
 export {
-  type BadPeriod,
   type Choghadiya,
   dayWindows,
   type Hora,
@@ -33,7 +32,7 @@ export {
   paranClosesAt,
   upcomingObservances,
 } from './observances/calendar';
-export { type ChhathDay, chhathIn, type ChhathStep, nextChhathYear } from './observances/chhath';
+export { type ChhathDay, chhathIn, nextChhathYear } from './observances/chhath';
 export { type Ekadashi, type EkadashiKey, ekadashisIn, fastsOf } from './observances/ekadashi';
 export type { FestivalKey, KeyMoment, ObservanceType, RecurringKey } from './observances/festival-table';
 export { festivalsIn } from './observances/festivals';
@@ -49,9 +48,8 @@ export {
   ringTimeOf,
 } from './reminders/candidates';
 export { choicesAfterMove } from './reminders/follow-city';
-export { type PlanInput, type PlannedReminder, planReminders } from './reminders/plan';
+export { type PlannedReminder, planReminders } from './reminders/plan';
 export {
-  type DailyType,
   hasDeliveryTime,
   isDaily,
   isWanted,
@@ -66,14 +64,12 @@ export {
 } from './reminders/preferences';
 export {
   daytimeOf,
-  edgeOf,
   holds,
   lengthOf,
   middleOfMinute,
   nearestMinute,
   nightOf,
   overlaps,
-  partOf,
   shared,
   startOfMinute,
 } from './spans';

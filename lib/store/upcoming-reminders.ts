@@ -43,5 +43,6 @@ export function useUpcomingReminders(): UpcomingReminder[] {
     return [...scheduled, ...kept].sort((a, b) => a.ringsAt - b.ringsAt);
   }, [t, calendar, choices, records, prefs, leadMinutes, isAllowed]);
 
+  // Selecting a count renders again only when one has rung, not every minute.
   return all.slice(useClock(({ now }) => all.filter(({ ringsAt }) => ringsAt <= now).length));
 }
