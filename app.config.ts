@@ -54,6 +54,7 @@ const config: ExpoConfig = {
     blockedPermissions: UNUSED_PERMISSIONS,
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/brand/favicon.png' },
+  experiments: { reactCompiler: true, typedRoutes: true },
   plugins: [
     // Listed first, so that it runs last.
     './plugins/with-local-only.ts',

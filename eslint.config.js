@@ -1,23 +1,47 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
+
+/** These import no package and read no clock. */
+const PURE = ['reminders', 'calendar', 'feed', 'places', 'text', 'rules', 'engine'];
+const WORDED = ['i18n', ...PURE];
 
 /** What each folder of lib may import from lib. Imports run one way, down this list. */
 const LAYERS = {
-  store: ['widget', 'saved', 'device', 'i18n', 'places', 'rules', 'engine'],
-  widget: ['saved', 'device', 'i18n', 'places', 'theme', 'rules', 'engine'],
-  saved: ['device', 'i18n', 'places', 'rules', 'engine'],
-  device: ['rules', 'engine'],
-  i18n: ['places', 'rules', 'engine'],
-  places: ['rules', 'engine'],
+  store: ['widget', 'saved', 'device', ...WORDED],
+  widget: ['saved', 'device', 'theme', ...WORDED],
+  saved: ['device', ...WORDED],
+  device: PURE,
+  i18n: PURE,
+  reminders: ['calendar', 'feed', 'rules', 'engine'],
+  calendar: ['feed', 'text', 'rules', 'engine'],
+  feed: ['text', 'rules', 'engine'],
+  places: ['text', 'rules', 'engine'],
+  text: ['engine'],
   theme: [],
   rules: ['engine'],
   engine: [],
 };
 
 /** The same for components. Features, which are not listed, may import these and never each other. */
-const SHARED_COMPONENTS = { observances: ['reminders', 'ui'], reminders: ['ui'], day: ['ui'], ui: [] };
-const FEATURES = ['shell', 'welcome', 'today', 'panchang', 'muhurat', 'festivals', 'settings'];
+const SHARED_COMPONENTS = {
+  observances: ['reminders', 'day', 'frame', 'ui'],
+  reminders: ['frame', 'ui'],
+  day: ['frame', 'ui'],
+  frame: ['ui'],
+  ui: [],
+};
+const FEATURES = [
+  'shell',
+  'welcome',
+  'today',
+  'panchang',
+  'muhurat',
+  'festivals',
+  'festival-detail',
+  'family',
+  'settings',
+];
 
 const zonesOf = (root, allowed) =>
   Object.entries(allowed).map(([folder, others]) => ({
@@ -32,6 +56,7 @@ const zones = [
   ...zonesOf('components', Object.fromEntries(FEATURES.map((name) => [name, Object.keys(SHARED_COMPONENTS)]))),
   { target: './lib', from: ['./components', './app'] },
   { target: './components', from: './app' },
+  { target: './components/ui', from: './lib', except: ['./theme', './store/words.ts'] },
   { target: ['./lib', './components', './app'], from: ['./tests', './bench'] },
 ];
 
@@ -70,6 +95,18 @@ module.exports = defineConfig([
   globalIgnores(['android', 'ios', 'build', 'dist', '.expo', 'test-results']),
   expo,
   {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
@@ -79,23 +116,23 @@ module.exports = defineConfig([
   },
   {
     files: source('components'),
-    ignores: ['components/ui/elements.tsx'],
+    ignores: ['components/ui/{Text,Icon}.tsx'],
     rules: {
       ...restrict(BARE_TEXT),
       'no-restricted-imports': [
         'error',
-        { name: 'react-native', importNames: ['View', 'Text', 'Pressable'], message: 'Take it from components/ui.' },
+        { name: 'react-native', importNames: ['Text'], message: 'Take it from components/ui.' },
       ],
     },
   },
   { files: source('lib/widget'), rules: restrict(HOOK) },
   {
-    files: source('lib/engine', 'lib/rules', 'lib/i18n'),
+    files: source(...WORDED.map((folder) => `lib/${folder}`)),
     rules: {
       ...restrict(CLOCK),
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^(?!\\.|@/lib/)', message: 'This layer imports no package.' }] },
+        { patterns: [{ regex: '^(?!\\.|@/(lib|assets)/)', message: 'This layer imports no package.' }] },
       ],
     },
   },

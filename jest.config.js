@@ -13,7 +13,12 @@ const phone = (name) => ({
   preset: `jest-expo/${name}`,
   testMatch: [`<rootDir>/**/*.(phone|${name}).test.js`],
   setupFilesAfterEnv: ['<rootDir>/tests/support/phone-setup.js'],
-  transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform: name } }] },
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'metro', platform: name, supportsReactCompiler: true } },
+    ],
+  },
   transformIgnorePatterns: ['/node_modules/(?!(@?react-native|@?expo|standard-navigation))'],
 });
 

@@ -1,2 +1,2 @@
-export { ChhathScreen as default } from '@/components/festivals/ChhathScreen';
+export { ChhathScreen as default } from '@/components/festival-detail/ChhathScreen';
 export { ErrorBoundary } from '@/components/shell/DeadEnds';

@@ -1,4 +1,6 @@
 // Native settings that keep the user's data on the phone, and that app.config.ts has no field for.
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import {
   AndroidConfig,
   type ConfigPlugin,
@@ -6,8 +8,6 @@ import {
   withDangerousMod,
   withEntitlementsPlist,
 } from 'expo/config-plugins';
-import { mkdirSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 
 const EXCLUDE_ALL = ['root', 'file', 'database', 'sharedpref', 'external']
   .map((domain) => `    <exclude domain="${domain}" path="." />`)

@@ -1,5 +1,5 @@
-import { buildSync } from 'esbuild';
 import { execFileSync } from 'node:child_process';
+import { buildSync } from 'esbuild';
 
 const PROGRAM = `
   import { computeDay } from './lib/engine';

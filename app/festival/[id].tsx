@@ -1,2 +1,2 @@
-export { FestivalDetailScreen as default } from '@/components/festivals/FestivalDetailScreen';
+export { FestivalDetailScreen as default } from '@/components/festival-detail/FestivalDetailScreen';
 export { ErrorBoundary } from '@/components/shell/DeadEnds';

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useId } from 'react';
+import { type ReactElement, useId } from 'react';
 import Svg, { Defs, Line, Pattern, Rect } from 'react-native-svg';
 import type { Span } from '@/lib/engine';
 import { holds, isBadPeriod, lengthOf, type Quality, type TimeWindow } from '@/lib/rules';
@@ -34,7 +34,7 @@ function paintOf(look: Look, palette: Palette, hatchingId: string): object {
 /** A page holds several drawings, and a hidden one's pattern paints nothing. */
 const useHatchingId = (): string => useId().replace(/\W/g, '');
 
-const Hatching = memo(function Hatching({ id, color }: { id: string; color: string }): ReactElement {
+function Hatching({ id, color }: { id: string; color: string }): ReactElement {
   return (
     <Defs>
       <Pattern id={id} width={5} height={5} patternUnits="userSpaceOnUse" patternTransform="rotate(45)">
@@ -42,7 +42,7 @@ const Hatching = memo(function Hatching({ id, color }: { id: string; color: stri
       </Pattern>
     </Defs>
   );
-});
+}
 
 /** The only part that each minute redraws. */
 function NowMarker({

@@ -1,13 +1,12 @@
-import { memo, type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
-import { FlatList, TextInput } from 'react-native';
-import { Pressable, View } from '@/components/ui/elements';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { FlatList, Pressable, TextInput, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useHeadFirst } from '@/components/ui/use-head-first';
 import { ownName } from '@/lib/i18n';
 import { prepareCitySearch, searchCities } from '@/lib/places/city-search';
 import type { City, Location } from '@/lib/places/locations';
-import { useLocation, useWords } from '@/lib/store/settings';
+import { useLocation } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 import { usePalette } from '@/lib/theme/use-palette';
 import { LocateButton } from './LocateButton';
 
@@ -16,7 +15,7 @@ const SCREENFUL = 8;
 
 type RowProps = { city: City; isCurrent: boolean; onChoose: (location: Location) => void };
 
-const CityRow = memo(function CityRow({ city, isCurrent, onChoose }: RowProps): ReactElement {
+function CityRow({ city, isCurrent, onChoose }: RowProps): ReactElement {
   const t = useWords();
   const state = t.language === 'hi' ? city.stateHi : city.stateEn;
   return (
@@ -35,11 +34,11 @@ const CityRow = memo(function CityRow({ city, isCurrent, onChoose }: RowProps): 
       {isCurrent && <Icon name="checkmark" color="active" />}
     </Pressable>
   );
-});
+}
 
 type Props = { intro?: ReactNode; onChoose: (location: Location) => void };
 
-export const CityList = memo(function CityList({ intro, onChoose }: Props): ReactElement {
+export function CityList({ intro, onChoose }: Props): ReactElement {
   const t = useWords();
   const palette = usePalette();
   const currentId = useLocation().id;
@@ -77,9 +76,8 @@ export const CityList = memo(function CityList({ intro, onChoose }: Props): Reac
         />
       </View>
       <FlatList
-        data={useHeadFirst(cities, SCREENFUL)}
-        // Keyed by position, so that a keystroke rewrites the rows instead of building new ones.
-        keyExtractor={(_, position) => String(position)}
+        data={cities}
+        keyExtractor={({ id }) => id}
         renderItem={({ item }) => <CityRow city={item} isCurrent={item.id === currentId} onChoose={onChoose} />}
         ListHeaderComponent={
           <View className="gap-3 px-4 pb-3">
@@ -98,4 +96,4 @@ export const CityList = memo(function CityList({ intro, onChoose }: Props): Reac
       />
     </View>
   );
-});
+}

@@ -1,11 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { addDays, FIRST_DATE, LAST_DATE } from '@/lib/engine';
 import { relativeDate } from '@/lib/i18n';
 import { useToday } from '@/lib/store/clock';
-import { useWords } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 import { Picker } from './Picker';
 
 type Props = { date: string; onChange: (date: string) => void };
@@ -28,7 +28,7 @@ export function DateTitle({ title, date, onChange }: Props & { title: string }):
   );
 }
 
-export const DateStepper = memo(function DateStepper({ date, onChange }: Props): ReactElement {
+export function DateStepper({ date, onChange }: Props): ReactElement {
   const t = useWords();
   const today = useToday();
   return (
@@ -43,4 +43,4 @@ export const DateStepper = memo(function DateStepper({ date, onChange }: Props):
       <DateTitle title={relativeDate(t, date, today)} date={date} onChange={onChange} />
     </Stepper>
   );
-});
+}

@@ -1,13 +1,13 @@
-import { memo, type ReactElement } from 'react';
-import { View } from '@/components/ui/elements';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { SolarDay } from '@/lib/engine';
 import { fullWindowName, time, timeRange } from '@/lib/i18n';
-import { dayWindows, daytimeOf, nightOf, overlaps } from '@/lib/rules';
-import { useWords } from '@/lib/store/settings';
+import { daytimeOf, dayWindows, nightOf, overlaps } from '@/lib/rules';
+import { useWords } from '@/lib/store/words';
 import { BarDrawing, type Look, Swatch } from './BarDrawing';
 
-const Key = memo(function Key({ label, look }: { label: string; look: Look }): ReactElement {
+function Key({ label, look }: { label: string; look: Look }): ReactElement {
   return (
     <View className="max-w-full flex-row items-center gap-1.5">
       <Swatch look={look} />
@@ -16,10 +16,10 @@ const Key = memo(function Key({ label, look }: { label: string; look: Look }): R
       </Text>
     </View>
   );
-});
+}
 
 /** Eight Choghadiyas, with lanes beneath for the bad periods and Abhijit. */
-export const DayBar = memo(function DayBar({ day, isNight }: { day: SolarDay; isNight?: boolean }): ReactElement {
+export function DayBar({ day, isNight }: { day: SolarDay; isNight?: boolean }): ReactElement {
   const t = useWords();
   const whole = isNight ? nightOf(day) : daytimeOf(day);
   const windows = dayWindows(day).filter((window) => window.kind !== 'hora' && overlaps(window, whole));
@@ -44,4 +44,4 @@ export const DayBar = memo(function DayBar({ day, isNight }: { day: SolarDay; is
       )}
     </View>
   );
-});
+}

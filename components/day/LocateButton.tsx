@@ -1,15 +1,11 @@
-import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { Location } from '@/lib/places/locations';
 import { locate, type LocateFailure } from '@/lib/store/place';
-import { useWords } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 
-export const LocateButton = memo(function LocateButton({
-  onFound,
-}: {
-  onFound: (location: Location) => void;
-}): ReactElement {
+export function LocateButton({ onFound }: { onFound: (location: Location) => void }): ReactElement {
   const t = useWords();
   const [state, setState] = useState<'idle' | 'locating' | LocateFailure>('idle');
   const isShown = useRef(true);
@@ -42,4 +38,4 @@ export const LocateButton = memo(function LocateButton({
       {state !== 'idle' && !isLocating && <Notice isProblem message={t.places.failures[state]} />}
     </>
   );
-});
+}

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
-import { Pressable } from '@/components/ui/elements';
-import { useWords } from '@/lib/store/settings';
+import { Pressable } from 'react-native';
+import { useWords } from '@/lib/store/words';
 import { nativePickerProps, pickedValue, type PickerProps } from './picker-values';
 
 export function Picker({ mode, value, onChange, label, className, children }: PickerProps): ReactElement {

@@ -1,9 +1,9 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { type ReactElement, useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { Sheet } from '@/components/frame/Sheet';
 import { Button } from '@/components/ui/Button';
-import { Pressable, View } from '@/components/ui/elements';
-import { Sheet } from '@/components/ui/Sheet';
-import { useWords } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 import { nativePickerProps, pickedValue, type PickerProps } from './picker-values';
 
 /** On iOS the picker is a view, so it sits in a sheet. */

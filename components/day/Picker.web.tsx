@@ -1,5 +1,5 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
-import { View } from '@/components/ui/elements';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { FIRST_DATE, LAST_DATE } from '@/lib/engine';
 import { classNames } from '@/lib/theme/class-names';
 import type { PickerProps } from './picker-values';
@@ -8,27 +8,24 @@ import type { PickerProps } from './picker-values';
 export function Picker({ mode, value, onChange, label, className, children }: PickerProps): ReactElement {
   // Typing a year passes through 0002 and 0202 on its way to 2027.
   const [halfTyped, setHalfTyped] = useState<string | null>(null);
-  // The input is slow to build and shows nothing, so it comes just after the label.
-  const hasInput = useDeferredValue(true, false);
   return (
     <View className={classNames(className, 'relative has-[:focus-visible]:outline has-[:focus-visible]:outline-brand')}>
       {children}
-      {hasInput && (
-        <input
-          type={mode}
-          required
-          aria-label={label}
-          value={halfTyped ?? value}
-          {...(mode === 'date' && { min: FIRST_DATE, max: LAST_DATE })}
-          onClick={(event) => event.currentTarget.showPicker()}
-          onBlur={() => setHalfTyped(null)}
-          onChange={({ target }) => {
-            setHalfTyped(target.validity.valid ? null : target.value);
-            if (target.validity.valid) onChange(target.value);
-          }}
-          className="absolute inset-0 h-full w-full cursor-pointer opacity-0 [&::-webkit-calendar-picker-indicator]:hidden"
-        />
-      )}
+
+      <input
+        type={mode}
+        required
+        aria-label={label}
+        value={halfTyped ?? value}
+        {...(mode === 'date' && { min: FIRST_DATE, max: LAST_DATE })}
+        onClick={(event) => event.currentTarget.showPicker()}
+        onBlur={() => setHalfTyped(null)}
+        onChange={({ target }) => {
+          setHalfTyped(target.validity.valid ? null : target.value);
+          if (target.validity.valid) onChange(target.value);
+        }}
+        className="absolute inset-0 h-full w-full cursor-pointer opacity-0 [&::-webkit-calendar-picker-indicator]:hidden"
+      />
     </View>
   );
 }

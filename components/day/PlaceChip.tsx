@@ -1,39 +1,31 @@
-import { memo, type ReactElement, useCallback, useState } from 'react';
-import { Pressable } from '@/components/ui/elements';
+import { type ReactElement, useState } from 'react';
+import { Pressable } from 'react-native';
+import { Sheet } from '@/components/frame/Sheet';
 import { Icon } from '@/components/ui/Icon';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { placeName } from '@/lib/i18n';
 import type { Location } from '@/lib/places/locations';
 import { choosePlace } from '@/lib/store/place';
-import { useLocation, useWords } from '@/lib/store/settings';
+import { useLocation } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 import { CityList } from './CityList';
 
-type SheetProps = { isOpen: boolean; setIsOpen: (isOpen: boolean) => void; isRehearsed?: boolean };
+type SheetProps = { isOpen: boolean; setIsOpen: (isOpen: boolean) => void };
 
-export function PlaceSheet({ isOpen, setIsOpen, isRehearsed }: SheetProps): ReactElement {
+export function PlaceSheet({ isOpen, setIsOpen }: SheetProps): ReactElement {
   const t = useWords();
-  const choose = useCallback(
-    (location: Location) => {
-      choosePlace(location);
-      setIsOpen(false);
-    },
-    [setIsOpen],
-  );
+  const choose = (location: Location): void => {
+    choosePlace(location);
+    setIsOpen(false);
+  };
   return (
-    <Sheet
-      isTall
-      isRehearsed={isRehearsed}
-      title={t.places.chooseCity}
-      isOpen={isOpen}
-      onClose={() => setIsOpen(false)}
-    >
+    <Sheet isTall title={t.places.chooseCity} isOpen={isOpen} onClose={() => setIsOpen(false)}>
       <CityList onChoose={choose} />
     </Sheet>
   );
 }
 
-export const PlaceChip = memo(function PlaceChip(): ReactElement {
+export function PlaceChip(): ReactElement {
   const t = useWords();
   const name = placeName(t, useLocation());
   const [isOpen, setIsOpen] = useState(false);
@@ -53,4 +45,4 @@ export const PlaceChip = memo(function PlaceChip(): ReactElement {
       <PlaceSheet isOpen={isOpen} setIsOpen={setIsOpen} />
     </>
   );
-});
+}

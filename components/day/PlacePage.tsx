@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { Screen, type ScreenProps } from '@/components/frame/Screen';
 import { Notice } from '@/components/ui/Notice';
-import { Screen, type ScreenProps } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useIsAwayFromIst } from '@/lib/store/place';
-import { useWords } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 import { PlaceChip } from './PlaceChip';
 
 /** A screen of times: it names their place and zone, and ends with the disclaimer. */

@@ -1,23 +1,23 @@
-import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import type { Day } from '@/lib/engine';
-import { readDate } from '@/lib/rules';
 import { useToday } from '@/lib/store/clock';
-import { useWords } from '@/lib/store/settings';
 import { useDay } from '@/lib/store/sky';
+import { useWords } from '@/lib/store/words';
+import { readDate } from '@/lib/text';
 import { DateStepper } from './DateStepper';
-import { useRouteDate } from './use-route-date';
 
 /** The day that the route's `?date=` names, under a stepper; or why there is none. */
 export function RouteDay({ children }: { children: (day: Day) => ReactNode }): ReactElement {
   const t = useWords();
   const today = useToday();
-  const [asked, ask] = useRouteDate();
+  const asked = String(useLocalSearchParams<{ date?: string }>().date ?? '').trim();
   const read = asked ? readDate(asked) : today;
   const date = read ?? asked;
   const { value: day, problem } = useDay(date);
   // Today has no date in its link, so that it rolls over at midnight.
-  const show = useCallback((next: string) => ask(next === today ? '' : next), [ask, today]);
+  const show = (next: string): void => router.setParams({ date: next === today ? undefined : next });
   const backToToday = asked ? { label: t.app.backToToday, onPress: () => show(today) } : undefined;
   return (
     <>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from '@/components/ui/elements';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { istInstantOf } from '@/lib/engine';
 import { time } from '@/lib/i18n';
-import { useWords } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 import { Picker } from './Picker';
 
 /** `value` is IST, as "HH:mm". `subject` tells a screen reader whose time it is. */

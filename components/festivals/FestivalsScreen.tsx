@@ -1,31 +1,22 @@
-import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
+import { View } from 'react-native';
 import { DateTitle } from '@/components/day/DateStepper';
 import { PlacePage } from '@/components/day/PlacePage';
+import { openRoute } from '@/components/frame/navigation';
 import { ObservanceList } from '@/components/observances/ObservanceList';
-import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Choices';
-import { View } from '@/components/ui/elements';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { openRoute } from '@/components/ui/navigation';
 import { Notice } from '@/components/ui/Notice';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
+import { isCovered, monthStart, observancesBetween, rangeOfMonth, upcomingObservances } from '@/lib/calendar';
 import { FIRST_DATE, LAST_DATE } from '@/lib/engine';
 import { longDate, monthAndYear } from '@/lib/i18n';
-import {
-  fallsIn,
-  isCovered,
-  isPolar,
-  monthStart,
-  observancesBetween,
-  type Occurrence,
-  rangeOfMonth,
-  upcomingObservances,
-} from '@/lib/rules';
+import { fallsIn, isPolar, type Occurrence } from '@/lib/rules';
 import { useCalendar } from '@/lib/store/calendar';
 import { useToday } from '@/lib/store/clock';
-import { useWords } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 import { Dot, MonthGrid } from './MonthGrid';
 
 const FILTERS = {
@@ -41,10 +32,7 @@ function Upcoming({ filter }: { filter: Filter }): ReactElement {
   const t = useWords();
   const today = useToday();
   const calendar = useCalendar();
-  const occurrences = useMemo(
-    () => upcomingObservances(today, calendar, UPCOMING_COUNT, FILTERS[filter]),
-    [today, calendar, filter],
-  );
+  const occurrences = upcomingObservances(today, calendar, UPCOMING_COUNT, FILTERS[filter]);
   return <ObservanceList title={t.calendar.upcoming} occurrences={occurrences} />;
 }
 
@@ -67,7 +55,7 @@ function DotKey(): ReactElement {
 /** A null month follows today. */
 type Position = { month: string | null; selected: string | null };
 
-export const FestivalsScreen = memo(function FestivalsScreen(): ReactElement {
+export function FestivalsScreen(): ReactElement {
   const t = useWords();
   const today = useToday();
   const calendar = useCalendar();
@@ -78,10 +66,7 @@ export const FestivalsScreen = memo(function FestivalsScreen(): ReactElement {
   const isThisMonth = month === monthStart(today);
   const hasData = isCovered(month, today);
 
-  const occurrences = useMemo(
-    () => (hasData ? observancesBetween(rangeOfMonth(month), calendar).filter(FILTERS[filter]) : []),
-    [hasData, month, calendar, filter],
-  );
+  const occurrences = hasData ? observancesBetween(rangeOfMonth(month), calendar).filter(FILTERS[filter]) : [];
   const select = useCallback(
     (date: string) =>
       setPosition((was) => ({ month: monthStart(date), selected: was.selected === date ? null : date })),
@@ -126,17 +111,15 @@ export const FestivalsScreen = memo(function FestivalsScreen(): ReactElement {
         onChange={setFilter}
       />
       {isPolar(calendar.place) && <Notice message={t.calendar.polar} />}
-      <BelowTheFold>
-        {list()}
-        <Card>
-          <LinkRow
-            isFirst
-            title={t.calendar.chhath}
-            details={[t.calendar.chhathHint]}
-            onPress={() => openRoute('/chhath')}
-          />
-        </Card>
-      </BelowTheFold>
+      {list()}
+      <Card>
+        <LinkRow
+          isFirst
+          title={t.calendar.chhath}
+          details={[t.calendar.chhathHint]}
+          onPress={() => openRoute('/chhath')}
+        />
+      </Card>
     </PlacePage>
   );
-});
+}

@@ -1,11 +1,12 @@
-import { memo, type ReactElement } from 'react';
-import { Pressable, View } from '@/components/ui/elements';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { weeksOfMonth } from '@/lib/calendar';
 import { dayOfMonth } from '@/lib/engine';
 import { longDate, observanceName } from '@/lib/i18n';
-import { fallsIn, type Occurrence, weeksOfMonth } from '@/lib/rules';
+import { fallsIn, type Occurrence } from '@/lib/rules';
 import { useToday } from '@/lib/store/clock';
-import { useWords } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 import { classNames } from '@/lib/theme/class-names';
 
 /** A ring is a vrat and a solid dot a festival, so that they differ by more than colour. */
@@ -23,15 +24,7 @@ type CellProps = {
   onSelect: (date: string) => void;
 };
 
-const Cell = memo(function Cell({
-  date,
-  label,
-  hasVrat,
-  hasFestival,
-  isToday,
-  isSelected,
-  onSelect,
-}: CellProps): ReactElement {
+function Cell({ date, label, hasVrat, hasFestival, isToday, isSelected, onSelect }: CellProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -54,7 +47,7 @@ const Cell = memo(function Cell({
       )}
     </Pressable>
   );
-});
+}
 
 type Props = { month: string; occurrences: Occurrence[]; selected: string | null; onSelect: (date: string) => void };
 

@@ -1,17 +1,16 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { QualityChip } from '@/components/day/QualityChip';
-import { Pressable, View } from '@/components/ui/elements';
+import { Sheet } from '@/components/frame/Sheet';
 import { Hero, HeroFact, type HeroFactProps, type HeroTint } from '@/components/ui/Hero';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { istDateAt, type SolarDay } from '@/lib/engine';
 import { answer, answerReason, duration, stretchNames, time, timeRange, type Words } from '@/lib/i18n';
 import { longestClearDaytime, type Verdict } from '@/lib/rules';
-import { useWords } from '@/lib/store/settings';
 import { useVerdict } from '@/lib/store/sky';
+import { useWords } from '@/lib/store/words';
 import { ClearWindowBell, ClearWindowRow } from './ClearWindowRow';
 
 /** A tap on the answer says how it is reached. */

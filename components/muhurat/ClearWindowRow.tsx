@@ -1,36 +1,26 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Bell } from '@/components/reminders/Bell';
-import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/Text';
 import { duration, shortDate, shownDateOf, stretchNames, timeRange } from '@/lib/i18n';
-import { clearWindowRef, type Stretch } from '@/lib/rules';
+import { clearWindowRef } from '@/lib/reminders';
+import type { Stretch } from '@/lib/rules';
 import { useHasPassed } from '@/lib/store/clock';
-import { useLocation, useWords } from '@/lib/store/settings';
+import { useLocation } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 import { classNames } from '@/lib/theme/class-names';
 
 export function ClearWindowBell({ clear, isOnHero }: { clear: Stretch; isOnHero?: boolean }): ReactElement | null {
   const t = useWords();
   const location = useLocation();
-  const refId = useMemo(() => clearWindowRef(clear, location), [clear, location]);
+  const refId = clearWindowRef(clear, location);
   const subject = `${t.muhurat.clearWindow}, ${shortDate(t, shownDateOf(clear.start))}, ${timeRange(t, clear)}`;
   return useHasPassed(clear.start) ? null : <Bell refId={refId} subject={subject} isOnHero={isOnHero} />;
 }
 
 type Props = { label: string; clear: Stretch; dateInView: string; isOnHero?: boolean };
 
-const isSameWindow = (a: Props, b: Props): boolean =>
-  a.label === b.label &&
-  a.dateInView === b.dateInView &&
-  a.clear.start === b.clear.start &&
-  a.clear.end === b.clear.end;
-
-/** Each minute's verdict holds a new copy of the same window, which need not be drawn again. */
-export const ClearWindowRow = memo(function ClearWindowRow({
-  label,
-  clear,
-  dateInView,
-  isOnHero,
-}: Props): ReactElement {
+export function ClearWindowRow({ label, clear, dateInView, isOnHero }: Props): ReactElement {
   const t = useWords();
   const quiet = isOnHero ? 'on-hero-quiet' : 'quiet';
   return (
@@ -56,4 +46,4 @@ export const ClearWindowRow = memo(function ClearWindowRow({
       </View>
     </View>
   );
-}, isSameWindow);
+}

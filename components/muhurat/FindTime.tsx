@@ -1,19 +1,17 @@
-import { type ReactElement, useMemo, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 import { TimeField } from '@/components/day/TimeField';
 import { Choices } from '@/components/ui/Choices';
-import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/Text';
-import { useHeadFirst } from '@/components/ui/use-head-first';
 import { attempt, istDateAt } from '@/lib/engine';
 import { relativeDate, shownDateOf } from '@/lib/i18n';
 import { findTimes } from '@/lib/rules';
 import { useNow } from '@/lib/store/clock';
-import { useLocation, useWords } from '@/lib/store/settings';
+import { useLocation } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 import { ClearWindowRow } from './ClearWindowRow';
 
 const LENGTHS = [30, 45, 60, 90];
-const SCREENFUL = 4;
 const HOUR_MODES = ['daytime', 'chosenHours'] as const;
 
 export function FindTime(): ReactElement {
@@ -24,12 +22,9 @@ export function FindTime(): ReactElement {
   const [minutes, setMinutes] = useState(LENGTHS[0]);
   const [mode, setMode] = useState<(typeof HOUR_MODES)[number]>('daytime');
   const [hours, setHours] = useState({ from: '10:00', to: '18:00' });
-  const { value: found, problem } = useMemo(
-    () => attempt(() => findTimes(now, location, minutes, mode === 'daytime' ? mode : hours)),
-    [now, location, minutes, mode, hours],
-  );
+  const { value: found, problem } = attempt(() => findTimes(now, location, minutes, mode === 'daytime' ? mode : hours));
 
-  const listed = useHeadFirst(found, SCREENFUL);
+  const listed = found ?? [];
 
   const form = (
     <View className="gap-3 p-4 pb-2">
@@ -51,9 +46,9 @@ export function FindTime(): ReactElement {
   return (
     <ScrollView>
       {form}
-      {listed.map((clear, position) => {
+      {listed.map((clear) => {
         const date = shownDateOf(clear.start);
-        return <ClearWindowRow key={position} label={relativeDate(t, date, today)} clear={clear} dateInView={date} />;
+        return <ClearWindowRow key={clear.end} label={relativeDate(t, date, today)} clear={clear} dateInView={date} />;
       })}
       {listed.length === 0 && (
         <Text tone="quiet" className="px-4">

@@ -1,14 +1,16 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Choices';
-import { View } from '@/components/ui/elements';
 import type { Day } from '@/lib/engine';
-import { LEAD_MINUTES } from '@/lib/rules';
-import { useSettings, useWords } from '@/lib/store/settings';
-import { shareDay } from '@/lib/store/share';
+import { daySummary } from '@/lib/i18n';
+import { LEAD_MINUTES } from '@/lib/reminders';
+import { currentLocation, useSettings } from '@/lib/store/settings';
+import { shareMessage } from '@/lib/store/share';
+import { useWords } from '@/lib/store/words';
 
-const BellLead = memo(function BellLead(): ReactElement {
+function BellLead(): ReactElement {
   const t = useWords();
   const leadMinutes = useSettings((settings) => settings.bellLeadMinutes);
   return (
@@ -22,15 +24,9 @@ const BellLead = memo(function BellLead(): ReactElement {
       />
     </Card>
   );
-});
+}
 
-export const MuhuratActions = memo(function MuhuratActions({
-  day,
-  onFind,
-}: {
-  day: Day;
-  onFind: () => void;
-}): ReactElement {
+export function MuhuratActions({ day, onFind }: { day: Day; onFind: () => void }): ReactElement {
   const t = useWords();
   return (
     <>
@@ -38,12 +34,12 @@ export const MuhuratActions = memo(function MuhuratActions({
         <Button look="primary" icon="search" label={t.muhurat.find.title} onPress={onFind} className="grow" />
         <Button
           icon="share-social-outline"
-          label={t.muhurat.share.action}
-          onPress={() => shareDay(day)}
+          label={t.app.share.action}
+          onPress={() => shareMessage(daySummary(t, day, currentLocation()))}
           className="grow"
         />
       </View>
       <BellLead />
     </>
   );
-});
+}

@@ -1,23 +1,22 @@
-import { memo, type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { DayBar } from '@/components/day/DayBar';
 import { PlacePage } from '@/components/day/PlacePage';
 import { RouteDay } from '@/components/day/RouteDay';
+import { Sheet } from '@/components/frame/Sheet';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
-import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Card } from '@/components/ui/Card';
-import { View } from '@/components/ui/elements';
-import { Sheet } from '@/components/ui/Sheet';
 import { useIsWide } from '@/components/ui/use-is-wide';
 import type { Day } from '@/lib/engine';
 import { useHasPassed, useToday } from '@/lib/store/clock';
-import { useWords } from '@/lib/store/settings';
 import { useRunningDay } from '@/lib/store/sky';
+import { useWords } from '@/lib/store/words';
 import { Answer } from './Answer';
 import { FindTime } from './FindTime';
 import { MuhuratActions } from './MuhuratActions';
 import { LastNight, MainWindows, WindowTabs } from './WindowLists';
 
-const DayMuhurat = memo(function DayMuhurat({ day, onFind }: { day: Day; onFind: () => void }): ReactElement {
+function DayMuhurat({ day, onFind }: { day: Day; onFind: () => void }): ReactElement {
   const isWide = useIsWide();
   const isToday = useToday() === day.date;
   const running = useRunningDay();
@@ -38,33 +37,31 @@ const DayMuhurat = memo(function DayMuhurat({ day, onFind }: { day: Day; onFind:
       <View className="gap-3 md:flex-1">
         {live && live.date !== day.date && <LastNight day={live} />}
         <MainWindows day={day} />
-        <BelowTheFold>
-          <WindowTabs day={day} />
-          {!isWide && actions}
-        </BelowTheFold>
+        <WindowTabs day={day} />
+        {!isWide && actions}
       </View>
     </View>
   );
-});
+}
 
-const MuhuratPage = memo(function MuhuratPage({ onFind }: { onFind: () => void }): ReactElement {
+function MuhuratPage({ onFind }: { onFind: () => void }): ReactElement {
   return (
     <PlacePage hasColumns title={useWords().app.tabs.muhurat}>
       <RouteDay>{(day) => <DayMuhurat day={day} onFind={onFind} />}</RouteDay>
     </PlacePage>
   );
-});
+}
 
-export const MuhuratScreen = memo(function MuhuratScreen(): ReactElement {
+export function MuhuratScreen(): ReactElement {
   const t = useWords();
   const [isFinding, setIsFinding] = useState(false);
-  const find = useCallback(() => setIsFinding(true), []);
+  const find = (): void => setIsFinding(true);
   return (
     <>
       <MuhuratPage onFind={find} />
-      <Sheet isTall isRehearsed title={t.muhurat.find.title} isOpen={isFinding} onClose={() => setIsFinding(false)}>
+      <Sheet isTall title={t.muhurat.find.title} isOpen={isFinding} onClose={() => setIsFinding(false)}>
         <FindTime />
       </Sheet>
     </>
   );
-});
+}

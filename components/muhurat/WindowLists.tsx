@@ -1,13 +1,12 @@
-import { memo, type ReactElement, useMemo, useState } from 'react';
-import { Card, Divider } from '@/components/ui/Card';
-import { Pressable, View } from '@/components/ui/elements';
+import { type ReactElement, useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { Card, Subheading } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useHeadFirst } from '@/components/ui/use-head-first';
 import type { SolarDay } from '@/lib/engine';
 import { longDate, shownDateOf, time } from '@/lib/i18n';
 import { dayWindows, type TimeWindow, type WindowKind } from '@/lib/rules';
 import { useClock, useToday } from '@/lib/store/clock';
-import { useWords } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 import { classNames } from '@/lib/theme/class-names';
 import { WindowRow } from './WindowRow';
 
@@ -15,11 +14,9 @@ const MAIN_KINDS: WindowKind[] = ['abhijit', 'rahukaal', 'yamaganda', 'gulika'];
 const LISTED_KINDS = ['choghadiya', 'hora'] as const;
 type ListedKind = (typeof LISTED_KINDS)[number];
 
-const SCREENFUL = 6;
+const useWindows = (day: SolarDay): TimeWindow[] => dayWindows(day);
 
-const useWindows = (day: SolarDay): TimeWindow[] => useMemo(() => dayWindows(day), [day]);
-
-export const MainWindows = memo(function MainWindows({ day }: { day: SolarDay }): ReactElement {
+export function MainWindows({ day }: { day: SolarDay }): ReactElement {
   const t = useWords();
   const windows = useWindows(day);
   const main = MAIN_KINDS.flatMap((kind) => windows.filter((window) => window.kind === kind));
@@ -30,7 +27,7 @@ export const MainWindows = memo(function MainWindows({ day }: { day: SolarDay })
       ))}
     </Card>
   );
-});
+}
 
 function KindTabs({ kind, onChange }: { kind: ListedKind; onChange: (kind: ListedKind) => void }): ReactElement {
   const t = useWords();
@@ -59,18 +56,18 @@ function KindTabs({ kind, onChange }: { kind: ListedKind; onChange: (kind: Liste
 /** `previousOn` is the date on which the row above starts. */
 type Row = { day: SolarDay; window: TimeWindow; windowsOfDay: TimeWindow[]; previousOn: string };
 
-const DividedRow = memo(function DividedRow({ day, window, windowsOfDay, previousOn }: Row): ReactElement {
+function DividedRow({ day, window, windowsOfDay, previousOn }: Row): ReactElement {
   const t = useWords();
   const startsOn = shownDateOf(window.start);
   return (
     <>
-      {window.start === day.sunrise && <Divider label={t.muhurat.day} />}
-      {window.start === day.sunset && <Divider label={t.muhurat.night} />}
-      {startsOn > previousOn && <Divider label={longDate(t, startsOn)} />}
+      {window.start === day.sunrise && <Subheading label={t.muhurat.day} />}
+      {window.start === day.sunset && <Subheading label={t.muhurat.night} />}
+      {startsOn > previousOn && <Subheading label={longDate(t, startsOn)} />}
       <WindowRow isUnderDividers={startsOn >= previousOn} date={day.date} window={window} windowsOfDay={windowsOfDay} />
     </>
   );
-});
+}
 
 type ListProps = {
   day: SolarDay;
@@ -81,41 +78,32 @@ type ListProps = {
   after?: number;
 };
 
-export const WindowTabs = memo(function WindowTabs({
-  day,
-  title,
-  dateInView = day.date,
-  after = -Infinity,
-}: ListProps): ReactElement {
+export function WindowTabs({ day, title, dateInView = day.date, after = -Infinity }: ListProps): ReactElement {
   const [kind, setKind] = useState<ListedKind>('choghadiya');
   const windowsOfDay = useWindows(day);
-  const rows = useMemo(
-    () =>
-      windowsOfDay
-        .filter((window) => window.kind === kind && window.end > after)
-        .map((window, i, all): Row => ({
-          day,
-          window,
-          windowsOfDay,
-          previousOn: i === 0 ? dateInView : shownDateOf(all[i - 1].start),
-        })),
-    [day, windowsOfDay, kind, after, dateInView],
-  );
+  const rows = windowsOfDay
+    .filter((window) => window.kind === kind && window.end > after)
+    .map((window, i, all): Row => ({
+      day,
+      window,
+      windowsOfDay,
+      previousOn: i === 0 ? dateInView : shownDateOf(all[i - 1].start),
+    }));
   return (
     <Card title={title}>
       <KindTabs kind={kind} onChange={setKind} />
-      {useHeadFirst(rows, SCREENFUL).map((row, position) => (
-        <DividedRow key={position} {...row} />
+      {rows.map((row) => (
+        <DividedRow key={row.window.ordinal} {...row} />
       ))}
     </Card>
   );
-});
+}
 
 /** What is left of yesterday's night. */
-export const LastNight = memo(function LastNight({ day }: { day: SolarDay }): ReactElement {
+export function LastNight({ day }: { day: SolarDay }): ReactElement {
   const t = useWords();
   const windows = useWindows(day);
   const lastEnded = useClock(({ now }) => Math.max(...windows.map(({ end }) => (end <= now ? end : -Infinity))));
   const title = t.muhurat.lastNight(t.dates.weekdays[day.weekday], time(t, day.nextSunrise));
   return <WindowTabs title={title} day={day} dateInView={useToday()} after={lastEnded} />;
-});
+}

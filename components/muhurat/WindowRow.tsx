@@ -1,13 +1,14 @@
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
+import { Pressable, View } from 'react-native';
 import { QualityChip } from '@/components/day/QualityChip';
 import { Bell } from '@/components/reminders/Bell';
-import { Pressable, View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { fullWindowName, overlapNote, timeRange } from '@/lib/i18n';
-import { overlapsOf, type TimeWindow, windowRef } from '@/lib/rules';
+import { windowRef } from '@/lib/reminders';
+import { overlapsOf, type TimeWindow } from '@/lib/rules';
 import { useClock } from '@/lib/store/clock';
-import { useWords } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 import { classNames } from '@/lib/theme/class-names';
 
 type Props = {
@@ -18,7 +19,7 @@ type Props = {
   isUnderDividers?: boolean;
 };
 
-export const WindowRow = memo(function WindowRow({ date, window, windowsOfDay, isUnderDividers }: Props): ReactElement {
+export function WindowRow({ date, window, windowsOfDay, isUnderDividers }: Props): ReactElement {
   const t = useWords();
   const phase = useClock(({ now }) => (now >= window.end ? 'past' : now >= window.start ? 'running' : 'ahead'));
   const [explained, setExplained] = useState<string | null>(null);
@@ -81,4 +82,4 @@ export const WindowRow = memo(function WindowRow({ date, window, windowsOfDay, i
       {phase === 'ahead' ? <Bell refId={windowRef(date, window)} subject={subject} /> : <View className="w-11" />}
     </View>
   );
-});
+}

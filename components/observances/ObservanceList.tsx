@@ -1,34 +1,27 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { openRoute } from '@/components/frame/navigation';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { openRoute } from '@/components/ui/navigation';
 import { Text } from '@/components/ui/Text';
 import { observanceDates, observanceName, relativeDate } from '@/lib/i18n';
 import type { ObservanceType, Occurrence } from '@/lib/rules';
 import { useToday } from '@/lib/store/clock';
 import { observanceRoute } from '@/lib/store/routes';
-import { useWords } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 
 export function TypeChip({ type }: { type: ObservanceType }): ReactElement {
   return <Chip label={useWords().calendar.types[type]} tone={type === 'vrat' ? 'brand' : 'active'} />;
 }
 
-export const ObservanceList = memo(function ObservanceList({
-  title,
-  occurrences,
-}: {
-  title: string;
-  occurrences: Occurrence[];
-}): ReactElement {
+export function ObservanceList({ title, occurrences }: { title: string; occurrences: Occurrence[] }): ReactElement {
   const t = useWords();
   const today = useToday();
   return (
     <Card title={title}>
-      {occurrences.map((occurrence, position) => (
+      {occurrences.map((occurrence) => (
         <LinkRow
-          // Keyed by position, so that a step to another month rewrites the rows instead of building new ones.
-          key={position}
+          key={occurrence.id}
           title={observanceName(t, occurrence)}
           details={observanceDates(t, occurrence, (date) => relativeDate(t, date, today))}
           badge={<TypeChip type={occurrence.type} />}
@@ -42,4 +35,4 @@ export const ObservanceList = memo(function ObservanceList({
       )}
     </Card>
   );
-});
+}

@@ -1,12 +1,14 @@
 import { Fragment, type ReactElement } from 'react';
 import { RemindMe } from '@/components/reminders/RemindMe';
-import { Card, Divider } from '@/components/ui/Card';
+import { Card, Subheading } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
 import { Text } from '@/components/ui/Text';
+import type { EkadashiOccurrence } from '@/lib/calendar';
 import { fastLabel, fastName, paranWindow, relativeDate } from '@/lib/i18n';
-import { type EkadashiOccurrence, fastsOf, paranCandidate } from '@/lib/rules';
+import { paranCandidate } from '@/lib/reminders';
+import { fastsOf } from '@/lib/rules';
 import { useToday } from '@/lib/store/clock';
-import { useWords } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 
 /** When to keep and break each of an Ekadashi's fasts. */
 export function ParanCard({ title, occurrence }: { title: string; occurrence: EkadashiOccurrence }): ReactElement {
@@ -19,7 +21,7 @@ export function ParanCard({ title, occurrence }: { title: string; occurrence: Ek
         const [label, times] = paranWindow(t, fast);
         return (
           <Fragment key={fast.ekadashiDate}>
-            {whose && <Divider label={whose} />}
+            {whose && <Subheading label={whose} />}
             <FactRow label={t.ekadashi.vrat} value={relativeDate(t, fast.ekadashiDate, today)} />
             <FactRow label={t.ekadashi.paran} value={relativeDate(t, fast.paranDate, today)} />
             {fast.customary && (

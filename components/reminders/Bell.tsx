@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { setReminder } from '@/lib/store/reminder-actions';
 import { useIsDenied, useIsReminderOn } from '@/lib/store/reminders';
-import { useWords } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 
 type Props = { refId: string; subject: string; isOnHero?: boolean };
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
-import { openSystemSettings } from '@/lib/device/system';
+import { openSystemSettings } from '@/lib/device/system-settings';
 import { useIsDenied } from '@/lib/store/reminders';
-import { useWords } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 
 /** One to a screen, wherever there are bells or toggles. */
 export function PermissionNotice(): ReactElement | null {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import type { Candidate } from '@/lib/rules';
+import type { Candidate } from '@/lib/reminders';
 import { setReminder } from '@/lib/store/reminder-actions';
 import { useCanStillRing, useIsDenied, useIsReminderOn } from '@/lib/store/reminders';
-import { useWords } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 
 type Props = { candidate: Candidate; subject: string; hint: string };
 

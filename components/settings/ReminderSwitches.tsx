@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { TimeField } from '@/components/day/TimeField';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { Card } from '@/components/ui/Card';
-import { View } from '@/components/ui/elements';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { openSystemSettings } from '@/lib/device/system';
-import { hasDeliveryTime, REMINDER_TYPES, type ReminderType } from '@/lib/rules';
+import { openSystemSettings } from '@/lib/device/system-settings';
+import { hasDeliveryTime, REMINDER_TYPES, type ReminderType } from '@/lib/reminders';
 import { setReminderPref, setReminderType } from '@/lib/store/reminder-actions';
 import { usePermission, useReminders } from '@/lib/store/reminders';
-import { useSettings, useWords } from '@/lib/store/settings';
+import { useSettings } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 
 function TypeSwitch({ type }: { type: ReminderType }): ReactElement {
   const t = useWords();

@@ -1,18 +1,18 @@
-import { memo, type ReactElement, useState } from 'react';
-import { View } from '@/components/ui/elements';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { PlaceSheet } from '@/components/day/PlaceChip';
-import { BelowTheFold } from '@/components/ui/BelowTheFold';
+import { LanguageChoice } from '@/components/frame/LanguageChoice';
+import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { LanguageChoice } from '@/components/ui/LanguageChoice';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { dateAndTime, ownName, placeName } from '@/lib/i18n';
 import { startOfMinute } from '@/lib/rules';
 import { refreshCalendar, useFeed } from '@/lib/store/calendar';
 import { useToday } from '@/lib/store/clock';
-import { useLocation, useSettings, useWords } from '@/lib/store/settings';
+import { useLocation, useSettings } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 import { ReminderSwitches } from './ReminderSwitches';
 import { UpcomingReminders } from './UpcomingReminders';
 
@@ -24,7 +24,7 @@ function PlaceSetting(): ReactElement {
   return (
     <Card title={t.settings.place}>
       <LinkRow title={placeName(t, location)} details={coordinates} onPress={() => setIsOpen(true)} />
-      <PlaceSheet isRehearsed isOpen={isOpen} setIsOpen={setIsOpen} />
+      <PlaceSheet isOpen={isOpen} setIsOpen={setIsOpen} />
     </Card>
   );
 }
@@ -69,7 +69,7 @@ function About(): ReactElement {
   );
 }
 
-export const SettingsScreen = memo(function SettingsScreen(): ReactElement {
+export function SettingsScreen(): ReactElement {
   const t = useWords();
   return (
     <Screen title={t.app.tabs.settings}>
@@ -79,12 +79,10 @@ export const SettingsScreen = memo(function SettingsScreen(): ReactElement {
         </View>
       </Card>
       <PlaceSetting />
-      <BelowTheFold>
-        <ReminderSwitches />
-        <UpcomingReminders />
-        <CalendarRefresh />
-        <About />
-      </BelowTheFold>
+      <ReminderSwitches />
+      <UpcomingReminders />
+      <CalendarRefresh />
+      <About />
     </Screen>
   );
-});
+}

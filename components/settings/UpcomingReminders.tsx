@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
+import { openRoute } from '@/components/frame/navigation';
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { openRoute } from '@/components/ui/navigation';
 import { Text } from '@/components/ui/Text';
 import { dateAndTime } from '@/lib/i18n';
 import { useToday } from '@/lib/store/clock';
-import { useWords } from '@/lib/store/settings';
 import { useUpcomingReminders } from '@/lib/store/upcoming-reminders';
+import { useWords } from '@/lib/store/words';
 
 const SHOWN_AT_FIRST = 5;
 

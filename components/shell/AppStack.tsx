@@ -1,21 +1,21 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-devanagari/400Regular';
 import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
-import { SplashScreen } from 'expo-router';
+import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useShallow } from 'zustand/react/shallow';
-import { openRoute } from '@/components/ui/navigation';
-import { TAB_CLEARANCE } from '@/components/ui/Screen';
-import { Toast } from '@/components/ui/Toast';
+import { openRoute } from '@/components/frame/navigation';
+import { TAB_CLEARANCE } from '@/components/frame/Screen';
+import { Toast } from '@/components/frame/Toast';
 import { scheduler } from '@/lib/device/notifications';
-import { isBrowser } from '@/lib/device/system';
-import { ReaderContext, readerOf, useSettings } from '@/lib/store/settings';
+import { isBrowser } from '@/lib/device/platform';
+import type { Route } from '@/lib/store/routes';
+import { useSettings } from '@/lib/store/settings';
 import { useStartedApp } from '@/lib/store/start';
 import { FONTS } from '@/lib/theme/tokens';
-import { ScreenStack } from './ScreenStack';
+import { usePalette } from '@/lib/theme/use-palette';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -27,34 +27,33 @@ const FONT_FILES = {
 
 function Routes(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const { page } = usePalette();
   const hasChosenPlace = useSettings((settings) => settings.hasChosenPlace);
 
   useEffect(() => void SplashScreen.hideAsync(), []);
   // Only now are the router and the settings ready for the tap that launched the app.
-  useEffect(() => (hasChosenPlace ? scheduler.onTap(openRoute) : undefined), [hasChosenPlace]);
+  useEffect(
+    () => (hasChosenPlace ? scheduler.onTap((route) => openRoute(route as Route)) : undefined),
+    [hasChosenPlace],
+  );
 
   return (
     <>
       <StatusBar style="auto" />
-      <ScreenStack>
-        <ScreenStack.Protected guard={hasChosenPlace}>
-          <ScreenStack.Screen name="(tabs)" />
-          <ScreenStack.Screen name="panchang" />
-          <ScreenStack.Screen name="chhath" />
-          <ScreenStack.Screen name="festival/[id]" />
-        </ScreenStack.Protected>
-        <ScreenStack.Protected guard={!hasChosenPlace}>
-          <ScreenStack.Screen name="welcome" />
-        </ScreenStack.Protected>
-      </ScreenStack>
+      <Stack screenOptions={{ headerShown: false, freezeOnBlur: true, contentStyle: { backgroundColor: page } }}>
+        <Stack.Protected guard={hasChosenPlace}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="panchang" />
+          <Stack.Screen name="chhath" />
+          <Stack.Screen name="festival/[id]" />
+        </Stack.Protected>
+        <Stack.Protected guard={!hasChosenPlace}>
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+      </Stack>
       <Toast bottom={bottom + TAB_CLEARANCE} />
     </>
   );
-}
-
-function ForTheReader({ children }: { children: ReactNode }): ReactElement {
-  const reader = useSettings(useShallow(readerOf));
-  return <ReaderContext value={reader}>{children}</ReaderContext>;
 }
 
 // Started as the module loads, so that the files arrive while the router is setting up.
@@ -63,10 +62,5 @@ const fontsLoading = loadAsync(FONT_FILES).catch(() => {});
 const fontsReady = isBrowser ? Promise.resolve() : fontsLoading;
 
 export function AppStack(): ReactElement | null {
-  if (!useStartedApp(fontsReady)) return null;
-  return (
-    <ForTheReader>
-      <Routes />
-    </ForTheReader>
-  );
+  return useStartedApp(fontsReady) ? <Routes /> : null;
 }

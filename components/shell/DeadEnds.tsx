@@ -1,9 +1,9 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
-import { openRoute } from '@/components/ui/navigation';
+import { openRoute } from '@/components/frame/navigation';
+import { Screen } from '@/components/frame/Screen';
 import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
-import { useWords } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 
 function DeadEnd({ reason, onLeave }: { reason: 'notFound' | 'crashed'; onLeave: () => void }): ReactElement {
   const { app } = useWords();

@@ -1,15 +1,14 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Pressable, View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useWords } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 import { classNames } from '@/lib/theme/class-names';
 import { SHADOWS } from '@/lib/theme/tokens';
 
 export const TABS = [
-  // In a group of its own: beside the layout it has the same pattern, and the router loads a collator to sort the two.
-  { name: 'today', route: '(today)/index', icon: 'sunny' },
+  { name: 'today', route: 'index', icon: 'sunny' },
   { name: 'muhurat', route: 'muhurat', icon: 'time' },
   { name: 'festivals', route: 'festivals', icon: 'calendar' },
   { name: 'settings', route: 'settings', icon: 'settings' },
@@ -17,7 +16,7 @@ export const TABS = [
 
 type TabProps = (typeof TABS)[number] & { isActive: boolean; onSelect: (route: string) => void };
 
-const Tab = memo(function Tab({ name, route, icon, isActive, onSelect }: TabProps): ReactElement {
+function Tab({ name, route, icon, isActive, onSelect }: TabProps): ReactElement {
   const t = useWords();
   const tone = isActive ? 'active' : 'quiet';
   return (
@@ -36,7 +35,7 @@ const Tab = memo(function Tab({ name, route, icon, isActive, onSelect }: TabProp
       </Text>
     </Pressable>
   );
-});
+}
 
 type Props = { selectedRoute: string; onSelect: TabProps['onSelect'] };
 

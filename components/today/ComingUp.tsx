@@ -1,17 +1,17 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { ObservanceList } from '@/components/observances/ObservanceList';
 import { ParanCard } from '@/components/observances/ParanCard';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
+import { ekadashiNear, paranClosesAt, upcomingObservances } from '@/lib/calendar';
 import { observanceName } from '@/lib/i18n';
-import { ekadashiNear, paranClosesAt, upcomingObservances } from '@/lib/rules';
 import { useCalendar } from '@/lib/store/calendar';
 import { useHasPassed } from '@/lib/store/clock';
-import { useWords } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 
 export function NearEkadashi({ today }: { today: string }): ReactElement | null {
   const t = useWords();
   const calendar = useCalendar();
-  const occurrence = useMemo(() => ekadashiNear(today, calendar), [today, calendar]);
+  const occurrence = ekadashiNear(today, calendar);
   const isOver = useHasPassed(occurrence ? paranClosesAt(occurrence.ekadashi) : Infinity);
   if (!occurrence || isOver) return null;
   return (
@@ -25,6 +25,6 @@ export function NearEkadashi({ today }: { today: string }): ReactElement | null 
 export function ComingUp({ today }: { today: string }): ReactElement {
   const t = useWords();
   const calendar = useCalendar();
-  const occurrences = useMemo(() => upcomingObservances(today, calendar, 3), [today, calendar]);
+  const occurrences = upcomingObservances(today, calendar, 3);
   return <ObservanceList title={t.calendar.upcoming} occurrences={occurrences} />;
 }

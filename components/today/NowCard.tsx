@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { DayBar } from '@/components/day/DayBar';
 import { QualityChip } from '@/components/day/QualityChip';
-import { BelowTheFold } from '@/components/ui/BelowTheFold';
+import { openRoute } from '@/components/frame/navigation';
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { openRoute } from '@/components/ui/navigation';
 import type { Day } from '@/lib/engine';
 import { answer, runningPeriod } from '@/lib/i18n';
-import { useWords } from '@/lib/store/settings';
 import { useVerdict } from '@/lib/store/sky';
+import { useWords } from '@/lib/store/words';
 
 function OneLineAnswer(): ReactElement | null {
   const t = useWords();
@@ -29,9 +28,7 @@ export function NowCard({ day }: { day: Day }): ReactElement {
   return (
     <Card>
       <OneLineAnswer />
-      <BelowTheFold>
-        <DayBar day={day} />
-      </BelowTheFold>
+      <DayBar day={day} />
     </Card>
   );
 }

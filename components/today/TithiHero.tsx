@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from '@/components/ui/elements';
+import { Pressable, View } from 'react-native';
+import { openRoute } from '@/components/frame/navigation';
 import { Hero, HeroFact } from '@/components/ui/Hero';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { openRoute } from '@/components/ui/navigation';
 import { Text } from '@/components/ui/Text';
 import type { Day } from '@/lib/engine';
 import { keyTimings, longDate, monthName, pakshName, time, tithiEnd, tithiName } from '@/lib/i18n';
 import { runningElement } from '@/lib/rules';
 import { useClock, useHasPassed } from '@/lib/store/clock';
-import { useWords } from '@/lib/store/settings';
 import { useRunningDay } from '@/lib/store/sky';
+import { useWords } from '@/lib/store/words';
 
 function SunTime({ icon, fact: [label, value] }: { icon: IconName; fact: [string, string] }): ReactElement {
   return (

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
+import { openRoute } from '@/components/frame/navigation';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { openRoute } from '@/components/ui/navigation';
 import { addDays } from '@/lib/engine';
 import { keyTimings, relativeDate, tithiEnd, tithiName } from '@/lib/i18n';
 import { panchangRoute } from '@/lib/store/routes';
-import { useWords } from '@/lib/store/settings';
 import { useDay } from '@/lib/store/sky';
+import { useWords } from '@/lib/store/words';
 
 export function TomorrowCard({ today }: { today: string }): ReactElement | null {
   const t = useWords();

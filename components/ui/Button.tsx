@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
 import { classNames } from '@/lib/theme/class-names';
-import { Pressable } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

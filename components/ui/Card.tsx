@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { classNames } from '@/lib/theme/class-names';
 import { SHADOWS } from '@/lib/theme/tokens';
-import { View } from './elements';
 import { Text } from './Text';
 
 const SHADOW = { boxShadow: SHADOWS.card };
@@ -10,10 +10,7 @@ type Props = { title?: string; className?: string; children: ReactNode };
 
 export function Card({ title, className, children }: Props): ReactElement {
   return (
-    <View
-      className={classNames('overflow-hidden rounded-xl border border-border bg-card web:[contain:content]', className)}
-      style={SHADOW}
-    >
+    <View className={classNames('overflow-hidden rounded-xl border border-border bg-card', className)} style={SHADOW}>
       {title && (
         <Text heading={2} size="secondary" tone="brand" strong className="bg-brand-fill px-4 py-2.5">
           {title}
@@ -25,7 +22,7 @@ export function Card({ title, className, children }: Props): ReactElement {
 }
 
 /** A quiet band that names the rows beneath it. */
-export function Divider({ label }: { label: string }): ReactElement {
+export function Subheading({ label }: { label: string }): ReactElement {
   return (
     <Text size="caption" tone="quiet" strong className="border-t border-border bg-inset px-4 py-1.5">
       {label}

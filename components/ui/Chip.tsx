@@ -1,6 +1,6 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { classNames } from '@/lib/theme/class-names';
-import { View } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -15,7 +15,7 @@ const FILLS = {
 
 type Props = { label: string; tone: keyof typeof FILLS; icon?: IconName };
 
-export const Chip = memo(function Chip({ label, tone, icon }: Props): ReactElement {
+export function Chip({ label, tone, icon }: Props): ReactElement {
   return (
     <View className={classNames('flex-row items-center gap-1 rounded-full px-2 py-1', FILLS[tone])}>
       {icon && <Icon name={icon} color={tone} size={14} />}
@@ -24,4 +24,4 @@ export const Chip = memo(function Chip({ label, tone, icon }: Props): ReactEleme
       </Text>
     </View>
   );
-});
+}

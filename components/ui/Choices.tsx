@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
 import { classNames } from '@/lib/theme/class-names';
-import { Pressable, View } from './elements';
 import { Text } from './Text';
 
 type Props<Value> = {

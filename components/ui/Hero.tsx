@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { HERO_GRADIENTS } from '@/lib/theme/tokens';
-import { View } from './elements';
 import { Text } from './Text';
 
 const TOP_LEFT = { x: 0, y: 0 };

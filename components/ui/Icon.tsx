@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo, type ReactElement } from 'react';
-import { BareText } from './elements';
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
 import { type Tone, TONES } from './Text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -20,14 +20,10 @@ type Props = { name: IconName; color?: Tone; size?: keyof typeof SIZES };
  * Decorative: whatever holds it carries the label.
  * The font is loaded at start, so a bare glyph does the work of the library's component more cheaply.
  */
-export const Icon = memo(function Icon({ name, color = 'text', size = 20 }: Props): ReactElement {
+export function Icon({ name, color = 'text', size = 20 }: Props): ReactElement {
   return (
-    <BareText
-      aria-hidden
-      allowFontScaling={false}
-      className={`font-icons web:select-none ${SIZES[size]} ${TONES[color]}`}
-    >
+    <Text aria-hidden allowFontScaling={false} className={`font-icons web:select-none ${SIZES[size]} ${TONES[color]}`}>
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </BareText>
+    </Text>
   );
-});
+}

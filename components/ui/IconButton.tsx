@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
+import { Pressable, type PressableProps } from 'react-native';
 import { classNames } from '@/lib/theme/class-names';
-import type { PressableProps } from './element-props';
-import { Pressable } from './elements';
 import { Icon, type IconName } from './Icon';
 import type { Tone } from './Text';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { classNames } from '@/lib/theme/class-names';
 import { Button } from './Button';
-import { View } from './elements';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from './elements';
+import { View } from 'react-native';
 import { IconButton } from './IconButton';
 
 /** An arrow with no `onPress` is disabled. */

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { Pressable, Switch, View } from 'react-native';
 import { usePalette } from '@/lib/theme/use-palette';
-import { Pressable, View } from './elements';
 import { Text } from './Text';
 
 type Props = {

@@ -1,8 +1,6 @@
-import { memo, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
 import { classNames } from '@/lib/theme/class-names';
-import type { BareTextProps } from './element-props';
-import { BareText } from './elements';
 
 // `compact` and `headline` grow less with the user's text size: a word must still fit a tab, or a small phone.
 const SIZES = {
@@ -14,10 +12,6 @@ const SIZES = {
   headline: 'text-3xl web:text-[length:min(1.75rem,35px)] web:leading-[1.45]',
 };
 const MOST_GROWTH = 1.25;
-
-/** The font sits high in its line. Android pads it by itself, and so may the caller. */
-const topPadding = (className = ''): string =>
-  Platform.OS === 'android' || /\bp[yt]?-/.test(className) ? '' : 'pt-0.5';
 
 export const TONES = {
   text: 'text-text',
@@ -37,21 +31,15 @@ export const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-type Props = BareTextProps & { size?: keyof typeof SIZES; tone?: Tone; strong?: boolean; heading?: 1 | 2 | 3 };
+type Props = TextProps & { size?: keyof typeof SIZES; tone?: Tone; strong?: boolean; heading?: 1 | 2 | 3 };
 
 /** All text goes through here, which gives Devanagari its line height and each weight its own font file. */
-export const Text = memo(function Text({
-  size = 'body',
-  tone = 'text',
-  strong,
-  heading,
-  className,
-  ...props
-}: Props): ReactElement {
+export function Text({ size = 'body', tone = 'text', strong, heading, className, ...props }: Props): ReactElement {
   return (
-    <BareText
+    <NativeText
       className={classNames(
-        topPadding(className),
+        // The font sits high in its line, and a set line height cancels Android's own padding.
+        'pt-0.5',
         SIZES[size],
         TONES[tone],
         strong ? 'font-strong' : 'font-regular',
@@ -62,4 +50,4 @@ export const Text = memo(function Text({
       {...props}
     />
   );
-});
+}

@@ -1,16 +1,15 @@
 import { type ReactElement, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { CityList } from '@/components/day/CityList';
+import { LanguageChoice } from '@/components/frame/LanguageChoice';
+import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { View } from '@/components/ui/elements';
 import { Hero } from '@/components/ui/Hero';
 import { Icon } from '@/components/ui/Icon';
-import { LanguageChoice } from '@/components/ui/LanguageChoice';
-import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { choosePlace } from '@/lib/store/place';
-import { useWords } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
 
 export function WelcomeScreen(): ReactElement {
   const { places } = useWords();

@@ -1,5 +1,5 @@
 import { SECOND } from '@/lib/engine';
-import { type FeedEntry, feedEntriesOf, FeedError } from '@/lib/rules';
+import { feedEntriesOf, type FeedEntry, FeedError } from '@/lib/feed';
 
 const DEFAULT_ADDRESS = 'https://jayantur13.github.io/calendar-bharat/calendar/{year}.json';
 const TIME_LIMIT = 10 * SECOND;

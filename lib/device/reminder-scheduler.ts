@@ -1,4 +1,4 @@
-import type { ReminderType } from '@/lib/rules';
+import type { ReminderType } from '@/lib/reminders';
 
 /** "undetermined" means that asking would still show a prompt. */
 export type Permission = 'granted' | 'denied' | 'undetermined';

@@ -56,7 +56,7 @@ export const daySummary = (t: Words, day: Day, location: Location): string =>
     `${tithiName(t, day.tithi.index)}, ${tithiEnd(t, day)}`,
     ...keyTimingLines(t, day),
     '',
-    `${t.muhurat.share.clearWindows}:`,
+    `${t.app.share.clearWindows}:`,
     ...clearWindowsOf(day).map((clear) => `• ${timeRange(t, clear, day.date)}`),
     '',
     t.app.disclaimer,

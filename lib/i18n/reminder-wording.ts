@@ -1,5 +1,6 @@
 import { istDateAt, type Place } from '@/lib/engine';
-import { type BellWindow, type Candidate, keyTimeOf, type Occurrence, type Vrat } from '@/lib/rules';
+import type { BellWindow, Candidate } from '@/lib/reminders';
+import { keyTimeOf, type Occurrence, type Vrat } from '@/lib/rules';
 import type { Words } from './catalogue';
 import { dateAndTime, shortDate, time, timeRange } from './date-time';
 import { fullWindowName, overlapNote, windowNames } from './muhurat-wording';

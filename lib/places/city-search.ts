@@ -1,4 +1,4 @@
-import { foldText } from '@/lib/rules';
+import { foldText } from '@/lib/text';
 import { CITIES, type City } from './locations';
 
 /** Each name starts with a space, so that " word" finds the start of any of its words. */

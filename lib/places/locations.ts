@@ -20,7 +20,8 @@ export const CITIES: City[] = (table.cities as CityRow[]).map(([id, nameEn, name
   otherNames,
 }));
 
-export const cityById = (id: string): City | undefined => CITIES.find((city) => city.id === id);
+const CITIES_BY_ID = new Map(CITIES.map((city) => [city.id, city]));
+export const cityById = (id: string): City | undefined => CITIES_BY_ID.get(id);
 
 export const DEFAULT_CITY = CITIES.filter((city) => city.id === 'bhopal')[0];
 

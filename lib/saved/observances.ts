@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Observance } from '@/lib/rules';
+import type { FeedRecord } from '@/lib/feed';
 import { dateSchema, type Format, instantSchema } from './format';
 
 const observanceSchema = v.object({
@@ -15,7 +15,7 @@ const observanceSchema = v.object({
 });
 
 /** What the feed has sent. Our own observances are calculated, not stored. */
-export const OBSERVANCES: Format<Observance[]> = {
+export const OBSERVANCES: Format<FeedRecord[]> = {
   name: 'observances',
   empty: () => [],
   read: (data, { records }) => records(observanceSchema, data),

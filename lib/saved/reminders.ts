@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { ReminderNotice } from '@/lib/device/reminder-scheduler';
-import { REMINDER_TYPES, type ReminderChoice } from '@/lib/rules';
+import { REMINDER_TYPES, type ReminderChoice } from '@/lib/reminders';
 import { type Format, instantSchema } from './format';
 
 export type Reminder = ReminderNotice & {

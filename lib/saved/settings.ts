@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { prefersHindi } from '@/lib/device/system';
+import { prefersHindi } from '@/lib/device/locale';
 import { type Language, LANGUAGES } from '@/lib/i18n';
 import { cityById, DEFAULT_CITY, type Location } from '@/lib/places/locations';
-import { LEAD_MINUTES, type LeadMinutes, REMINDER_TYPES, type ReminderPrefs, type ReminderType } from '@/lib/rules';
+import { LEAD_MINUTES, type LeadMinutes, REMINDER_TYPES, type ReminderPrefs, type ReminderType } from '@/lib/reminders';
 import { type Format, instantSchema, type Schema } from './format';
 
 export type Settings = {

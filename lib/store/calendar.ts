@@ -1,12 +1,14 @@
 import { useMemo } from 'react';
 import { create } from 'zustand';
+import type { Calendar } from '@/lib/calendar';
 import { fetchCalendar } from '@/lib/device/calendar-feed';
 import { istDateAt, yearOf } from '@/lib/engine';
-import { type Calendar, FeedError, mergeRemote, type Observance, readFeed } from '@/lib/rules';
-import { currentLocation, currentWords, useLocation, useSettings } from './settings';
+import { FeedError, type FeedRecord, mergeRemote, readFeed } from '@/lib/feed';
+import { currentLocation, useLocation, useSettings } from './settings';
 import { showToast } from './toast';
+import { currentWords } from './words';
 
-export const useFeed = create<{ remote: Observance[]; isRefreshing: boolean }>(() => ({
+export const useFeed = create<{ remote: FeedRecord[]; isRefreshing: boolean }>(() => ({
   remote: [],
   isRefreshing: false,
 }));

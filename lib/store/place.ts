@@ -1,8 +1,8 @@
 import { findPosition, type LocationFailure } from '@/lib/device/location';
-import { isPhoneOnIst } from '@/lib/device/system';
 import { attempt, checkPlace, dayAfter, solarDayAt } from '@/lib/engine';
 import { gpsLocation, type Location } from '@/lib/places/locations';
-import { choicesAfterMove, isNearIndia } from '@/lib/rules';
+import { choicesAfterMove } from '@/lib/reminders';
+import { isNearIndia } from '@/lib/rules';
 import { useReminders } from './reminders';
 import { currentLocation, useLocation, useSettings } from './settings';
 
@@ -30,5 +30,5 @@ export async function locate(): Promise<Location | LocateFailure> {
 /** Nepal and Bangladesh lie inside the box around India, so the phone's own zone counts too. */
 export function useIsAwayFromIst(): boolean {
   const location = useLocation();
-  return location.source === 'gps' && (!isNearIndia(location) || !isPhoneOnIst());
+  return location.source === 'gps' && !isNearIndia(location);
 }

@@ -10,11 +10,12 @@ import {
   type ReminderRef,
   type ReminderType,
   ringTimeOf,
-} from '@/lib/rules';
+} from '@/lib/reminders';
 import { syncReminders } from './reminder-sync';
 import { currentReminderSettings, hasRung, usePermission, useReminders } from './reminders';
-import { currentWords, useSettings } from './settings';
+import { useSettings } from './settings';
 import { showToast } from './toast';
+import { currentWords } from './words';
 
 /** Past choices are dropped by count and not by date, so that a wrong clock cannot erase future ones. */
 const MOST_PAST_CHOICES = 200;

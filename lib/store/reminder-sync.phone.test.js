@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cityById } from '@/lib/places/locations';
-import { REMINDER_TYPES } from '@/lib/rules';
+import { REMINDER_TYPES } from '@/lib/reminders';
 import { ist, istText } from '@/tests/support/examples';
 import { scheduler } from '@/tests/support/fake-scheduler';
 import { savedSettings } from '@/tests/support/saved-settings';

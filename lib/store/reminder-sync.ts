@@ -1,15 +1,16 @@
 // Makes the device match the plan.
 import { scheduler } from '@/lib/device/notifications';
 import type { ReminderNotice } from '@/lib/device/reminder-scheduler';
-import { newUuid } from '@/lib/device/system';
+import { newUuid } from '@/lib/device/uuid';
 import { DAY } from '@/lib/engine';
 import { reminderText } from '@/lib/i18n';
-import { type PlannedReminder, planReminders, reminderKey } from '@/lib/rules';
+import { type PlannedReminder, planReminders, reminderKey } from '@/lib/reminders';
 import type { Reminder } from '@/lib/saved/reminders';
 import { useStorageStatus } from './persistence';
 import { currentReminderSettings, usePermission, useReminders } from './reminders';
 import { reminderRoute } from './routes';
-import { currentLocation, currentWords, useSettings } from './settings';
+import { currentLocation, useSettings } from './settings';
+import { currentWords } from './words';
 
 /** Long enough to know, on the day itself, that the day before's reminder rang. */
 const KEEP_PAST_RECORDS_FOR = 3 * DAY;

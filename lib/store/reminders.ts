@@ -7,7 +7,7 @@ import {
   type ReminderRef,
   type ReminderSettings,
   ringTimeOf,
-} from '@/lib/rules';
+} from '@/lib/reminders';
 import { type Reminder, REMINDERS, type SavedReminders } from '@/lib/saved/reminders';
 import { currentCalendar } from './calendar';
 import { useClock } from './clock';

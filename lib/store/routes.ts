@@ -1,11 +1,15 @@
-import type { Candidate, Occurrence } from '@/lib/rules';
+import type { Href } from 'expo-router';
+import type { Candidate } from '@/lib/reminders';
+import type { Occurrence } from '@/lib/rules';
 
-export const panchangRoute = (date: string): string => `/panchang?date=${date}`;
-export const muhuratRoute = (date: string): string => `/muhurat?date=${date}`;
-export const chhathRoute = (year: number): string => `/chhath?year=${year}`;
-export const observanceRoute = ({ id }: Occurrence): string => `/festival/${encodeURIComponent(id)}`;
+export type Route = Extract<Href, string>;
 
-export function reminderRoute(candidate: Candidate): string {
+export const panchangRoute = (date: string): Route => `/panchang?date=${date}`;
+export const muhuratRoute = (date: string): Route => `/muhurat?date=${date}`;
+export const chhathRoute = (year: number): Route => `/chhath?year=${year}`;
+export const observanceRoute = ({ id }: Occurrence): Route => `/festival/${encodeURIComponent(id)}`;
+
+export function reminderRoute(candidate: Candidate): Route {
   if ('day' in candidate) return panchangRoute(candidate.day.date);
   return 'window' in candidate ? muhuratRoute(candidate.window.date) : observanceRoute(candidate.occurrence);
 }

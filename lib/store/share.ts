@@ -1,14 +1,13 @@
 import { shareText } from '@/lib/device/share';
-import type { Day } from '@/lib/engine';
-import { daySummary } from '@/lib/i18n';
-import { currentLocation, currentWords } from './settings';
 import { showToast } from './toast';
+import { currentWords } from './words';
 
-export async function shareDay(day: Day): Promise<void> {
-  const t = currentWords();
+/** Hands plain text to the system's share sheet, and says so if it was copied instead or could not be sent. */
+export async function shareMessage(message: string): Promise<void> {
+  const { share } = currentWords().app;
   try {
-    if ((await shareText(daySummary(t, day, currentLocation()))) === 'copied') showToast(t.muhurat.share.copied);
+    if ((await shareText(message)) === 'copied') showToast(share.copied);
   } catch {
-    showToast(t.muhurat.share.failed);
+    showToast(share.failed);
   }
 }

@@ -1,6 +1,7 @@
 // Loads what is saved, and keeps the clock, the reminders and the widget in step with it.
 import { useEffect, useState } from 'react';
-import { describePage, onForeground } from '@/lib/device/system';
+import { onForeground } from '@/lib/device/foreground';
+import { describePage } from '@/lib/device/web-page';
 import { istDayNumberAt, MINUTE } from '@/lib/engine';
 import { OBSERVANCES } from '@/lib/saved/observances';
 import { REMINDERS } from '@/lib/saved/reminders';
@@ -12,8 +13,9 @@ import { loadDayCache, stopDayCache } from './day-cache';
 import { persist, useStorageStatus } from './persistence';
 import { forgetArmedReminders, syncReminders } from './reminder-sync';
 import { useReminders } from './reminders';
-import { currentWords, useSettings } from './settings';
+import { useSettings } from './settings';
 import { hideToast } from './toast';
+import { currentWords } from './words';
 
 /** Lets the screen paint first, and makes one sync of a burst of changes. */
 const SYNC_DELAY = 100;

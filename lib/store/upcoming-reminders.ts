@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 import { reminderText } from '@/lib/i18n';
-import { candidateOf, isDaily, isWanted, reminderKey } from '@/lib/rules';
+import { candidateOf, isDaily, isWanted, reminderKey } from '@/lib/reminders';
 import { useCalendar } from './calendar';
 import { useClock } from './clock';
 import { useIsAllowed, useReminders } from './reminders';
-import { reminderRoute } from './routes';
-import { useSettings, useWords } from './settings';
+import { reminderRoute, type Route } from './routes';
+import { useSettings } from './settings';
+import { useWords } from './words';
 
-export type UpcomingReminder = { key: string; title: string; ringsAt: number; route: string; isScheduled: boolean };
+export type UpcomingReminder = { key: string; title: string; ringsAt: number; route: Route; isScheduled: boolean };
 
 /** Those on the device, and those set by hand that are still too far off to be. Soonest first. */
 export function useUpcomingReminders(): UpcomingReminder[] {
@@ -26,6 +27,7 @@ export function useUpcomingReminders(): UpcomingReminder[] {
         key: reminderKey(record),
         // A daily one's own title says "Today", which is true only when it rings.
         title: isDaily(record.type) ? t.reminders.types[record.type][0] : record.title,
+        route: record.route as Route,
         ringsAt: Date.parse(record.fireAt),
         isScheduled: true,
       }));

@@ -5,7 +5,7 @@ import {
   type WidgetRepresentation,
 } from 'react-native-android-widget';
 import { redrawWidgetAt } from '@/lib/device/widget-alarm';
-import type { Observance } from '@/lib/rules';
+import type { FeedRecord } from '@/lib/feed';
 import { peek } from '@/lib/saved/document';
 import { OBSERVANCES } from '@/lib/saved/observances';
 import { locationOf, SETTINGS, type Settings } from '@/lib/saved/settings';
@@ -16,7 +16,7 @@ import { widgetSnapshot } from './snapshot';
 /** As in app.config.ts. */
 const WIDGET_NAME = 'Panchang';
 
-function draw(box: WidgetInfo, settings: Settings, remote: Observance[]): WidgetRepresentation {
+function draw(box: WidgetInfo, settings: Settings, remote: FeedRecord[]): WidgetRepresentation {
   const location = settings.hasChosenPlace ? locationOf(settings) : null;
   const snapshot = widgetSnapshot(Date.now(), { language: settings.language, location, remote });
   redrawWidgetAt(WIDGET_NAME, snapshot.redrawAt);
@@ -35,7 +35,7 @@ export function registerWidget(): void {
   });
 }
 
-export async function redrawWidgets(settings: Settings, remote: Observance[]): Promise<void> {
+export async function redrawWidgets(settings: Settings, remote: FeedRecord[]): Promise<void> {
   const request = requestWidgetUpdate({ widgetName: WIDGET_NAME, renderWidget: (box) => draw(box, settings, remote) });
   // It rejects in Expo Go, which has no widgets.
   await request.catch(() => {});

@@ -1,5 +1,7 @@
 // What the widget says. It is a picture that may be half an hour old, so it gives dates and times and never "now".
+import { observancesBetween } from '@/lib/calendar';
 import { attempt, computeDay, istDayNumberAt, istMidnightOf } from '@/lib/engine';
+import type { FeedRecord } from '@/lib/feed';
 import {
   dayAndMonth,
   fastName,
@@ -21,8 +23,6 @@ import {
   isNearIndia,
   middleOfMinute,
   nearestMinute,
-  type Observance,
-  observancesBetween,
   type Occurrence,
   rahukaalOf,
   todayAt,
@@ -45,7 +45,7 @@ export type DaySnapshot = {
 export type Snapshot = { updated: string; redrawAt: number } & ({ day: DaySnapshot } | { message: string });
 
 /** `location` is null before first run. */
-export type WidgetSources = { language: keyof typeof WORDS; location: Location | null; remote: Observance[] };
+export type WidgetSources = { language: keyof typeof WORDS; location: Location | null; remote: FeedRecord[] };
 
 function nameOn(t: Words, occurrence: Occurrence, date: string): string {
   const fast = occurrence.ekadashi && fastsOf(occurrence.ekadashi).find(({ ekadashiDate }) => ekadashiDate === date);
@@ -56,7 +56,7 @@ function daySnapshot(
   t: Words,
   now: number,
   place: Location,
-  remote: Observance[],
+  remote: FeedRecord[],
 ): { day: DaySnapshot; changes: number[] } {
   const date = todayAt(now, place);
   const day = computeDay(date, place);

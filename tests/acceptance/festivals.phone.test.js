@@ -1,6 +1,6 @@
 import { within } from 'expo-router/testing-library';
 import { fetchCalendar } from '@/lib/device/calendar-feed';
-import { FeedError } from '@/lib/rules';
+import { FeedError } from '@/lib/feed';
 import { ist, istText } from '@/tests/support/examples';
 import { scheduler } from '@/tests/support/fake-scheduler';
 import { doesNotSee, flip, openApp, pick, press, rows, screen, sees, stored } from '@/tests/support/phone';

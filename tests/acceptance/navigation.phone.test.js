@@ -1,6 +1,6 @@
 // Screens are drawn before they are asked for, and must still show what is true when they are.
 import { act, screen } from 'expo-router/testing-library';
-import { openRoute } from '@/components/ui/navigation';
+import { openRoute } from '@/components/frame/navigation';
 import { doesNotSee, flip, openApp, press, searchCity, sees, wait, waitUntil } from '@/tests/support/phone';
 
 async function openAndSettle(route, at = '2027-01-06 09:00') {

@@ -1,7 +1,7 @@
 // The numbered acceptance checks, on the real routes. Check 10 is in widget-tap.android.test.js.
 import { Linking } from 'react-native';
 import { fetchCalendar } from '@/lib/device/calendar-feed';
-import { FeedError } from '@/lib/rules';
+import { FeedError } from '@/lib/feed';
 import { ist, istText } from '@/tests/support/examples';
 import { scheduler } from '@/tests/support/fake-scheduler';
 import {

@@ -1,8 +1,8 @@
-import type { LaunchOptions } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { delimiter, join } from 'node:path';
+import type { LaunchOptions } from '@playwright/test';
 import sirv from 'sirv';
 
 /** The CHROMIUM setting, or the first `chromium` on the PATH. */

@@ -9,7 +9,12 @@ import { savedSettings } from './saved-settings';
 
 export { screen };
 
-export const wait = (ms = 500) => act(() => jest.advanceTimersByTimeAsync(ms));
+const advance = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** By default it waits half a second in two parts, so that a screen drawn in the first has settled by the second. */
+export async function wait(ms) {
+  for (const part of ms === undefined ? [100, 400] : [ms]) await advance(part);
+}
 export const waitUntil = (text) => wait(ist(text) - Date.now());
 
 export async function stored(name) {

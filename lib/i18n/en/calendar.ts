@@ -1,4 +1,5 @@
-import type { FeedProblem, KeyMoment, ObservanceType } from '@/lib/rules';
+import type { FeedProblem } from '@/lib/feed';
+import type { KeyMoment, ObservanceType } from '@/lib/rules';
 
 const entries = (count: number): string => `${count} ${count === 1 ? 'entry' : 'entries'}`;
 

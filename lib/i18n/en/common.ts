@@ -6,6 +6,13 @@ export const app = {
   back: 'Back',
   close: 'Close',
   done: 'Done',
+  undo: 'Undo',
+  share: {
+    action: 'Share',
+    clearWindows: 'Clear windows',
+    copied: 'Copied. Paste it into a message.',
+    failed: 'This could not be shared.',
+  },
   backToToday: 'Back to today',
   disclaimer: 'All times are in IST. Traditions differ: confirm important timings with your pandit.',
   farFromIndia: 'Times are in Indian Standard Time (IST), not the local time where you are.',

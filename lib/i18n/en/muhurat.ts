@@ -71,10 +71,4 @@ export const muhurat = {
     results: 'Clear windows in the next 7 days',
     none: 'No clear window is that long in these hours. Try a shorter length or wider hours.',
   },
-  share: {
-    action: 'Share',
-    clearWindows: 'Clear windows',
-    copied: 'Copied. Paste it into a message.',
-    failed: 'This could not be shared.',
-  },
 };

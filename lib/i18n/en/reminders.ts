@@ -1,4 +1,4 @@
-import type { ReminderType } from '@/lib/rules';
+import type { ReminderType } from '@/lib/reminders';
 
 export const reminders = {
   title: 'Reminders',

@@ -1,7 +1,9 @@
+import { ekadashiNear } from '@/lib/calendar';
 import { dayNumberOf } from '@/lib/engine';
 import ephemeris from '@/tests/fixtures/ephemeris-ekadashis.json';
 import { clock, ist, NEW_DELHI, problemOf } from '@/tests/support/examples';
-import { ekadashiNear, ekadashisIn, fastsOf, shownParan } from '..';
+import { ekadashisIn, fastsOf } from './ekadashi';
+import { shownParan } from './paran';
 
 const on = (date) => ekadashisIn(Number(date.slice(0, 4)), NEW_DELHI).find(({ ekadashiDate }) => ekadashiDate === date);
 

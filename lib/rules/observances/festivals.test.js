@@ -1,15 +1,15 @@
-import { computeDay } from '@/lib/engine';
-import { clock, NEW_DELHI, PATNA, TROMSO } from '@/tests/support/examples';
 import {
   chhathIn,
-  festivalsIn,
   isCovered,
-  keyTimeOf,
   nextChhathYear,
   observanceById,
   observancesBetween,
   upcomingObservances,
-} from '..';
+} from '@/lib/calendar';
+import { computeDay } from '@/lib/engine';
+import { clock, NEW_DELHI, PATNA, TROMSO } from '@/tests/support/examples';
+import { festivalsIn } from './festivals';
+import { keyTimeOf } from './key-times';
 
 const DELHI = { place: NEW_DELHI, remote: [] };
 

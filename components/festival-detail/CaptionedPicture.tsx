@@ -1,0 +1,32 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import type { Occurrence } from '@/lib/rules';
+import { useWords } from '@/lib/store/words';
+import { pictureOf } from './pictures';
+
+const FRAME = { width: '100%', aspectRatio: 3 / 2, borderRadius: 12, marginBottom: 4 } as const;
+
+export function CaptionedPicture({ occurrence }: { occurrence: Occurrence }): ReactElement {
+  const { calendar } = useWords();
+  const { source, photograph } = pictureOf(occurrence);
+  const subject = photograph && calendar.photographs[photograph.subject];
+  const credit =
+    photograph && calendar.photographBy(photograph.author, photograph.isCc0 ? 'CC0' : calendar.publicDomain);
+  return (
+    <View>
+      <Image
+        source={source}
+        style={FRAME}
+        contentFit="cover"
+        contentPosition="top"
+        accessibilityLabel={subject ?? ''}
+      />
+      <Text size="caption" tone="quiet">
+        {photograph ? calendar.photograph : calendar.illustration}
+      </Text>
+      {photograph && <Text size="caption" tone="quiet">{`${subject} · ${credit}`}</Text>}
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useHasSettled } from '@/components/ui/use-has-settled';
+import { dismissStorageTrouble, useStorageStatus } from '@/lib/store/persistence';
+import { useWords } from '@/lib/store/words';
+import { classNames } from '@/lib/theme/class-names';
+import { ScrollingPage } from './ScrollingPage';
+
+/** Room for the floating tab bar, above the safe area. */
+export const TAB_CLEARANCE = 84;
+
+function StorageNotice(): ReactElement | null {
+  const t = useWords();
+  const trouble = useStorageStatus((status) => status.trouble);
+  const action = { label: t.app.close, onPress: dismissStorageTrouble };
+  return trouble && <Notice isProblem message={t.app.storage[trouble]} action={action} />;
+}
+
+export type ScreenProps = {
+  /** Without one, the header shows the wordmark. */
+  title?: string;
+  onBack?: () => void;
+  trailing?: ReactNode;
+  hasColumns?: boolean;
+  /** For a screen that is a list of its own. */
+  scrollsItself?: boolean;
+  children: ReactNode;
+};
+
+export function Screen({ title, onBack, trailing, hasColumns, scrollsItself, children }: ScreenProps): ReactElement {
+  const t = useWords();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const hasSettled = useHasSettled();
+  const width = classNames('w-full self-center', hasColumns ? 'max-w-[1040px]' : 'max-w-[640px]');
+  return (
+    <View
+      pointerEvents={hasSettled ? 'auto' : 'none'}
+      className="flex-1 bg-page"
+      style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+    >
+      <View role="banner" className="border-b border-border">
+        <View className={classNames(width, 'min-h-16 flex-row items-center px-4 py-2', onBack && 'pl-1')}>
+          {onBack && <IconButton icon="arrow-back" label={t.app.back} onPress={onBack} />}
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text heading={1} size="title" strong className="max-w-full">
+              {title ?? (
+                <>
+                  <Text size="title" tone="brand" strong>
+                    {t.app.name[0]}
+                  </Text>{' '}
+                  {t.app.name[1]}
+                </>
+              )}
+            </Text>
+            {trailing}
+          </View>
+        </View>
+      </View>
+      {scrollsItself ? (
+        <View role="main" className={classNames(width, 'flex-1')} style={{ paddingBottom: bottom }}>
+          {children}
+        </View>
+      ) : (
+        <ScrollingPage
+          className={classNames(width, 'gap-3 px-4 py-3')}
+          paddingBottom={bottom + (onBack ? 8 : TAB_CLEARANCE)}
+        >
+          <StorageNotice />
+          {children}
+        </ScrollingPage>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,4 @@
+export { FeedError, type FeedProblem } from './feed-error';
+export { type FeedRecord, mergeRemote, readFeed } from './feed-records';
+export { feedEntriesOf, type FeedEntry } from './feed-shapes';
+export { FEED_REACH_DAYS, overlayFeed } from './overlay';

@@ -1,0 +1,2 @@
+export { foldText } from './fold-text';
+export { readDate } from './read-date';
