@@ -4,3 +4,6 @@ export * from './muhurat-wording';
 export * from './observance-wording';
 export * from './panchang-wording';
 export * from './reminder-wording';
+export * from './period-wording';
+export * from './occasion-wording';
+export * from './family-wording';

@@ -40,8 +40,3 @@ export const reminders = {
   startsAt: (name: string, time: string): string => `${name} starts at ${time}`,
   keepOpening: 'Open the app so that reminders go on.',
 };
-
-export const widget = {
-  setUp: 'Open Panchang Muhurat to choose your city.',
-  updated: (when: string): string => `Updated ${when}`,
-};

@@ -39,8 +39,3 @@ export const reminders: typeof en.reminders = {
   startsAt: (name, time) => `${name} ${time} से`,
   keepOpening: 'रिमाइंडर आते रहें, इसके लिए ऐप खोलें।',
 };
-
-export const widget: typeof en.widget = {
-  setUp: 'अपना शहर चुनने के लिए पंचांग मुहूर्त खोलें।',
-  updated: (when) => `अपडेट: ${when}`,
-};

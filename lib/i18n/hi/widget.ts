@@ -1,0 +1,6 @@
+import type * as en from '../en';
+
+export const widget: typeof en.widget = {
+  setUp: 'अपना शहर चुनने के लिए पंचांग मुहूर्त खोलें।',
+  updated: (when) => `अपडेट: ${when}`,
+};
