@@ -44,21 +44,22 @@ function DayMuhurat({ day, onFind }: { day: Day; onFind: () => void }): ReactEle
   );
 }
 
-function MuhuratPage({ onFind }: { onFind: () => void }): ReactElement {
+function MuhuratPage({ onFind, onBack }: { onFind: () => void; onBack?: () => void }): ReactElement {
   return (
-    <PlacePage hasColumns title={useWords().app.tabs.muhurat}>
+    <PlacePage hasColumns title={useWords().app.tabs.muhurat} onBack={onBack}>
       <RouteDay>{(day) => <DayMuhurat day={day} onFind={onFind} />}</RouteDay>
     </PlacePage>
   );
 }
 
-export function MuhuratScreen(): ReactElement {
+/** It is a tab, and with `onBack` a screen stacked over Panchang. */
+export function MuhuratScreen({ onBack }: { onBack?: () => void }): ReactElement {
   const t = useWords();
   const [isFinding, setIsFinding] = useState(false);
   const find = (): void => setIsFinding(true);
   return (
     <>
-      <MuhuratPage onFind={find} />
+      <MuhuratPage onFind={find} onBack={onBack} />
       <Sheet isTall title={t.muhurat.find.title} isOpen={isFinding} onClose={() => setIsFinding(false)}>
         <FindTime />
       </Sheet>
