@@ -105,3 +105,5 @@ export const observances: Record<ObservanceKey, Words> = {
   'parama-ekadashi': ekadashi('Parama'),
   'padmini-ekadashi': ekadashi('Padmini'),
 };
+
+export * from './observance-names';

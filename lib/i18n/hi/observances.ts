@@ -94,3 +94,5 @@ export const observances: typeof en.observances = {
   'parama-ekadashi': ekadashi('परमा'),
   'padmini-ekadashi': ekadashi('पद्मिनी'),
 };
+
+export * from './observance-names';
