@@ -1,17 +1,17 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
-import { FlatList, Pressable, TextInput, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { FlatList, Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { ownName } from '@/lib/i18n';
 import { prepareCitySearch, searchCities } from '@/lib/places/city-search';
-import type { City, Location } from '@/lib/places/locations';
-import { useLocation } from '@/lib/store/settings';
+import { CITIES, type City, type Location } from '@/lib/places/locations';
+import { currentLocation, useLocation } from '@/lib/store/settings';
 import { useWords } from '@/lib/store/words';
-import { usePalette } from '@/lib/theme/use-palette';
 import { LocateButton } from './LocateButton';
 
-const LONGEST_QUERY = 60;
 const SCREENFUL = 8;
+const READING_TIME = 400;
 
 type RowProps = { city: City; isCurrent: boolean; onChoose: (location: Location) => void };
 
@@ -36,64 +36,62 @@ function CityRow({ city, isCurrent, onChoose }: RowProps): ReactElement {
   );
 }
 
-type Props = { intro?: ReactNode; onChoose: (location: Location) => void };
+function citiesFromCurrent(): City[] {
+  const currentId = currentLocation().id;
+  return [...CITIES.filter(({ id }) => id === currentId), ...CITIES.filter(({ id }) => id !== currentId)];
+}
 
-export function CityList({ intro, onChoose }: Props): ReactElement {
+type Props = {
+  /** These two stand above and below the list until a search begins. */
+  intro?: ReactNode;
+  footer?: ReactNode;
+  onChoose: (location: Location) => void;
+};
+
+export function CityList({ intro, footer, onChoose }: Props): ReactElement {
   const t = useWords();
-  const palette = usePalette();
   const currentId = useLocation().id;
+  const list = useRef<FlatList<City>>(null);
   const [query, setQuery] = useState('');
+  // The order is fixed when the list opens, so that rows do not move under the finger that chose one.
+  const [allCities] = useState(citiesFromCurrent);
+  const isSearching = query.trim() !== '';
 
   useEffect(() => {
-    const timer = setTimeout(prepareCitySearch, 400);
+    const timer = setTimeout(prepareCitySearch, READING_TIME);
     return () => clearTimeout(timer);
   }, []);
 
-  const cities = useMemo(() => {
-    const found = searchCities(query);
-    return query
-      ? found
-      : [...found.filter(({ id }) => id === currentId), ...found.filter(({ id }) => id !== currentId)];
-  }, [query, currentId]);
+  const search = (text: string): void => {
+    setQuery(text);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  };
 
   return (
     <View className="flex-1">
-      <View className="mx-4 my-3 flex-row items-center gap-2 rounded-lg border border-outline bg-card pl-3">
-        <Icon name="search" color="quiet" size={18} />
-        <TextInput
-          role="searchbox"
-          aria-label={t.places.search}
-          placeholder={t.places.search}
-          placeholderTextColor={palette.quiet}
-          value={query}
-          onChangeText={setQuery}
-          maxLength={LONGEST_QUERY}
-          autoCorrect={false}
-          autoComplete="off"
-          returnKeyType="search"
-          clearButtonMode="while-editing"
-          className="min-h-12 min-w-0 flex-1 rounded-lg px-1 font-regular text-[length:1rem] text-text"
-        />
-      </View>
+      <SearchField label={t.places.search} value={query} onChangeText={search} className="mx-4 my-3" />
       <FlatList
-        data={cities}
+        ref={list}
+        data={isSearching ? searchCities(query) : allCities}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <CityRow city={item} isCurrent={item.id === currentId} onChoose={onChoose} />}
         ListHeaderComponent={
           <View className="gap-3 px-4 pb-3">
-            {!query && intro}
+            {!isSearching && intro}
             <LocateButton onFound={onChoose} />
           </View>
         }
+        // The list hands this element its own props, which only a View can take.
         ListEmptyComponent={
-          <Text tone="quiet" className="px-4">
-            {t.places.noMatch}
-          </Text>
+          <View className="px-4">
+            <Text tone="quiet">{t.places.noMatch}</Text>
+          </View>
         }
         initialNumToRender={SCREENFUL}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
       />
+      {!isSearching && footer}
     </View>
   );
 }

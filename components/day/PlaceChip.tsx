@@ -35,7 +35,7 @@ export function PlaceChip(): ReactElement {
         role="button"
         aria-label={t.places.change(name)}
         onPress={() => setIsOpen(true)}
-        className="min-h-11 max-w-full flex-row items-center gap-1 rounded-lg border border-border bg-card px-2.5 active:opacity-70"
+        className="min-h-11 shrink flex-row items-center gap-1 rounded-lg border border-border bg-card px-2.5 active:opacity-70"
       >
         <Icon name="location-outline" color="brand" size={16} />
         <Text size="secondary" className="shrink">

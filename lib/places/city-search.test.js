@@ -14,6 +14,15 @@ test.each([
   ['गुड़गाँव', 'gurugram'],
   ['puri', 'puri'],
   ['Patna, Bihar', 'patna'],
+  ['Banglore', 'bengaluru'],
+  ['Benaras', 'varanasi'],
+  ['कानपूर', 'kanpur'],
+  ['देहली', 'delhi'],
+  ['हरद्वार', 'haridwar'],
+  ['Lukcnow', 'lucknow'],
+  ['Jaipoor', 'jaipur'],
+  ['new dehli', 'new-delhi'],
+  ['ＰＡＴＮＡ', 'patna'],
 ])('%j finds %s first', (query, id) => {
   expect(searchCities(query)[0].id).toBe(id);
 });
@@ -24,7 +33,23 @@ test('both Aurangabads are found, and the state tells them apart', () => {
 });
 
 test('no text lists every city, and nonsense lists none', () => {
-  expect(['  ', 'zzzz', '(.*'].map((query) => searchCities(query).length)).toEqual([CITIES.length, 0, 0]);
+  expect(['  ', 'zzzz', '(.*', 'xyz', 'Gahmar'].map((query) => searchCities(query).length)).toEqual([
+    CITIES.length,
+    0,
+    0,
+    0,
+    0,
+  ]);
+});
+
+test('a town stays listed while any of its names is typed, a letter at a time', () => {
+  const otherSpellings = { indore: ['इन्दौर'], chandigarh: ['चण्डीगढ़'], ambala: ['अम्बाला'] };
+  const lost = CITIES.flatMap((city) =>
+    [city.nameHi, ...city.otherNames, ...(otherSpellings[city.id] ?? [])]
+      .flatMap((name) => [...name].map((_, i) => name.slice(0, i + 1)))
+      .filter((typed) => !searchCities(typed).includes(city)),
+  );
+  expect(lost).toEqual([]);
 });
 
 test('a GPS place keeps two decimals, in its id too', () => {

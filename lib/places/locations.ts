@@ -2,7 +2,7 @@ import table from '@/assets/cities.json';
 import type { Place } from '@/lib/engine';
 
 export type Location = Place & { id: string; nameEn: string; nameHi: string; source: 'list' | 'gps' };
-export type City = Location & { stateEn: string; stateHi: string; otherNames: string[] };
+export type City = Location & { state: string; stateEn: string; stateHi: string; otherNames: string[] };
 
 type CityRow = [id: string, nameEn: string, nameHi: string, state: string, lat: number, lon: number, others: string[]];
 const STATES: Record<string, string[]> = table.states;
@@ -15,6 +15,7 @@ export const CITIES: City[] = (table.cities as CityRow[]).map(([id, nameEn, name
   lat,
   lon,
   source: 'list',
+  state,
   stateEn: STATES[state][0],
   stateHi: STATES[state][1],
   otherNames,

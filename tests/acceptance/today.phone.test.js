@@ -144,9 +144,11 @@ describe('Panchang', () => {
   test.each([
     ['1900-01-01', 'Previous day'],
     ['2100-12-31', 'Next day'],
-  ])('stops at %s', async (date, arrow) => {
-    await openApp(`/panchang?date=${date}`, '2027-01-07 09:00');
-    expect(screen.getByRole('button', { name: arrow })).toBeDisabled();
+  ])('stops at %s, and says why', async (date, arrow) => {
+    const app = await openApp(`/panchang?date=${date}`, '2027-01-07 09:00');
+    await press('button', arrow);
+    sees('Only dates from 1900 to 2100 are supported.');
+    expect(app.getPathnameWithParams()).toBe(`/panchang?date=${date}`);
   });
 });
 
