@@ -3,11 +3,13 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { Location } from '@/lib/places/locations';
 import { locate, type LocateFailure } from '@/lib/store/place';
+import { useLocation } from '@/lib/store/settings';
 import { useWords } from '@/lib/store/words';
 
 export function LocateButton({ onFound }: { onFound: (location: Location) => void }): ReactElement {
   const t = useWords();
   const [state, setState] = useState<'idle' | 'locating' | LocateFailure>('idle');
+  const isChosen = useLocation().source === 'gps';
   const isShown = useRef(true);
 
   useEffect(() => {
@@ -30,8 +32,8 @@ export function LocateButton({ onFound }: { onFound: (location: Location) => voi
   return (
     <>
       <Button
-        icon="locate"
-        label={isLocating ? t.places.locating : t.places.useMyLocation}
+        icon={isChosen ? 'checkmark' : 'locate'}
+        label={isLocating ? t.places.locating : isChosen ? t.places.usingMyLocation : t.places.useMyLocation}
         disabled={isLocating}
         onPress={find}
       />

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { OpensAtTop } from '@/components/frame/OpensAtTop';
 import { Notice } from '@/components/ui/Notice';
 import type { Day } from '@/lib/engine';
 import { useToday } from '@/lib/store/clock';
@@ -21,6 +22,7 @@ export function RouteDay({ children }: { children: (day: Day) => ReactNode }): R
   const backToToday = asked ? { label: t.app.backToToday, onPress: () => show(today) } : undefined;
   return (
     <>
+      <OpensAtTop />
       {(day || problem === 'no-sunrise') && <DateStepper date={date} onChange={show} />}
       {day ? (
         children(day)

@@ -16,15 +16,13 @@ import { useWords } from '@/lib/store/words';
 import { ReminderSwitches } from './ReminderSwitches';
 import { UpcomingReminders } from './UpcomingReminders';
 
-function PlaceSetting(): ReactElement {
+function PlaceSetting({ onChange }: { onChange: () => void }): ReactElement {
   const t = useWords();
   const location = useLocation();
-  const [isOpen, setIsOpen] = useState(false);
   const coordinates = location.source === 'gps' ? [ownName(t, location)] : [];
   return (
     <Card title={t.settings.place}>
-      <LinkRow title={placeName(t, location)} details={coordinates} onPress={() => setIsOpen(true)} />
-      <PlaceSheet isOpen={isOpen} setIsOpen={setIsOpen} />
+      <LinkRow title={placeName(t, location)} details={coordinates} onPress={onChange} />
     </Card>
   );
 }
@@ -71,18 +69,22 @@ function About(): ReactElement {
 
 export function SettingsScreen(): ReactElement {
   const t = useWords();
+  const [isChoosingPlace, setIsChoosingPlace] = useState(false);
   return (
-    <Screen title={t.app.tabs.settings}>
-      <Card title={t.settings.language}>
-        <View className="p-4">
-          <LanguageChoice />
-        </View>
-      </Card>
-      <PlaceSetting />
-      <ReminderSwitches />
-      <UpcomingReminders />
-      <CalendarRefresh />
-      <About />
-    </Screen>
+    <>
+      <Screen title={t.app.tabs.settings}>
+        <Card title={t.settings.language}>
+          <View className="p-4">
+            <LanguageChoice />
+          </View>
+        </Card>
+        <PlaceSetting onChange={() => setIsChoosingPlace(true)} />
+        <ReminderSwitches />
+        <UpcomingReminders />
+        <CalendarRefresh />
+        <About />
+      </Screen>
+      <PlaceSheet isOpen={isChoosingPlace} setIsOpen={setIsChoosingPlace} />
+    </>
   );
 }

@@ -12,10 +12,10 @@ import { Toast } from '@/components/frame/Toast';
 import { scheduler } from '@/lib/device/notifications';
 import { isBrowser } from '@/lib/device/platform';
 import type { Route } from '@/lib/store/routes';
-import { useSettings } from '@/lib/store/settings';
 import { useStartedApp } from '@/lib/store/start';
 import { FONTS } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/use-palette';
+import { FirstRunGate } from './first-run/FirstRunGate';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -28,29 +28,18 @@ const FONT_FILES = {
 function Routes(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const { page } = usePalette();
-  const hasChosenPlace = useSettings((settings) => settings.hasChosenPlace);
 
   useEffect(() => void SplashScreen.hideAsync(), []);
   // Only now are the router and the settings ready for the tap that launched the app.
-  useEffect(
-    () => (hasChosenPlace ? scheduler.onTap((route) => openRoute(route as Route)) : undefined),
-    [hasChosenPlace],
-  );
+  useEffect(() => scheduler.onTap((route) => openRoute(route as Route)), []);
 
   return (
     <>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, freezeOnBlur: true, contentStyle: { backgroundColor: page } }}>
-        <Stack.Protected guard={hasChosenPlace}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="panchang" />
-          <Stack.Screen name="chhath" />
-          <Stack.Screen name="festival/[id]" />
-        </Stack.Protected>
-        <Stack.Protected guard={!hasChosenPlace}>
-          <Stack.Screen name="welcome" />
-        </Stack.Protected>
-      </Stack>
+      <Stack
+        screenLayout={({ children }) => <FirstRunGate>{children}</FirstRunGate>}
+        screenOptions={{ headerShown: false, freezeOnBlur: true, contentStyle: { backgroundColor: page } }}
+      />
       <Toast bottom={bottom + TAB_CLEARANCE} />
     </>
   );

@@ -1,6 +1,7 @@
 // Dates and IST times as people say them. A time that is not on the date in view carries its own.
 import {
   addDays,
+  DAY,
   dayNumberOf,
   dayOfMonth,
   IST_OFFSET,
@@ -38,18 +39,26 @@ export function relativeDate(t: Words, date: string, today: string): string {
   return relative ? `${relative} · ${shortDate(t, date, today)}` : shortDate(t, date, today);
 }
 
-type Clock = { digits: string; period: string; date: string };
+/** In Hindi, a late-night time takes the date of the evening before it. */
+type Clock = { digits: string; period: string; date: string; isLateNight: boolean };
 
 function clockAt(t: Words, instant: number, hasSeconds: boolean): Clock {
   const shown = hasSeconds ? instant : nearestMinute(instant);
   const ist = new Date(shown + IST_OFFSET);
   const hour = ist.getUTCHours();
   const digits = `${hour % 12 || 12}:${twoDigits(ist.getUTCMinutes())}${hasSeconds ? `:${twoDigits(ist.getUTCSeconds())}` : ''}`;
-  return { digits, period: t.dates.periodOf(hour), date: istDateAt(shown) };
+  const isLateNight = hour < t.dates.lateNightEndsAt;
+  return { digits, period: t.dates.periodOf(hour), date: istDateAt(isLateNight ? shown - DAY : shown), isLateNight };
 }
 
+const dated = (t: Words, text: string, { isLateNight }: Clock, date: string): string =>
+  t.dates[isLateNight ? 'datedLateNight' : 'dated'](text, date);
+
+/** A late-night time always names its night, because on either date it could be taken for the other. */
 const onDate = (t: Words, text: string, clock: Clock, dateInView: string | undefined): string =>
-  dateInView === undefined || clock.date === dateInView ? text : t.dates.dated(text, dayAndMonth(t, clock.date));
+  dateInView === undefined || (clock.date === dateInView && !clock.isLateNight)
+    ? text
+    : dated(t, text, clock, dayAndMonth(t, clock.date));
 
 const say = (t: Words, clock: Clock): string => t.dates.clock(clock.digits, clock.period);
 
@@ -60,8 +69,13 @@ export function time(t: Words, instant: number, dateInView?: string): string {
 }
 
 /** "1:54 AM, Fri 8 Jan" */
-export const dateAndTime = (t: Words, instant: number, today?: string): string =>
-  t.dates.dated(time(t, instant), shortDate(t, shownDateOf(instant), today));
+export function dateAndTime(t: Words, instant: number, today?: string): string {
+  const clock = clockAt(t, instant, false);
+  return dated(t, say(t, clock), clock, shortDate(t, clock.date, today));
+}
+
+/** The date by which the language names an instant. Use it for a date that stands beside or above a bare time. */
+export const spokenDateOf = (t: Words, instant: number): string => clockAt(t, instant, false).date;
 
 /** The date of an instant once it is rounded for display. */
 export const shownDateOf = (instant: number): string => istDateAt(nearestMinute(instant));

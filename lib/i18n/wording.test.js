@@ -1,16 +1,16 @@
 import { ist } from '@/tests/support/examples';
-import { duration, karanName, monthName, time, timeRange, tithiName, WORDS } from '.';
+import { dateAndTime, duration, karanName, monthName, time, timeRange, tithiName, WORDS } from '.';
 
 const { en, hi } = WORDS;
 const span = (from, to) => ({ start: ist(from), end: ist(to) });
 
 test.each([
   ['13:45:29', '1:45 PM', 'दोपहर 1:45'],
-  ['00:05:00', '12:05 AM', 'रात 12:05'],
+  ['00:05:00', '12:05 AM', '6 जनवरी की देर रात 12:05'],
   ['11:59:30', '12:00 PM', 'दोपहर 12:00'],
   ['07:15:00', '7:15 AM', 'सुबह 7:15'],
   ['17:39:00', '5:39 PM', 'शाम 5:39'],
-  ['23:59:40', '12:00 AM, 8 Jan', '8 जनवरी, रात 12:00'],
+  ['23:59:40', '12:00 AM, 8 Jan', '7 जनवरी की देर रात 12:00'],
 ])('%s is said as %s and %s', (clock, english, hindi) => {
   expect([en, hi].map((t) => time(t, ist(`2027-01-07 ${clock}`), '2027-01-07'))).toEqual([english, hindi]);
 });
@@ -27,6 +27,25 @@ test.each([
   [{ ...span('2027-01-07 07:14:11', '2027-01-07 07:15:30'), hasSeconds: true }, '7:14:11 – 7:15:30 AM'],
 ])('range %# reads as expected', (range, text) => {
   expect(timeRange(en, range, '2027-01-07')).toBe(text);
+});
+
+test('in Hindi, the hours before 4 AM belong to the night before', () => {
+  const range = (from, to) => timeRange(hi, span(from, to), '2027-01-07');
+  expect([
+    time(hi, ist('2027-01-08 01:54'), '2027-01-07'),
+    time(hi, ist('2027-01-08 04:00'), '2027-01-07'),
+    dateAndTime(hi, ist('2027-01-08 01:54')),
+    range('2027-01-07 22:36', '2027-01-08 00:19'),
+    range('2027-01-08 02:02', '2027-01-08 03:45'),
+    range('2027-01-08 03:45', '2027-01-08 05:28'),
+  ]).toEqual([
+    '7 जनवरी की देर रात 1:54',
+    '8 जनवरी, सुबह 4:00',
+    'गुरु 7 जनवरी की देर रात 1:54',
+    'रात 10:36 – देर रात 12:19',
+    '7 जनवरी की देर रात 2:02 – 3:45',
+    '7 जनवरी की देर रात 3:45 – 8 जनवरी, सुबह 5:28',
+  ]);
 });
 
 test('a duration agrees with its rounded ends', () => {

@@ -1,8 +1,10 @@
 import { findPosition, type LocationFailure } from '@/lib/device/location';
-import { attempt, checkPlace, dayAfter, solarDayAt } from '@/lib/engine';
+import { phoneOffsetAt } from '@/lib/device/time-zone';
+import { attempt, checkPlace, dayAfter, MINUTE, solarDayAt } from '@/lib/engine';
 import { gpsLocation, type Location } from '@/lib/places/locations';
 import { choicesAfterMove } from '@/lib/reminders';
 import { isNearIndia } from '@/lib/rules';
+import { useClock } from './clock';
 import { useReminders } from './reminders';
 import { currentLocation, useLocation, useSettings } from './settings';
 
@@ -27,8 +29,12 @@ export async function locate(): Promise<Location | LocateFailure> {
   return attempt(() => dayAfter(solarDayAt(Date.now(), location), location)).problem ? 'no-sunrise' : location;
 }
 
-/** Nepal and Bangladesh lie inside the box around India, so the phone's own zone counts too. */
+/** Minutes ahead of UT in Afghanistan, Pakistan, Nepal, Bangladesh and Bhutan, Myanmar, and China. */
+const NEIGHBOURS_ZONES = [270, 300, 345, 360, 390, 480];
+
+/** India's neighbours reach into the box around it, so there a phone that keeps a neighbour's time is away too. */
 export function useIsAwayFromIst(): boolean {
   const location = useLocation();
-  return location.source === 'gps' && !isNearIndia(location);
+  const keepsNeighboursTime = useClock(({ now }) => NEIGHBOURS_ZONES.includes(phoneOffsetAt(now) / MINUTE));
+  return location.source === 'gps' && (!isNearIndia(location) || keepsNeighboursTime);
 }

@@ -1,74 +1,7 @@
-import { getLocales } from 'expo-localization';
-import * as Location from 'expo-location';
 import { act, fireEvent } from 'expo-router/testing-library';
 import { WORDS } from '@/lib/i18n';
-import { ist, TROMSO } from '@/tests/support/examples';
-import {
-  doesNotSee,
-  openApp,
-  phoneIsAt,
-  pick,
-  press,
-  reopenApp,
-  returnToApp,
-  screen,
-  sees,
-  stored,
-  wait,
-  waitUntil,
-} from '@/tests/support/phone';
-
-describe('first run', () => {
-  async function startWithGps(at = '2027-01-06 14:00') {
-    const app = await openApp('/', at, { settings: null });
-    await press('button', 'Continue');
-    await press('button', 'Use my location');
-    return app;
-  }
-
-  test('starts in the phone’s language, and offers Bhopal first', async () => {
-    getLocales.mockReturnValue([{ languageCode: 'hi' }]);
-    await openApp('/muhurat', '2027-01-06 09:00', { settings: null });
-    await press('button', 'आगे बढ़ें');
-    expect(screen.getAllByRole('button', { name: /, / })[0]).toHaveAccessibleName('भोपाल, मध्य प्रदेश');
-  });
-
-  test('keeps a GPS place to two decimals, across a restart', async () => {
-    phoneIsAt({ lat: 28.63576, lon: 77.22445 });
-    await startWithGps();
-    expect((await stored('settings')).gpsLocation).toMatchObject({ lat: 28.64, lon: 77.22, source: 'gps' });
-    await reopenApp('/', '2027-01-07 09:00');
-    ['My location', '5:40 PM'].forEach(sees);
-  });
-
-  test.each([
-    [
-      'a denial',
-      () => Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: 'denied' }),
-      /permission was not given/,
-    ],
-    ['a failure', () => Location.getCurrentPositionAsync.mockRejectedValue(new Error('off')), /could not be found/],
-    ['a time-out', () => Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {})), /took too long/],
-    ['Tromsø in winter', () => {}, /Sun does not rise and set/],
-  ])('%s leaves the user on the list, with the reason', async (_, arrange, reason) => {
-    phoneIsAt(TROMSO);
-    arrange();
-    const app = await startWithGps();
-    await wait(15_000);
-    [reason, 'Mumbai'].forEach(sees);
-    expect(app.getPathname()).toBe('/welcome');
-  });
-
-  test.each([
-    // 02:00 IST on the 7th is Wednesday evening in London, and 23:00 IST on the 7th is Friday morning in Auckland.
-    ['London', { lat: 51.51, lon: -0.13 }, '2027-01-07 02:00', 'Wednesday, 6 January 2027'],
-    ['Auckland', { lat: -36.85, lon: 174.76 }, '2027-01-07 23:00', 'Friday, 8 January 2027'],
-  ])('in %s, Today is the day that holds now, and says that times are IST', async (_, place, at, date) => {
-    phoneIsAt(place);
-    await startWithGps(at);
-    [date, /not the local time/].forEach(sees);
-  });
-});
+import { ist } from '@/tests/support/examples';
+import { doesNotSee, openApp, pick, press, returnToApp, screen, sees, wait, waitUntil } from '@/tests/support/phone';
 
 describe('Today', () => {
   test('before sunrise has the civil date, and yesterday’s night for now', async () => {

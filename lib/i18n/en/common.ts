@@ -45,6 +45,9 @@ export const dates = {
   clock: (digits: string, period: string): string => `${digits} ${period}`,
   clockRange: (from: string, to: string, period: string): string => `${from} – ${to} ${period}`,
   dated: (time: string, date: string): string => `${time}, ${date}`,
+  /** Hindi counts the hours before this one as the night before. English does not. */
+  lateNightEndsAt: 0,
+  datedLateNight: (time: string, date: string): string => `${time}, the night of ${date}`,
   hours: (count: number): string => `${count} h`,
   minutes: (count: number): string => `${count} min`,
   previousDay: 'Previous day',
@@ -62,6 +65,7 @@ export const places = {
   privacy: 'No account. Nothing about you leaves the phone.',
   chooseLanguage: 'Choose your language',
   continue: 'Continue',
+  continueWith: (name: string): string => `Go on with ${name}`,
   chooseCity: 'Choose your city',
   whyCity: 'Sunrise, and every time that follows from it, depends on where you are.',
   change: (name: string): string => `${name}. Change city`,
@@ -69,6 +73,7 @@ export const places = {
   noMatch: 'No city matches. Try the nearest large town, or use your location.',
   myLocation: 'My location',
   useMyLocation: 'Use my location',
+  usingMyLocation: 'Using my location. Find it again',
   locating: 'Finding your location…',
   failures: {
     denied: 'Location permission was not given. Choose a city from the list.',

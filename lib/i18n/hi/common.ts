@@ -33,6 +33,7 @@ export const app: typeof en.app = {
   },
 };
 
+const LATE_NIGHT_ENDS_AT = 4;
 const months = 'जनवरी फ़रवरी मार्च अप्रैल मई जून जुलाई अगस्त सितंबर अक्टूबर नवंबर दिसंबर'.split(' ');
 
 export const dates: typeof en.dates = {
@@ -42,10 +43,13 @@ export const dates: typeof en.dates = {
   shortWeekdays: ['रवि', 'सोम', 'मंगल', 'बुध', 'गुरु', 'शुक्र', 'शनि'],
   months,
   shortMonths: months,
-  periodOf: (hour) => (hour < 4 || hour >= 20 ? 'रात' : hour < 12 ? 'सुबह' : hour < 16 ? 'दोपहर' : 'शाम'),
+  periodOf: (hour) =>
+    hour < LATE_NIGHT_ENDS_AT ? 'देर रात' : hour >= 20 ? 'रात' : hour < 12 ? 'सुबह' : hour < 16 ? 'दोपहर' : 'शाम',
   clock: (digits, period) => `${period} ${digits}`,
   clockRange: (from, to, period) => `${period} ${from} – ${to}`,
   dated: (time, date) => `${date}, ${time}`,
+  lateNightEndsAt: LATE_NIGHT_ENDS_AT,
+  datedLateNight: (time, date) => `${date} की ${time}`,
   hours: (count) => `${count} ${count === 1 ? 'घंटा' : 'घंटे'}`,
   minutes: (count) => `${count} मिनट`,
   previousDay: 'पिछला दिन',
@@ -63,6 +67,7 @@ export const places: typeof en.places = {
   privacy: 'कोई खाता नहीं। आपकी कोई जानकारी फ़ोन से बाहर नहीं जाती।',
   chooseLanguage: 'अपनी भाषा चुनें',
   continue: 'आगे बढ़ें',
+  continueWith: (name) => `${name} ही रखें`,
   chooseCity: 'अपना शहर चुनें',
   whyCity: 'सूर्योदय और उससे निकलने वाले सभी समय आपके स्थान पर निर्भर हैं।',
   change: (name) => `${name}। शहर बदलें`,
@@ -70,6 +75,7 @@ export const places: typeof en.places = {
   noMatch: 'कोई शहर नहीं मिला। पास का बड़ा शहर खोजें, या अपना स्थान इस्तेमाल करें।',
   myLocation: 'मेरा स्थान',
   useMyLocation: 'मेरा स्थान इस्तेमाल करें',
+  usingMyLocation: 'मेरा स्थान चुना हुआ है। फिर से खोजें',
   locating: 'आपका स्थान खोजा जा रहा है…',
   failures: {
     denied: 'स्थान की अनुमति नहीं मिली। सूची से शहर चुनें।',

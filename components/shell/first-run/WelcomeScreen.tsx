@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { CityList } from '@/components/day/CityList';
+import { View } from 'react-native';
 import { LanguageChoice } from '@/components/frame/LanguageChoice';
 import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
@@ -8,27 +7,14 @@ import { Card } from '@/components/ui/Card';
 import { Hero } from '@/components/ui/Hero';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { choosePlace } from '@/lib/store/place';
 import { useWords } from '@/lib/store/words';
+import { CityStep } from './CityStep';
 
 export function WelcomeScreen(): ReactElement {
   const { places } = useWords();
   const [step, setStep] = useState<'language' | 'city'>('language');
 
-  if (step === 'city') {
-    const intro = (
-      <Text size="secondary" tone="quiet">
-        {places.whyCity}
-      </Text>
-    );
-    return (
-      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <Screen scrollsItself title={places.chooseCity} onBack={() => setStep('language')}>
-          <CityList intro={intro} onChoose={choosePlace} />
-        </Screen>
-      </KeyboardAvoidingView>
-    );
-  }
+  if (step === 'city') return <CityStep onBack={() => setStep('language')} />;
 
   return (
     <Screen>
