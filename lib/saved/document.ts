@@ -3,20 +3,18 @@ import { decode, encode, type Format } from './format';
 
 export type StorageTrouble = 'damaged' | 'newer' | 'unreadable' | 'refused';
 
-/** It has no `save` when writing would destroy something that we could not read. */
-export type SavedDocument<T> = { value: T; trouble: StorageTrouble | null; save?: (value: T) => Promise<void> };
+export type SavedDocument<T> = { value: T; trouble: StorageTrouble | null };
 
 /** For readers that must change nothing, such as the widget. */
 export const peek = async <T>(format: Format<T>): Promise<T> => decode(format, await readText(format.name)).value;
 
-export const write = <T>(format: Format<T>, value: T): Promise<void> => writeText(format.name, encode(value));
+export const write = <T>(format: Format<T>, value: T): Promise<void> => writeText(format.name, encode(format, value));
 
 export async function openDocument<T>(format: Format<T>): Promise<SavedDocument<T>> {
   const text = await readText(format.name).catch(() => undefined);
   if (text === undefined) return { value: format.empty(), trouble: 'unreadable' };
 
   const { value, trouble } = decode(format, text);
-  if (trouble === 'newer') return { value, trouble };
   if (trouble === 'damaged') {
     try {
       await writeText(`${format.name}/damaged/${new Date().toISOString()}`, text ?? '');
@@ -25,5 +23,5 @@ export async function openDocument<T>(format: Format<T>): Promise<SavedDocument<
       return { value, trouble: 'unreadable' };
     }
   }
-  return { value, trouble, save: (next) => write(format, next) };
+  return { value, trouble };
 }

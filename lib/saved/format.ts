@@ -1,9 +1,6 @@
 import * as v from 'valibot';
 import { attempt, checkDate } from '@/lib/engine';
 
-/** Raise it with any change to a stored shape, and migrate the older ones in `decode`. */
-const FORMAT_VERSION = 1;
-
 export type Schema<T> = v.GenericSchema<unknown, T>;
 
 /** Keeps what is sound, so that one bad field or record costs no other. */
@@ -13,7 +10,16 @@ export type Salvage = {
   records<T>(schema: Schema<T>, value: unknown): T[];
 };
 
-export type Format<T> = { name: string; empty(): T; read(data: unknown, salvage: Salvage): T };
+/** Turns one version's data into the next version's. The data is unchecked, and `read` checks the result. */
+export type Migration = (data: unknown, salvage: Salvage) => unknown;
+
+export type Format<T> = {
+  name: string;
+  /** The first leads from version 1 to 2, and so on. Add one with any change to the stored shape. */
+  migrations?: Migration[];
+  empty(): T;
+  read(data: unknown, salvage: Salvage): T;
+};
 
 export type Decoded<T> = { value: T; trouble: 'damaged' | 'newer' | null };
 
@@ -29,7 +35,9 @@ export const instantSchema = v.pipe(
 
 const envelopeSchema = v.object({ version: v.pipe(v.number(), v.integer(), v.minValue(1)), data: v.unknown() });
 
-export const encode = (data: unknown): string => JSON.stringify({ version: FORMAT_VERSION, data });
+const versionOf = ({ migrations = [] }: Format<unknown>): number => migrations.length + 1;
+
+export const encode = <T>(format: Format<T>, data: T): string => JSON.stringify({ version: versionOf(format), data });
 
 function envelopeOf(text: string): v.InferOutput<typeof envelopeSchema> | undefined {
   try {
@@ -50,11 +58,14 @@ export function decode<T>(format: Format<T>, text: string | null): Decoded<T> {
     isDamaged ||= !result.success;
     return result.success ? result.output : fallback;
   };
-  const value = format.read(envelope.data, {
+  const salvage: Salvage = {
     field,
     fields: (object) => field(v.record(v.string(), v.unknown()), object, {}),
     records: <Item>(schema: Schema<Item>, list: unknown) =>
       field(v.array(v.unknown()), list, []).flatMap((item) => field<Item | null>(schema, item, null) ?? []),
-  });
-  return { value, trouble: envelope.version > FORMAT_VERSION ? 'newer' : isDamaged ? 'damaged' : null };
+  };
+  const migrations = format.migrations?.slice(envelope.version - 1) ?? [];
+  const current = migrations.reduce((data, migrate) => migrate(data, salvage), envelope.data);
+  const value = format.read(current, salvage);
+  return { value, trouble: envelope.version > versionOf(format) ? 'newer' : isDamaged ? 'damaged' : null };
 }

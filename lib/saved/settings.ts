@@ -2,8 +2,11 @@ import * as v from 'valibot';
 import { prefersHindi } from '@/lib/device/locale';
 import { type Language, LANGUAGES } from '@/lib/i18n';
 import { cityById, DEFAULT_CITY, type Location } from '@/lib/places/locations';
+import { monthSystemOf } from '@/lib/places/month-system';
 import { LEAD_MINUTES, type LeadMinutes, REMINDER_TYPES, type ReminderPrefs, type ReminderType } from '@/lib/reminders';
+import type { Household } from '@/lib/rules';
 import { type Format, instantSchema, type Schema } from './format';
+import { DEFAULT_CHOICES, type HouseholdChoices, householdFrom, readHouseholdChoices } from './household';
 
 export type Settings = {
   language: Language;
@@ -14,6 +17,7 @@ export type Settings = {
   reminderPrefs: ReminderPrefs;
   bellLeadMinutes: LeadMinutes;
   lastCalendarRefresh: string | null;
+  household: HouseholdChoices;
 };
 
 const degrees = (most: number): Schema<number> => v.pipe(v.number(), v.minValue(-most), v.maxValue(most));
@@ -37,6 +41,10 @@ const prefsFrom = (prefOf: (type: ReminderType) => ReminderPrefs[ReminderType]):
 export const locationOf = ({ gpsLocation, locationId }: Settings): Location =>
   gpsLocation?.id === locationId ? gpsLocation : (cityById(locationId) ?? DEFAULT_CITY);
 
+/** It stays the same object until a choice changes, or a move changes the month names. */
+export const householdOf = (settings: Settings): Household =>
+  householdFrom(settings.household, settings.household.months ?? monthSystemOf(locationOf(settings)));
+
 export const DEFAULT_SETTINGS: Settings = {
   language: 'en',
   locationId: DEFAULT_CITY.id,
@@ -46,15 +54,18 @@ export const DEFAULT_SETTINGS: Settings = {
   reminderPrefs: prefsFrom((type) => ({ enabled: type === 'muhurat', time: '06:00' })),
   bellLeadMinutes: 0,
   lastCalendarRefresh: null,
+  household: DEFAULT_CHOICES,
 };
 
 const phoneLanguage = (): Language => (prefersHindi() ? 'hi' : 'en');
 
 export const SETTINGS: Format<Settings> = {
   name: 'settings',
+  migrations: [(data, { fields }) => ({ ...fields(data), household: DEFAULT_CHOICES })],
   empty: () => ({ ...DEFAULT_SETTINGS, language: phoneLanguage() }),
 
-  read(data, { field, fields }) {
+  read(data, salvage) {
+    const { field, fields } = salvage;
     const stored = fields(data);
     const prefs = fields(stored.reminderPrefs);
     const gpsLocation = field<Location | null>(gpsLocationSchema, stored.gpsLocation, null);
@@ -72,6 +83,7 @@ export const SETTINGS: Format<Settings> = {
       reminderPrefs: prefsFrom((type) => field(prefSchema, prefs[type], DEFAULT_SETTINGS.reminderPrefs[type])),
       bellLeadMinutes: field(v.picklist(LEAD_MINUTES), stored.bellLeadMinutes, DEFAULT_SETTINGS.bellLeadMinutes),
       lastCalendarRefresh: field(v.nullable(instantSchema), stored.lastCalendarRefresh, null),
+      household: readHouseholdChoices(stored.household, salvage),
     };
   },
 };

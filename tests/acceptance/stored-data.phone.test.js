@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as fc from 'fast-check';
-import { decode } from '@/lib/saved/format';
+import { DEFAULT_HOUSEHOLD } from '@/lib/rules';
+import { decode, encode } from '@/lib/saved/format';
 import { OBSERVANCES } from '@/lib/saved/observances';
 import { REMINDERS } from '@/lib/saved/reminders';
 import { SETTINGS } from '@/lib/saved/settings';
@@ -30,7 +31,7 @@ async function keptAside() {
 test('format version 1 opens whole', async () => {
   await putAll(VERSION_1);
   await openApp('/festivals', AT, { settings: null });
-  expect(useSettings.getState()).toEqual(dataOf('settings'));
+  expect(useSettings.getState()).toEqual({ ...dataOf('settings'), household: { ...DEFAULT_HOUSEHOLD, months: null } });
   expect(useReminders.getState().choices).toEqual(dataOf('reminders').choices);
   expect(useFeed.getState().remote).toEqual(dataOf('observances'));
   ['Pongal', 'मेरा स्थान'].forEach(sees);
@@ -67,7 +68,7 @@ test('a bad field or record costs no other, and is kept aside', async () => {
 });
 
 test('data from a newer version is never written over, nor its reminders cancelled', async () => {
-  const newer = savedSettings({ moonSign: 'karka' }).replace('"version":1', '"version":2');
+  const newer = savedSettings({ moonSign: 'karka' }).replace('"version":2', '"version":9');
   await put('settings', newer);
   await scheduler.schedule({ id: 'theirs', fireAt: '2027-01-20T00:00:00.000Z' });
   await openApp('/settings', AT, { settings: null });
@@ -123,7 +124,7 @@ describe('fuzzed', () => {
       ),
       (format, text) => {
         const { value } = decode(format, text);
-        expect(decode(format, JSON.stringify({ version: 1, data: value }))).toEqual({ value, trouble: null });
+        expect(decode(format, encode(format, value))).toEqual({ value, trouble: null });
       },
     );
     fc.assert(property, seeded(300));

@@ -1,5 +1,15 @@
-/** The stored settings of a user who has finished first run in New Delhi. */
-export function savedSettings(changes: Record<string, unknown> = {}, typesOn: string[] = ['muhurat']): string {
+const HOUSEHOLD = {
+  tradition: null,
+  months: null,
+  vratsKept: ['ekadashi', 'pradosh', 'sankashti', 'masik-shivaratri', 'purnima', 'amavasya'],
+  avoids: ['yamaganda', 'gulika'],
+  countsChalAsGood: false,
+};
+
+type Changes = Record<string, unknown> & { household?: Record<string, unknown> };
+
+/** The stored settings of a user who has finished first run in New Delhi. `household` may name only what differs. */
+export function savedSettings(changes: Changes = {}, typesOn: string[] = ['muhurat']): string {
   const types = ['dailyPanchang', 'tomorrow', 'vrat', 'paran', 'muhurat', 'festival'];
   const data = {
     language: 'en',
@@ -10,6 +20,7 @@ export function savedSettings(changes: Record<string, unknown> = {}, typesOn: st
     bellLeadMinutes: 0,
     lastCalendarRefresh: null,
     ...changes,
+    household: { ...HOUSEHOLD, ...changes.household },
   };
-  return JSON.stringify({ version: 1, data });
+  return JSON.stringify({ version: 2, data });
 }
