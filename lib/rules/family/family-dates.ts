@@ -1,0 +1,141 @@
+// Turns family tithis into dates.
+import {
+  addDays,
+  attempt,
+  checkPlace,
+  dayNumberOf,
+  indexInCycle,
+  istDateAt,
+  istMidnightOf,
+  LAST_DATE,
+  lunarMonthOf,
+  type Place,
+  SIGNS,
+  type SolarDay,
+  type Span,
+  TITHIS,
+  type TithiSpan,
+  tithiSpanOf,
+} from '@/lib/engine';
+import { aparahna } from '../observances/day-parts';
+import { byDate, type DateRange, occurrenceId, rangeOfYear, serialsAround } from '../observances/occurrence';
+import { atSunrise, coveringMost, daysOfTithi, type Selector, type TithiDays } from '../observances/selectors';
+import { overlaps, shared } from '../spans';
+import type { FamilyDay, FamilyKind, FamilyTithi, LunarDate } from './family-day';
+
+/** One family day on one date. */
+export type FamilyDate = {
+  /** "2027-03-13_family-<uuid>", by the day on which the tithi begins, so that no change of city alters it. */
+  id: string;
+  date: string;
+  tithi: TithiSpan;
+  day: FamilyDay;
+  /** True for a shraddh's second date of the year, in Pitru Paksha. */
+  isPitruPaksha: boolean;
+  /** When a shraddh is performed. It is cut to the tithi, and stands whole if the tithi misses it. */
+  aparahna: (Span & { missesTithi: boolean }) | null;
+};
+
+const BHADRAPAD = 6;
+const PURNIMA = 15;
+
+const shraddhAfternoon: Selector = (choice) =>
+  choice.days.some((day) => overlaps(choice.tithi, aparahna(day))) ? coveringMost(aparahna)(choice) : choice.days[0];
+
+const dayKept = (kind: FamilyKind, choice: TithiDays): SolarDay =>
+  (kind === 'shraddh' ? shraddhAfternoon : atSunrise)(choice);
+
+function isItsMonth({ month, adhik: prefersAdhik }: LunarDate, serial: number): boolean {
+  const { amanta, adhik, kshaya } = lunarMonthOf(serial);
+  if (month !== amanta) return kshaya && month === (amanta % SIGNS) + 1;
+  return prefersAdhik ? !lunarMonthOf(serial - TITHIS).adhik : !adhik;
+}
+
+/** Those of a run of tithi serials on which a lunar date falls. */
+function serialsOf(lunar: LunarDate, run: number[]): number[] {
+  const found: number[] = [];
+  for (let i = indexInCycle(lunar.tithi - 1 - run[0], TITHIS) - 1; i < run.length; i += TITHIS) {
+    if (isItsMonth(lunar, run[i])) found.push(run[i]);
+  }
+  return found;
+}
+
+/** Pitru Paksha has one day for each tithi number, whichever its paksh, from Purnima to Amavasya. */
+const pitruPakshaDateOf = ({ tithi }: LunarDate): LunarDate => ({
+  month: BHADRAPAD,
+  tithi: tithi < PURNIMA ? tithi + PURNIMA : tithi,
+});
+
+const isWithin = (date: string, { from, to }: DateRange): boolean => date >= from && date <= to;
+
+/** A civil year holds a lunar date once as a rule, but may hold it twice or not at all. */
+export function familyDatesIn(year: number, entry: FamilyTithi, place: Place): string[] {
+  checkPlace(place);
+  const range = rangeOfYear(year);
+  return serialsOf(entry, serialsAround(range))
+    .map((serial) => dayKept(entry.kind, daysOfTithi(tithiSpanOf(serial), place)).date)
+    .filter((date) => isWithin(date, range));
+}
+
+function aparahnaOf(day: SolarDay, tithi: Span): FamilyDate['aparahna'] {
+  const whole = aparahna(day);
+  return overlaps(whole, tithi) ? { ...shared(whole, tithi), missesTithi: false } : { ...whole, missesTithi: true };
+}
+
+/** The tithi of the event itself began before this many days had passed, wherever its sunrise was taken. */
+const ORIGIN_DAYS = 2;
+
+const comesAfterOrigin = ({ origin }: FamilyDay, tithi: Span): boolean =>
+  !origin || tithi.start >= istMidnightOf(dayNumberOf(origin.date) + ORIGIN_DAYS);
+
+/** In date order. A date is left out where the Sun does not rise and set. */
+export function familyDatesBetween(range: DateRange, days: FamilyDay[], place: Place): FamilyDate[] {
+  if (days.length === 0) return [];
+  const run = serialsAround(range);
+  // Many entries share a tithi, above all in Pitru Paksha, so the sky is worked once for each.
+  const choices = new Map<number, TithiDays | undefined>();
+  const found: FamilyDate[] = [];
+
+  function add(day: FamilyDay, serial: number, isPitruPaksha: boolean): void {
+    if (!choices.has(serial)) choices.set(serial, attempt(() => daysOfTithi(tithiSpanOf(serial), place)).value);
+    const choice = choices.get(serial);
+    if (!choice || !comesAfterOrigin(day, choice.tithi)) return;
+    const { tithi } = choice;
+    const kept = dayKept(day.kind, choice);
+    if (!isWithin(kept.date, range)) return;
+    found.push({
+      id: occurrenceId(istDateAt(tithi.start), `family-${day.id}`),
+      date: kept.date,
+      tithi,
+      day,
+      isPitruPaksha,
+      aparahna: day.kind === 'shraddh' ? aparahnaOf(kept, tithi) : null,
+    });
+  }
+
+  for (const day of days) {
+    const yearly = serialsOf(day, run);
+    for (const serial of yearly) add(day, serial, false);
+    if (day.kind !== 'shraddh') continue;
+    for (const serial of serialsOf(pitruPakshaDateOf(day), run)) if (!yearly.includes(serial)) add(day, serial, true);
+  }
+  return found.sort(byDate);
+}
+
+/** A lunar year with an adhik month has 385 days, and an entry that follows adhik months can wait a month more. */
+const LONGEST_WAIT_DAYS = 420;
+
+/** Each entry's dates for a little over a year from today, which is sure to hold its next one. */
+export function comingFamilyDates(today: string, days: FamilyDay[], place: Place): FamilyDate[] {
+  const yearFrom = (from: string): DateRange => {
+    const to = addDays(from, LONGEST_WAIT_DAYS);
+    return { from, to: to < LAST_DATE ? to : LAST_DATE };
+  };
+  const startOf = ({ origin }: FamilyDay): string => (origin && origin.date > today ? origin.date : today);
+  const begun = days.filter((day) => startOf(day) === today);
+  const ahead = days.filter((day) => startOf(day) !== today);
+  return [
+    ...familyDatesBetween(yearFrom(today), begun, place),
+    ...ahead.flatMap((day) => familyDatesBetween(yearFrom(startOf(day)), [day], place)),
+  ].sort(byDate);
+}
