@@ -107,3 +107,4 @@ export const observances: Record<ObservanceKey, Words> = {
 };
 
 export * from './observance-names';
+export * from './observance-accounts';

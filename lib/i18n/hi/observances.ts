@@ -96,3 +96,4 @@ export const observances: typeof en.observances = {
 };
 
 export * from './observance-names';
+export * from './observance-accounts';
