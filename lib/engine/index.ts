@@ -15,3 +15,4 @@ export {
 } from './sky-events';
 export { dayAfter, type SolarDay, solarDayAt, solarDayOf } from './solar-day';
 export { ENGINE_REVISION } from './revision';
+export { combustAt, isCombustAt, type Planet } from './planets';
