@@ -10,3 +10,10 @@ export function checkPlace(place: Place): void {
     throw new PanchangError('invalid-place', `${lat}, ${lon} is not a latitude and longitude`);
   }
 }
+
+/** The date line passes between Samoa and American Samoa. */
+const SOUTH_PACIFIC_DATE_LINE = -171.1;
+
+/** How far local mean time runs ahead of UT, in days. Fiji, Tonga and Samoa keep Asia's date, though east of 180°. */
+export const daysAheadOfUt = ({ lat, lon }: Place): number =>
+  lon / 360 + (lat < 0 && lon < SOUTH_PACIFIC_DATE_LINE ? 1 : 0);

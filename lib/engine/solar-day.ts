@@ -3,7 +3,7 @@ import { daysAfter, type Epoch, epochOf, instantAfter } from './epoch';
 import { PanchangError } from './errors';
 import { bearingOf, crossesHorizon, type Horizon, horizonOf, TURN, withinHalfTurn } from './horizon';
 import { ARCSECOND, RADIANS_PER_DEGREE, sunLongitudeAbout } from './longitudes';
-import type { Place } from './place';
+import { daysAheadOfUt, type Place } from './place';
 import { type Polynomial, valueAt } from './polynomial';
 
 /** A Panchang day runs from sunrise to sunrise. Its date and weekday are those of its local solar noon. */
@@ -38,7 +38,7 @@ export function solarDayFrom(
   sun: Polynomial,
 ): SolarDay {
   const date = dateOf(dayNumber);
-  const noon = daysAfter(epoch, (dayNumber + 0.5 - place.lon / 360) * DAY);
+  const noon = daysAfter(epoch, (dayNumber + 0.5 - daysAheadOfUt(place)) * DAY);
   const rise = sunCrossing(horizon, sun, noon - 0.25, RISE);
   const set = sunCrossing(horizon, sun, noon + 0.25, SET);
   const nextRise = sunCrossing(horizon, sun, noon + 0.75, RISE);
@@ -65,7 +65,7 @@ export const dayAfter = (day: SolarDay, place: Place): SolarDay => solarDayOf(da
 /** The sunrise-to-sunrise day that holds an instant. */
 export function solarDayAt(instant: number, place: Place): SolarDay {
   // Counted from half an hour before local mean midnight, which no sunrise precedes.
-  const dayNumber = Math.floor(instant / DAY + place.lon / 360 + 1 / 48);
+  const dayNumber = Math.floor(instant / DAY + daysAheadOfUt(place) + 1 / 48);
   const day = solarDayOf(dayNumber, place);
   return instant < day.sunrise ? solarDayOf(dayNumber - 1, place) : day;
 }
