@@ -1,9 +1,10 @@
-import { useMemo } from 'react';
 import { create } from 'zustand';
 import type { Calendar } from '@/lib/calendar';
 import { fetchCalendar } from '@/lib/device/calendar-feed';
 import { istDateAt, yearOf } from '@/lib/engine';
 import { FeedError, type FeedRecord, mergeRemote, readFeed } from '@/lib/feed';
+import { useFamily, useFamilyDays } from './family';
+import { currentHousehold, useHousehold } from './household';
 import { currentLocation, useLocation, useSettings } from './settings';
 import { showToast } from './toast';
 import { currentWords } from './words';
@@ -13,12 +14,24 @@ export const useFeed = create<{ remote: FeedRecord[]; isRefreshing: boolean }>((
   isRefreshing: false,
 }));
 
-export const currentCalendar = (): Calendar => ({ place: currentLocation(), remote: useFeed.getState().remote });
+export function currentCalendar(): Calendar {
+  const calendar = {
+    place: currentLocation(),
+    household: currentHousehold(),
+    remote: useFeed.getState().remote,
+    familyDays: useFamily.getState().days,
+  };
+  return calendar;
+}
 
 export function useCalendar(): Calendar {
-  const place = useLocation();
-  const remote = useFeed((feed) => feed.remote);
-  return useMemo(() => ({ place, remote }), [place, remote]);
+  const calendar = {
+    place: useLocation(),
+    household: useHousehold(),
+    remote: useFeed((feed) => feed.remote),
+    familyDays: useFamilyDays(),
+  };
+  return calendar;
 }
 
 /** On any failure, the saved entries and the time of the last refresh stay as they were. */

@@ -3,6 +3,7 @@ import type { Location } from '@/lib/places/locations';
 import { DAYS } from '@/lib/saved/days';
 import { peek, write } from '@/lib/saved/document';
 import { fromStoredDay, toStoredDay } from '@/lib/saved/stored-day';
+import { currentLocation } from './settings';
 
 export const MOST_CACHED_DAYS = 60;
 const SAVE_DELAY = 2 * SECOND;
@@ -17,7 +18,13 @@ const keyOf = (date: string, { id, lat, lon }: Location): string => `${date} ${i
 // The cache can always be worked out again, so a failure to read or write it is nobody's concern.
 const ignore = (): undefined => undefined;
 
+function isOfLeftPlace(key: string): boolean {
+  const id = key.split(' ')[1] ?? '';
+  return id.startsWith('gps:') && id !== currentLocation().id;
+}
+
 function save(): void {
+  entries = new Map([...entries].filter(([key]) => !isOfLeftPlace(key)));
   const days = [...entries].map(([key, { day, stored }]) => [key, day ? toStoredDay(day) : stored]);
   write(DAYS, { ...DAYS.empty(), days: Object.fromEntries(days) }).catch(ignore);
 }
@@ -25,6 +32,12 @@ function save(): void {
 export async function loadDayCache(): Promise<void> {
   const days = Object.entries((await peek(DAYS).catch(ignore))?.days ?? {});
   entries = new Map(days.slice(-MOST_CACHED_DAYS).map(([key, stored]) => [key, { stored }]));
+}
+
+/** The days of a GPS place hold its coordinates, so they go as soon as it is left. */
+export function eraseDaysOfLeftPlaces(): void {
+  // A cache that could not be read may hold such days too.
+  if (entries.size === 0 || [...entries.keys()].some(isOfLeftPlace)) save();
 }
 
 export const stopDayCache = (): void => clearTimeout(saveTimer);

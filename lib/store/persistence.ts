@@ -27,28 +27,25 @@ export const troubleOf = ({ name }: Format<unknown>): StorageTrouble | null => d
 export const isReadOnly = (format: Format<unknown>): boolean =>
   troubleOf(format) === 'newer' || troubleOf(format) === 'unreadable';
 
-/**
- * Resolves to whether storage holds the value. A value is written once however often it is given, so a caller may
- * save before it changes a store, or wait for the save that the change began.
- */
+/** Resolves to whether storage took the value. A caller that must know may save first, and then change its store. */
 export function save<T>(format: Format<T>, value: T): Promise<boolean> {
-  const document = documents.get(format.name);
-  if (!document) return Promise.resolve(false);
-  if (document.latest?.value === value) return document.latest.isSaved;
-
   const refuse = (trouble: StorageTrouble | null): false => {
     useStorageStatus.setState({ trouble });
-    if (document.latest?.value === value) document.latest = undefined;
     return false;
   };
-  if (isReadOnly(format)) return Promise.resolve(refuse(document.trouble));
-  const isSaved = write(format, value).then(
-    () => true,
-    () => refuse('refused'),
-  );
-  document.latest = { value, isSaved };
+  const isSaved = isReadOnly(format)
+    ? Promise.resolve(refuse(troubleOf(format)))
+    : write(format, value).then(
+        () => true,
+        () => refuse('refused'),
+      );
+  documents.set(format.name, { trouble: troubleOf(format), latest: { value, isSaved } });
   return isSaved;
 }
+
+/** Resolves, once the latest change has reached storage or been refused, to whether storage holds it. */
+export const whenSaved = ({ name }: Format<unknown>): Promise<boolean> =>
+  documents.get(name)?.latest?.isSaved ?? Promise.resolve(true);
 
 /** Fills a store from its document, then saves each change. Resolves to a function that stops saving. */
 export async function persist<State, Saved>(
@@ -64,6 +61,7 @@ export async function persist<State, Saved>(
   if (isReadOnly(format)) useStorageStatus.setState({ isReadOnly: true });
 
   return store.subscribe((state, previous) => {
-    if (savedPartOf(state) !== savedPartOf(previous)) void save(format, savedPartOf(state));
+    const part = savedPartOf(state);
+    if (part !== savedPartOf(previous) && part !== documents.get(format.name)?.latest?.value) void save(format, part);
   });
 }

@@ -24,3 +24,18 @@ export function savedSettings(changes: Changes = {}, typesOn: string[] = ['muhur
   };
   return JSON.stringify({ version: 2, data });
 }
+
+/** The stored family days. Each entry needs only what differs from a shraddh on Phalgun Shukla 6. */
+export function savedFamily(entries: Record<string, unknown>[]): string {
+  const data = entries.map((entry, i) => ({
+    id: `00000000-0000-4000-8000-${String(i + 1).padStart(12, '0')}`,
+    name: 'Pitaji',
+    kind: 'shraddh',
+    month: 12,
+    adhik: false,
+    tithi: 6,
+    origin: null,
+    ...entry,
+  }));
+  return JSON.stringify({ version: 1, data });
+}
