@@ -1,19 +1,18 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { pictureOf } from '@/components/observances/pictures';
 import { Text } from '@/components/ui/Text';
 import type { Occurrence } from '@/lib/rules';
 import { useWords } from '@/lib/store/words';
-import { pictureOf } from './pictures';
 
 const FRAME = { width: '100%', aspectRatio: 3 / 2, borderRadius: 12, marginBottom: 4 } as const;
 
 export function CaptionedPicture({ occurrence }: { occurrence: Occurrence }): ReactElement {
-  const { calendar } = useWords();
+  const { pictures } = useWords();
   const { source, photograph } = pictureOf(occurrence);
-  const subject = photograph && calendar.photographs[photograph.subject];
-  const credit =
-    photograph && calendar.photographBy(photograph.author, photograph.isCc0 ? 'CC0' : calendar.publicDomain);
+  const subject = photograph && pictures.subjects[photograph.subject];
+  const credit = photograph && pictures.credit(photograph.author, photograph.isCc0 ? 'CC0' : pictures.publicDomain);
   return (
     <View>
       <Image
@@ -24,7 +23,7 @@ export function CaptionedPicture({ occurrence }: { occurrence: Occurrence }): Re
         accessibilityLabel={subject ?? ''}
       />
       <Text size="caption" tone="quiet">
-        {photograph ? calendar.photograph : calendar.illustration}
+        {photograph ? pictures.photograph : pictures.illustration}
       </Text>
       {photograph && <Text size="caption" tone="quiet">{`${subject} · ${credit}`}</Text>}
     </View>

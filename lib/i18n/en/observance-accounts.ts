@@ -1,9 +1,6 @@
 import type { observanceNames } from './observance-names';
 
-/**
- * Why each day is kept and what is done, in two or three sentences that state only what is widely held.
- * The notes for Chhath's four days name no season, so that they serve Chaiti Chhath too.
- */
+/** Why each day is kept and what is done, in two or three sentences that state only what is widely held. */
 export const observanceAccounts: Record<keyof typeof observanceNames, string> = {
   'chaitra-navratri':
     'Nine spring days of worship for the nine forms of Durga begin, and with them the lunar new year. A kalash is set up, barley is sown beside it, and many fast until Ram Navami.',
@@ -11,8 +8,14 @@ export const observanceAccounts: Record<keyof typeof observanceNames, string> = 
     'The lunar new year, on which Brahma is said to have begun creation. Homes in Maharashtra raise a gudi, a staff with bright cloth, neem and an upturned pot. In the south it is Ugadi, and the new almanac is read aloud.',
   gangaur:
     'Women worship Gauri and Shiva, as Gangaur and Isar, for a long and happy marriage. Their images are dressed, sung to and carried in procession to water, above all in Rajasthan.',
+  'chaiti-nahay-khay':
+    'The spring Chhath begins with a bath and a cleaned home. The devotee takes the vow, and eats one plain meal of rice, gram dal and bottle gourd, without onion or garlic.',
+  'chaiti-kharna':
+    'On the second day of the spring Chhath, the devotee fasts until sunset, then offers and eats jaggery kheer and roti. The fast of about 36 hours without water follows.',
   'chaiti-chhath':
-    'The spring Chhath honours the Sun and Chhathi Maiya over four days, as in Kartik. The devotee fasts without water, and offers arghya to the setting Sun and then to the rising Sun.',
+    'The spring Chhath honours the Sun and Chhathi Maiya over four days, as in Kartik. The devotee fasts without water, and offers arghya to the setting Sun this evening, with thekua and fruit in a bamboo soop. Reach the ghat well before sunset.',
+  'chaiti-usha-arghya':
+    'The spring Chhath ends at the ghat, with arghya to the rising Sun. The devotee then breaks the fast, and thekua and fruit are shared as prasad.',
   'chaitra-durga-ashtami':
     'The eighth day of the spring Navratri belongs to Mahagauri. Many families hold a havan, and honour young girls as the Goddess with a meal of halwa, puri and chana.',
   'ram-navami':

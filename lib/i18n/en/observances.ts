@@ -108,3 +108,4 @@ export const observances: Record<ObservanceKey, Words> = {
 
 export * from './observance-names';
 export * from './observance-accounts';
+export * from './pictures';

@@ -97,3 +97,4 @@ export const observances: typeof en.observances = {
 
 export * from './observance-names';
 export * from './observance-accounts';
+export * from './pictures';

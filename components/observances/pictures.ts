@@ -17,7 +17,7 @@ import type { ObservanceKey, Occurrence } from '@/lib/rules';
 /** One with no `photograph` is a drawing of our own. */
 export type Picture = {
   source: number;
-  photograph?: { subject: keyof Words['calendar']['photographs']; author: string; isCc0?: true };
+  photograph?: { subject: keyof Words['pictures']['subjects']; author: string; isCc0?: true };
 };
 
 const PICTURES: (Picture & { keys: ObservanceKey[] })[] = [
@@ -48,5 +48,11 @@ const PICTURES: (Picture & { keys: ObservanceKey[] })[] = [
   { source: flute, keys: ['janmashtami', 'govardhan-puja'] },
 ];
 
-export const pictureOf = ({ key, ekadashi }: Occurrence): Picture =>
-  PICTURES.find(({ keys }) => key && keys.includes(key)) ?? { source: ekadashi ? tulsi : kalash };
+export const pictureOf = ({ key }: Occurrence): Picture =>
+  PICTURES.find(({ keys }) => key && keys.includes(key)) ?? { source: key?.endsWith('-ekadashi') ? tulsi : kalash };
+
+/** For a place with no room for the caption that a photograph must carry. */
+export function drawingOf(occurrence: Occurrence): number {
+  const { source, photograph } = pictureOf(occurrence);
+  return photograph ? kalash : source;
+}
