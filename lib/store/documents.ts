@@ -1,12 +1,14 @@
 // Opens everything that is stored, and keeps it in step with the stores.
 import { eraseCopies } from '@/lib/saved/document';
 import { FAMILY } from '@/lib/saved/family';
+import { TIME_SEARCH } from '@/lib/saved/find-time';
 import { OBSERVANCES } from '@/lib/saved/observances';
 import { REMINDERS } from '@/lib/saved/reminders';
 import { locationOf, SETTINGS } from '@/lib/saved/settings';
 import { useFeed } from './calendar';
 import { eraseDaysOfLeftPlaces, loadDayCache, stopDayCache } from './day-cache';
 import { useFamily } from './family';
+import { useTimeSearch } from './find-time';
 import { dismissStorageTrouble, isReadOnly, persist } from './persistence';
 import { useReminders } from './reminders';
 import { useSettings } from './settings';
@@ -33,6 +35,7 @@ export async function loadDocuments(): Promise<() => void> {
     loadDayCache(),
     persist(useSettings, SETTINGS, whole, whole),
     persist(useReminders, REMINDERS, whole, whole),
+    persist(useTimeSearch, TIME_SEARCH, whole, whole),
     persist(
       useFeed,
       OBSERVANCES,

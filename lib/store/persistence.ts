@@ -1,16 +1,30 @@
 import { create, type StoreApi } from 'zustand';
 import { openDocument, type StorageTrouble, write } from '@/lib/saved/document';
 import type { Format } from '@/lib/saved/format';
+import { useWords } from './words';
 
 type StorageStatus = {
-  /** What the notice on screen is about, until it is closed. */
+  /** What the notice on screen is about, by document, until it is closed. */
+  untold: Record<string, StorageTrouble>;
   trouble: StorageTrouble | null;
   isReadOnly: boolean;
 };
 
-export const useStorageStatus = create<StorageStatus>(() => ({ trouble: null, isReadOnly: false }));
+export const useStorageStatus = create<StorageStatus>(() => ({ untold: {}, trouble: null, isReadOnly: false }));
 
-export const dismissStorageTrouble = (): void => useStorageStatus.setState({ trouble: null });
+export const dismissStorageTrouble = (): void => useStorageStatus.setState({ untold: {}, trouble: null });
+
+function tell({ name }: Format<unknown>, trouble: StorageTrouble | null): void {
+  if (trouble) useStorageStatus.setState(({ untold }) => ({ trouble, untold: { ...untold, [name]: trouble } }));
+}
+
+/** What to tell the user about stored data, or an empty string. */
+export function useStorageNotice(): string {
+  const { troubles, toCheck } = useWords().storage;
+  const untold = Object.entries(useStorageStatus((status) => status.untold));
+  const advice = untold.flatMap(([name, trouble]) => (trouble === 'damaged' && toCheck[name]) || []);
+  return [...new Set(untold.map(([, trouble]) => troubles[trouble])), ...advice].join(' ');
+}
 
 type OpenDocument = {
   trouble: StorageTrouble | null;
@@ -30,7 +44,7 @@ export const isReadOnly = (format: Format<unknown>): boolean =>
 /** Resolves to whether storage took the value. A caller that must know may save first, and then change its store. */
 export function save<T>(format: Format<T>, value: T): Promise<boolean> {
   const refuse = (trouble: StorageTrouble | null): false => {
-    useStorageStatus.setState({ trouble });
+    tell(format, trouble);
     return false;
   };
   const isSaved = isReadOnly(format)
@@ -57,7 +71,7 @@ export async function persist<State, Saved>(
   const { value, trouble } = await openDocument(format);
   documents.set(format.name, { trouble });
   store.setState(stateOf(value));
-  if (trouble) useStorageStatus.setState({ trouble });
+  tell(format, trouble);
   if (isReadOnly(format)) useStorageStatus.setState({ isReadOnly: true });
 
   return store.subscribe((state, previous) => {

@@ -18,4 +18,23 @@ export const refresh = {
     'too-large': 'The reply was over 1 MB. Showing saved calendar.',
     'too-many': 'The reply had over 5,000 entries. Showing saved calendar.',
   } satisfies Record<FeedProblem, string>,
+  notSaved: 'The new calendar could not be saved on this phone. Showing saved calendar.',
+};
+
+export const storage = {
+  troubles: {
+    damaged: 'Some saved data was damaged. All that was sound has been kept.',
+    'unknown-tradition':
+      'Your saved tradition was not recognised, so both the Smarta and Vaishnava days are shown. Choose it again in Settings.',
+    newer: 'Your data was saved by a newer version of this app. It is untouched; update the app to save changes.',
+    unreadable: 'Saved data could not be read. It is untouched, and changes will not be saved. Restart the app.',
+    refused: 'Your last change could not be saved, and will be lost when the app closes. Free some storage space.',
+  },
+  /** What to do after damage, by the name of the document. */
+  toCheck: {
+    settings: 'Please check your city, tradition and reminder switches.',
+    reminders: 'Please check your reminders.',
+    family: 'Please check your family days, or restore them from a copy.',
+    observances: 'Refresh the festival calendar in Settings.',
+  } as Partial<Record<string, string>>,
 };
