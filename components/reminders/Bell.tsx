@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
+import { bellRefOf, type BellTarget } from '@/lib/reminders';
 import { setReminder } from '@/lib/store/reminder-actions';
 import { useIsDenied, useIsReminderOn } from '@/lib/store/reminders';
+import { useLocation } from '@/lib/store/settings';
 import { useWords } from '@/lib/store/words';
 
-type Props = { refId: string; subject: string; isOnHero?: boolean };
+type Props = { target?: BellTarget; refId?: string; subject: string; isOnHero?: boolean };
 
-export function Bell({ refId, subject, isOnHero }: Props): ReactElement {
+export function Bell({ target, refId, subject, isOnHero }: Props): ReactElement {
   const t = useWords();
-  const ref = { type: 'muhurat', refId } as const;
+  const place = useLocation();
+  const ref = { type: 'muhurat', refId: target ? bellRefOf(target, place) : (refId ?? '') } as const;
   const isOn = useIsReminderOn(ref);
   return (
     <IconButton

@@ -21,4 +21,4 @@ export {
   type ReminderRef,
   type ReminderType,
 } from './preferences';
-export { type BellWindow, clearWindowRef, windowOfRef, windowRef } from './window-refs';
+export { bellRefOf, type BellTarget, type BellWindow, clearWindowRef, windowOfRef, windowRef } from './window-refs';

@@ -7,6 +7,7 @@ import {
   dayWindows,
   holds,
   isClear,
+  type Occurrence,
   type Overlap,
   overlapsOf,
   type Quality,
@@ -57,3 +58,16 @@ function resolve(ref: string, place: Place): BellWindow | undefined {
 /** Undefined if the ref names nothing, or that day has no sunrise at the place. */
 export const windowOfRef = (ref: string, place: Place): BellWindow | undefined =>
   attempt(() => resolve(ref, place)).value;
+
+export type BellTarget =
+  | { kind: 'row'; date: string; window: TimeWindow }
+  | { kind: 'clear' | 'found'; window: Stretch; within?: Span }
+  | { kind: 'period'; date: string; window: Span & { kind: string } }
+  | { kind: 'puja'; occurrence: Occurrence; window: { moment: string; start: number } };
+
+export function bellRefOf(target: BellTarget, place: Place): string {
+  if (target.kind === 'row') return windowRef(target.date, target.window);
+  if (target.kind === 'period') return `${target.date}/${target.window.kind}/${target.window.start}`;
+  if (target.kind === 'puja') return `${target.occurrence.id}/${target.window.moment}`;
+  return clearWindowRef(clipStretch(target.window, target.within ?? target.window), place);
+}
