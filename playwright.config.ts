@@ -1,16 +1,21 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumOptions } from './tests/support/browser';
+import type { OS } from './rig';
 
-export default defineConfig({
-  testDir: 'e2e',
+// Nothing may depend on the phone being in India.
+process.env.TZ = 'UTC';
+
+export default defineConfig<{ os: OS }>({
   fullyParallel: true,
   timeout: 120_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
-  use: {
-    launchOptions: chromiumOptions(),
-    viewport: { width: 390, height: 844 },
-    timezoneId: 'UTC',
-    actionTimeout: 20_000,
-  },
+  projects: [
+    {
+      name: 'browser',
+      testDir: 'e2e',
+      use: { viewport: { width: 390, height: 844 }, timezoneId: 'UTC', actionTimeout: 20_000 },
+    },
+    { name: 'android', testDir: 'tests/bundles', use: { os: 'android' } },
+    { name: 'ios', testDir: 'tests/bundles', testIgnore: '*.android.spec.js', use: { os: 'ios' } },
+  ],
 });

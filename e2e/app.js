@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { serveExport } from '../tests/support/browser';
+import { chromiumOptions, serveExport } from '../tests/support/browser';
 import { ist } from '../tests/support/examples';
 import { savedSettings } from '../tests/support/saved-settings';
 
@@ -7,6 +7,8 @@ import { savedSettings } from '../tests/support/saved-settings';
 export const FEED_URL = 'http://127.0.0.1:8793/calendar/2027.json';
 
 export const test = base.extend({
+  launchOptions: [chromiumOptions(), { scope: 'worker' }],
+
   site: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
