@@ -3,16 +3,12 @@ import { useEffect, useState } from 'react';
 import { onForeground } from '@/lib/device/foreground';
 import { describePage } from '@/lib/device/web-page';
 import { istDayNumberAt, MINUTE } from '@/lib/engine';
-import { OBSERVANCES } from '@/lib/saved/observances';
-import { REMINDERS } from '@/lib/saved/reminders';
-import { SETTINGS } from '@/lib/saved/settings';
 import { redrawWidgets } from '@/lib/widget/home-screen';
 import { useFeed } from './calendar';
 import { startClock, stopClock, useClock } from './clock';
-import { loadDayCache, stopDayCache } from './day-cache';
-import { persist, useStorageStatus } from './persistence';
+import { loadDocuments } from './documents';
+import { useFamily } from './family';
 import { forgetArmedReminders, syncReminders } from './reminder-sync';
-import { useReminders } from './reminders';
 import { useSettings } from './settings';
 import { hideToast } from './toast';
 import { currentWords } from './words';
@@ -38,30 +34,18 @@ function onTick({ now }: { now: number }, before: { now: number }): void {
   if (hasJumped || istDayNumberAt(now) !== istDayNumberAt(before.now)) syncSoon();
 }
 
-const whole = <T>(value: T): T => value;
-
 /** Resolves once the screens have what they need, to a function that stops everything. */
 export async function startApp(): Promise<() => void> {
-  useStorageStatus.setState({ trouble: null, isReadOnly: false });
   forgetArmedReminders();
-  const [, ...stopSaving] = await Promise.all([
-    loadDayCache(),
-    persist(useSettings, SETTINGS, whole, whole),
-    persist(useReminders, REMINDERS, whole, whole),
-    persist(
-      useFeed,
-      OBSERVANCES,
-      ({ remote }) => remote,
-      (remote) => ({ remote }),
-    ),
-  ]);
+  const stopSaving = await loadDocuments();
   startClock();
   syncSoon();
 
   const stops = [
-    ...stopSaving,
+    stopSaving,
     useSettings.subscribe(syncSoon),
     useFeed.subscribe((feed, before) => feed.remote !== before.remote && syncSoon()),
+    useFamily.subscribe(syncSoon),
     useClock.subscribe(onTick),
     onForeground(() => {
       startClock();
@@ -69,7 +53,6 @@ export async function startApp(): Promise<() => void> {
     }),
     () => clearTimeout(syncTimer),
     stopClock,
-    stopDayCache,
     hideToast,
   ];
   return () => stops.forEach((stop) => stop());
