@@ -8,7 +8,8 @@ const WORDED = ['i18n', ...PURE];
 
 /** What each folder of lib may import from lib. Imports run one way, down this list. */
 const LAYERS = {
-  store: ['widget', 'saved', 'device', ...WORDED],
+  store: ['widget', 'files', 'saved', 'device', ...WORDED],
+  files: ['saved', ...WORDED],
   widget: ['saved', 'device', 'theme', ...WORDED],
   saved: ['device', ...WORDED],
   device: PURE,
@@ -31,17 +32,7 @@ const SHARED_COMPONENTS = {
   frame: ['ui'],
   ui: [],
 };
-const FEATURES = [
-  'shell',
-  'welcome',
-  'today',
-  'panchang',
-  'muhurat',
-  'festivals',
-  'festival-detail',
-  'family',
-  'settings',
-];
+const FEATURES = ['shell', 'today', 'panchang', 'muhurat', 'festivals', 'festival-detail', 'family', 'settings'];
 
 const zonesOf = (root, allowed) =>
   Object.entries(allowed).map(([folder, others]) => ({

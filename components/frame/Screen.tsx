@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useHasSettled } from '@/components/ui/use-has-settled';
-import { dismissStorageTrouble, useStorageStatus } from '@/lib/store/persistence';
+import { dismissStorageTrouble, useStorageNotice } from '@/lib/store/persistence';
 import { useWords } from '@/lib/store/words';
 import { classNames } from '@/lib/theme/class-names';
 import { ScrollingPage } from './ScrollingPage';
@@ -15,9 +15,9 @@ export const TAB_CLEARANCE = 84;
 
 function StorageNotice(): ReactElement | null {
   const t = useWords();
-  const trouble = useStorageStatus((status) => status.trouble);
+  const message = useStorageNotice();
   const action = { label: t.app.close, onPress: dismissStorageTrouble };
-  return trouble && <Notice isProblem message={t.app.storage[trouble]} action={action} />;
+  return message ? <Notice isProblem message={message} action={action} /> : null;
 }
 
 export type ScreenProps = {

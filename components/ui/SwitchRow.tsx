@@ -35,6 +35,7 @@ export function SwitchRow({ title, hint, label = title, value, disabled, onChang
       </Pressable>
       <Switch
         accessible
+        style={{ alignSelf: 'center' }}
         accessibilityLabel={label}
         value={value}
         disabled={disabled}

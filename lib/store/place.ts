@@ -2,14 +2,11 @@ import { findPosition, type LocationFailure } from '@/lib/device/location';
 import { phoneOffsetAt } from '@/lib/device/time-zone';
 import { attempt, checkPlace, dayAfter, MINUTE, solarDayAt } from '@/lib/engine';
 import { gpsLocation, type Location } from '@/lib/places/locations';
-import { choicesAfterMove } from '@/lib/reminders';
 import { isNearIndia } from '@/lib/rules';
 import { useClock } from './clock';
-import { useReminders } from './reminders';
-import { currentLocation, useLocation, useSettings } from './settings';
+import { useLocation, useSettings } from './settings';
 
 export function choosePlace(location: Location): void {
-  useReminders.setState(({ choices }) => ({ choices: choicesAfterMove(choices, currentLocation(), location) }));
   useSettings.setState({
     locationId: location.id,
     // Coordinates are kept only while they are in use.

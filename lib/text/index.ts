@@ -1,3 +1,3 @@
-export { foldText } from './fold-text';
+export { foldText, withNarrowLetters } from './fold-text';
 export { readDate } from './read-date';
 export { createSearch, type Searchable } from './search';

@@ -1,5 +1,5 @@
 import { attempt, checkDate, istDateAt, makeDate, weekdayOf } from '@/lib/engine';
-import { withLatinDigits } from './fold-text';
+import { withLatinDigits, withNarrowLetters } from './fold-text';
 
 const MONTHS = 'january february march april may june july august september october november december'.split(' ');
 const WEEKDAYS = 'sunday monday tuesday wednesday thursday friday saturday'.split(' ');
@@ -21,7 +21,7 @@ function partsOf(numbers: number[], monthByName: number): number[] | 'ambiguous'
 
 /** A date as a feed or a link may spell it, as "YYYY-MM-DD". Null if it is no date, or contradicts its own weekday. */
 export function readDate(spelling: string): string | 'ambiguous' | null {
-  const text = withLatinDigits(spelling).trim().toLowerCase();
+  const text = withLatinDigits(withNarrowLetters(spelling)).trim().toLowerCase();
   if (ZONED_INSTANT.test(text)) return readDate(istDateAt(Date.parse(text.toUpperCase())));
   const dateOnly = text.replace(CLOCK_TIME, '').replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
   const words = dateOnly.match(/[a-z]+/g) ?? [];

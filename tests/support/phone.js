@@ -5,7 +5,7 @@ import * as Location from 'expo-location';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState, Linking, Platform } from 'react-native';
 import { ist } from './examples';
-import { savedSettings } from './saved-settings';
+import { savedFamily, savedSettings } from './saved-settings';
 
 export { screen };
 
@@ -22,9 +22,10 @@ export async function stored(name) {
 }
 
 /** With `settings: null`, storage is left as it is. */
-export async function openApp(route, at, { settings = {}, typesOn } = {}) {
+export async function openApp(route, at, { settings = {}, typesOn, family } = {}) {
   jest.setSystemTime(ist(at));
   if (settings) await AsyncStorage.setItem('panchang/settings', savedSettings(settings, typesOn));
+  if (family) await AsyncStorage.setItem('panchang/family', savedFamily(family));
   // A link with a scheme arrives from the system, as the widget's does.
   const isLink = route.includes('://');
   Linking.getInitialURL.mockResolvedValue(isLink ? route : null);

@@ -26,12 +26,6 @@ export const app = {
     'no-sunrise':
       'The Sun does not rise and set at this place on this day, so it has no Panchang. Choose a city instead.',
   } satisfies Record<PanchangErrorCode, string>,
-  storage: {
-    damaged: 'Some saved data was damaged. A copy has been kept aside. Please check your city and reminders.',
-    newer: 'Your data was saved by a newer version of this app. It is untouched; update the app to save changes.',
-    unreadable: 'Saved data could not be read. It is untouched, and changes will not be saved. Restart the app.',
-    refused: 'Your last change could not be saved, and will be lost when the app closes. Free some storage space.',
-  },
 };
 
 export const dates = {
