@@ -1,10 +1,10 @@
 import { checkDate } from './civil-time';
 import { type DayElement, elementDuring, KARANS, NAKSHATRAS, serialAt, TITHIS, YOGS } from './elements';
 import { epochOf } from './epoch';
-import { horizonOf } from './horizon';
+import { horizonOf, RISE } from './horizon';
 import { moonLongitudeAbout, sunLongitudeAbout } from './longitudes';
 import { type LunarMonth, lunarMonthOf, type Samvat, samvatOf } from './lunar-month';
-import { moonriseDuring } from './moonrise';
+import { moonCrossing } from './moon-crossing';
 import { checkPlace, type Place } from './place';
 import { combine } from './polynomial';
 import { type SolarDay, solarDayFrom } from './solar-day';
@@ -42,7 +42,7 @@ export function dayOf(dayNumber: number, place: Place): Day {
     sunrise: solar.sunrise,
     sunset: solar.sunset,
     nextSunrise: solar.nextSunrise,
-    moonrise: moonriseDuring(solar, epoch, horizon, moon),
+    moonrise: moonCrossing(solar, epoch, horizon, moon, RISE),
     tithi,
     paksh: pakshOf(tithi.index),
     nakshatra: elementDuring(solar, epoch, moon, NAKSHATRAS),

@@ -1,7 +1,7 @@
 import { DAY, HOUR } from './civil-time';
 import { deltaTSeconds } from './delta-t';
 
-const J2000 = Date.UTC(2000, 0, 1, 12);
+export const J2000 = Date.UTC(2000, 0, 1, 12);
 export const DAYS_PER_CENTURY = 36525;
 
 /** An Indian day needs the sky from its sunrise to 27 hours past the next one. This is the middle of that. */

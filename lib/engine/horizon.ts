@@ -7,6 +7,11 @@ const { sin, cos, atan2, acos, sqrt, round, PI } = Math;
 export const TURN = 2 * PI;
 const SIDEREAL_DEGREES_PER_DAY = 360.98564736629;
 
+/** The sign of the hour angle at which a body crosses the horizon. */
+export const RISE = -1;
+export const SET = 1;
+export type Side = typeof RISE | typeof SET;
+
 export type Horizon = {
   sinLatitude: number;
   cosLatitude: number;
@@ -63,11 +68,13 @@ export function bearingOf(
   const cosHalfArc =
     (sinRisingAltitude - horizon.sinLatitude * sinDeclination) /
     (horizon.cosLatitude * sqrt(1 - sinDeclination * sinDeclination));
-  const siderealTime = (horizon.siderealDegrees + SIDEREAL_DEGREES_PER_DAY * days) * RADIANS_PER_DEGREE;
   return {
-    hourAngle: withinHalfTurn(siderealTime - rightAscension),
+    hourAngle: withinHalfTurn(siderealTimeAt(horizon, days) - rightAscension),
     halfArc: cosHalfArc >= 1 ? 0 : cosHalfArc <= -1 ? PI : acos(cosHalfArc),
   };
 }
+
+export const siderealTimeAt = (horizon: Horizon, days: number): number =>
+  (horizon.siderealDegrees + SIDEREAL_DEGREES_PER_DAY * days) * RADIANS_PER_DEGREE;
 
 export const crossesHorizon = ({ halfArc }: Bearing): boolean => halfArc > 0 && halfArc < PI;

@@ -1,7 +1,10 @@
 export * from './civil-time';
 export { computeDay, type Day, dayOf, type Paksh, pakshOf } from './day';
+export { type EclipseSighting, sightingsNear } from './eclipse-sighting';
 export { type DayElement, type Element, indexInCycle, TITHIS } from './elements';
 export { type Attempt, attempt, PanchangError, type PanchangErrorCode } from './errors';
+export { type ElementSpan, nakshatrasDuring, runsDuring } from './lunar-steps';
+export { moonOn, moonriseOn, sunOn } from './sun-and-moon';
 export { type LunarMonth, lunarMonthOf, type Samvat } from './lunar-month';
 export { checkPlace, type Place } from './place';
 export {

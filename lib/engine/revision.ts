@@ -1,2 +1,2 @@
 /** A digest of computeDay's source, kept true by revision.test.js. Days cached by another engine are dropped. */
-export const ENGINE_REVISION = '70c84e027c72';
+export const ENGINE_REVISION = '73d9c032f789';

@@ -1,7 +1,17 @@
 import { DAY, dateOf, dayNumberOf, weekdayOf } from './civil-time';
 import { daysAfter, type Epoch, epochOf, instantAfter } from './epoch';
 import { PanchangError } from './errors';
-import { bearingOf, crossesHorizon, type Horizon, horizonOf, TURN, withinHalfTurn } from './horizon';
+import {
+  bearingOf,
+  crossesHorizon,
+  type Horizon,
+  horizonOf,
+  RISE,
+  SET,
+  type Side,
+  TURN,
+  withinHalfTurn,
+} from './horizon';
 import { ARCSECOND, RADIANS_PER_DEGREE, sunLongitudeAbout } from './longitudes';
 import { daysAheadOfUt, type Place } from './place';
 import { type Polynomial, valueAt } from './polynomial';
@@ -11,15 +21,13 @@ export type SolarDay = { date: string; weekday: number; sunrise: number; sunset:
 
 const SOLAR_PARALLAX = 8.794 * ARCSECOND;
 /** −0.833° as seen from the ground; the series sees from the Earth's centre. */
-const SIN_SUNRISE_ALTITUDE = Math.sin((-0.833 + SOLAR_PARALLAX) * RADIANS_PER_DEGREE);
-const RISE = -1;
-const SET = 1;
+export const SIN_SUNRISE_ALTITUDE = Math.sin((-0.833 + SOLAR_PARALLAX) * RADIANS_PER_DEGREE);
 /** Each step is some hundreds of times smaller than the last, so one under 5 s leaves nothing to gain. */
 const SETTLED_DAYS = 5 / 86400;
 const MOST_STEPS = 12;
 
 /** Iterates the hour-angle formula from a guess, in days after the epoch. NaN if the Sun stays up or down. */
-function sunCrossing(horizon: Horizon, sun: Polynomial, guess: number, side: typeof RISE | typeof SET): number {
+function sunCrossing(horizon: Horizon, sun: Polynomial, guess: number, side: Side): number {
   let days = guess;
   for (let i = 0; i < MOST_STEPS; i += 1) {
     const bearing = bearingOf(horizon, days, valueAt(sun, days), 0, SIN_SUNRISE_ALTITUDE);

@@ -4,18 +4,19 @@ import {
   clearWindowsOf,
   kindOfWindow,
   type Overlap,
+  type ReasonName,
   reasonNames,
   type Stretch,
   type Verdict,
-  type WindowName,
 } from '@/lib/rules';
 import type { Words } from './catalogue';
 import { longDate, time, timeRange } from './date-time';
 import { keyTimingLines, placeName, tithiEnd, tithiName } from './panchang-wording';
+import { overlapText, periodName } from './period-wording';
 
 /** "Amrit Choghadiya", "Venus hora" or "Rahukaal". */
-export function fullWindowName(t: Words, name: WindowName): string {
-  const [short] = t.windows[name];
+export function fullWindowName(t: Words, name: ReasonName): string {
+  const short = periodName(t, name);
   const kind = kindOfWindow(name);
   return kind === 'choghadiya'
     ? t.muhurat.choghadiyaNamed(short)
@@ -25,8 +26,8 @@ export function fullWindowName(t: Words, name: WindowName): string {
 }
 
 /** "Abhijit, Labh" */
-export const windowNames = (t: Words, names: WindowName[]): string =>
-  names.map((name) => t.windows[name][0]).join(', ');
+export const windowNames = (t: Words, names: ReasonName[]): string =>
+  names.map((name) => periodName(t, name)).join(', ');
 
 export const stretchNames = (t: Words, stretch: Stretch): string => windowNames(t, reasonNames(stretch));
 
@@ -44,10 +45,7 @@ export function answerReason(t: Words, verdict: Verdict): string {
 }
 
 /** "Yamaganda until 12:25 PM" */
-export function overlapNote(t: Words, { period, covers, start, end }: Overlap): string {
-  const [name] = t.windows[period];
-  return t.muhurat.overlaps[covers](name, time(t, covers === 'start' ? end : start));
-}
+export const overlapNote = (t: Words, overlap: Overlap): string => overlapText(t, overlap);
 
 /** The text that Share sends. */
 export const daySummary = (t: Words, day: Day, location: Location): string =>

@@ -11,19 +11,19 @@ import {
   type Overlap,
   overlapsOf,
   type Quality,
+  type ReasonName,
   reasonNames,
   type Stretch,
   stretchesAcross,
   stretchesOf,
   type TimeWindow,
   type WindowKind,
-  type WindowName,
 } from '@/lib/rules';
 
 export type BellWindow = Span & {
   date: string;
   kind: WindowKind | 'clear';
-  names: WindowName[];
+  names: ReasonName[];
   quality: Quality;
   overlaps: Overlap[];
 };

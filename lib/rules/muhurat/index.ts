@@ -1,6 +1,21 @@
-export { clearWindowsOf, longestClearDaytime } from './clear-windows';
-export { type Overlap, overlapsOf } from './overlaps';
-export { clipStretch, isClear, reasonNames, type Stretch, stretchesAcross, stretchesOf } from './stretches';
+export {
+  clearWindowsDuring,
+  clearWindowsOf,
+  clearWindowsWithin,
+  longestClearDaytime,
+  longestClearDaytimeOf,
+} from './clear-windows';
+export { avoidedDuring, type Overlap, overlapsOf, overlapsWith } from './overlaps';
+export type { Avoided, AvoidedName, Caution, CautionName, ReasonName } from './precedence';
+export {
+  clipStretch,
+  isClear,
+  reasonNames,
+  type Stretch,
+  stretchesAcross,
+  stretchesDuring,
+  stretchesOf,
+} from './stretches';
 export { type Verdict, verdictAt } from './verdict';
 export {
   dayWindows,

@@ -52,7 +52,7 @@ const WEDNESDAY = 3;
 
 export const isBadPeriod = ({ kind }: TimeWindow): boolean => kind in BAD_EIGHTH;
 
-/** The day's 44 windows, in the order in which they outrank each other; each kind is in time order. */
+/** The day's 44 windows. The four single ones come first, and each kind is in time order. */
 export function dayWindows({ weekday, sunrise, sunset, nextSunrise }: SolarDay): TimeWindow[] {
   const windows: TimeWindow[] = [];
 
@@ -84,7 +84,8 @@ export function dayWindows({ weekday, sunrise, sunset, nextSunrise }: SolarDay):
 
 export const rahukaalOf = (day: SolarDay): TimeWindow => dayWindows(day)[BAD_PERIODS.indexOf('rahukaal')];
 
-export function kindOfWindow(name: WindowName): WindowKind {
-  if (DAY_CHOGHADIYAS.names.includes(name)) return 'choghadiya';
-  return DAY_HORAS.names.includes(name) ? 'hora' : (name as WindowKind);
+/** Any window or period that is neither a Choghadiya nor a hora is a kind of its own. */
+export function kindOfWindow<Name extends string>(name: Name): 'choghadiya' | 'hora' | Name {
+  if (DAY_CHOGHADIYAS.names.includes(name as WindowName)) return 'choghadiya';
+  return DAY_HORAS.names.includes(name as WindowName) ? 'hora' : name;
 }
