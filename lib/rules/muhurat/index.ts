@@ -18,6 +18,7 @@ export {
 } from './stretches';
 export { type Verdict, verdictAt } from './verdict';
 export {
+  type BadPeriod,
   dayWindows,
   isBadPeriod,
   kindOfWindow,
