@@ -1,3 +1,4 @@
+export { aliasesOf } from './aliases';
 export { FeedError, type FeedProblem } from './feed-error';
 export { type FeedRecord, mergeRemote, readFeed } from './feed-records';
 export { feedEntriesOf, type FeedEntry } from './feed-shapes';

@@ -35,7 +35,7 @@ export const instantSchema = v.pipe(
 
 const envelopeSchema = v.object({ version: v.pipe(v.number(), v.integer(), v.minValue(1)), data: v.unknown() });
 
-const versionOf = ({ migrations = [] }: Format<unknown>): number => migrations.length + 1;
+export const versionOf = ({ migrations = [] }: Format<unknown>): number => migrations.length + 1;
 
 export const encode = <T>(format: Format<T>, data: T): string => JSON.stringify({ version: versionOf(format), data });
 

@@ -38,3 +38,38 @@ export const storage = {
     observances: 'Refresh the festival calendar in Settings.',
   } as Partial<Record<string, string>>,
 };
+
+const familyDays = (count: number): string => `${count} family ${count === 1 ? 'day' : 'days'}`;
+
+export const files = {
+  downloaded: (name: string): string => `Downloaded ${name}.`,
+  notSent: 'The file could not be made. Free some storage space and try again.',
+  copy: {
+    why: 'Family days are kept only on this phone. Save a copy somewhere safe, to restore on a new one.',
+    whyRestore: 'Saved a copy on another phone? Restore it here.',
+    save: 'Save a copy',
+    restore: 'Restore',
+    restored: (added: number, known: number): string =>
+      `Restored ${familyDays(added)}.${known > 0 ? ` ${known} ${known === 1 ? 'was' : 'were'} already here.` : ''}`,
+    nothingNew: 'That copy holds nothing that is not already here.',
+    tooMany: (total: number, most: number): string => `That would make ${familyDays(total)}, and the limit is ${most}.`,
+    problems: {
+      damaged: 'That copy is damaged or incomplete.',
+      newer: 'That copy was saved by a newer version of this app. Update the app to restore it.',
+      'other-kind': 'That file is not a copy of family days from this app.',
+      encoding: 'That copy was saved again in another text encoding. Save it as UTF-8.',
+      'too-large': 'That file is over 1 MB, so it is not a copy of family days.',
+      unreadable: 'That file could not be opened.',
+      'not-saved': 'The family days could not be saved on this phone.',
+    },
+    unchanged: 'Nothing was changed.',
+  },
+  calendar: {
+    add: 'Add to my calendar',
+    addYear: 'Add a year to my calendar',
+    yearHolds: 'One file with the next 12 months of your vrats, festivals and family days, and their times.',
+    busy: 'Making the file…',
+    openIt: 'To add it, open the file with your calendar app.',
+    timesFor: (place: string): string => `Worked out for ${place} by Panchang Muhurat. Times in this note are in IST.`,
+  },
+};

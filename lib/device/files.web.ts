@@ -1,0 +1,17 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { PickedText, TextFile } from './text-file';
+
+/** A browser downloads the file. */
+export async function sendFile({ name, text, mimeType }: TextFile): Promise<'shared' | 'downloaded'> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = name;
+  link.click();
+  return 'downloaded';
+}
+
+export async function pickText(mostBytes: number): Promise<PickedText> {
+  const file = (await getDocumentAsync({ base64: false })).assets?.[0].file;
+  if (!file) return 'cancelled';
+  return file.size > mostBytes ? 'too-large' : { text: await file.text() };
+}
