@@ -50,7 +50,7 @@ export const eclipses = {
   covered: (body: string, percent: number): string => `${percent}% of the ${body} is covered`,
   barelyCovered: (body: string): string => `Less than 1% of the ${body} is covered`,
   whollyCovered: (body: string): string => `The whole ${body} is covered`,
-  seenHere: 'As seen from here, at its peak',
+  seenHere: 'The most that is seen from here.',
   sutakBegins: 'Sutak begins',
   begins: 'Eclipse begins',
   peak: 'Peak',

@@ -42,7 +42,7 @@ export const eclipses: typeof en.eclipses = {
   covered: (body, percent) => `${body} का ${percent}% भाग ढकता है`,
   barelyCovered: (body) => `${body} का 1% से कम भाग ढकता है`,
   whollyCovered: (body) => `पूरा ${body} ढक जाता है`,
-  seenHere: 'यहाँ से दिखने वाला अधिकतम ग्रास',
+  seenHere: 'यहाँ से दिखने वाला अधिकतम ग्रास।',
   sutakBegins: 'सूतक आरंभ',
   begins: 'ग्रहण आरंभ (स्पर्श)',
   peak: 'अधिकतम ग्रास',
