@@ -10,20 +10,20 @@ import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { type ChhathDay, chhathIn, isCovered, nextChhathYear } from '@/lib/calendar';
 import { attempt, checkDate, makeDate, type PanchangErrorCode } from '@/lib/engine';
-import { longDate, time } from '@/lib/i18n';
+import { longDate, observanceDescription, time } from '@/lib/i18n';
 import { useCalendar } from '@/lib/store/calendar';
 import { useToday } from '@/lib/store/clock';
 import { useWords } from '@/lib/store/words';
 
-function ChhathCard({ day: { step, date, keyTime, key } }: { day: ChhathDay }): ReactElement {
+function ChhathCard({ day: { step, date, keyTime, occurrence } }: { day: ChhathDay }): ReactElement {
   const t = useWords();
   return (
-    <Card title={`${t.calendar.chhathDay(step)} · ${t.calendar.chhathSteps[step - 1]}`}>
+    <Card title={`${t.chhath.day(step)} · ${t.chhath.steps[step - 1]}`}>
       <View className="gap-1 p-4">
         <Text strong>{longDate(t, date)}</Text>
-        <Text tone="quiet">{t.observances[key][1]}</Text>
+        <Text tone="quiet">{observanceDescription(t, occurrence)}</Text>
       </View>
-      {keyTime !== null && (
+      {step > 2 && keyTime !== null && (
         <FactRow label={step === 3 ? t.panchang.sunset : t.panchang.sunrise} value={time(t, keyTime, date)} />
       )}
     </Card>
@@ -44,9 +44,7 @@ export function ChhathScreen(): ReactElement {
   const days = hasData ? chhathIn(year, calendar) : [];
   const stepTo = (next: number): (() => void) | undefined =>
     problemWith(next) ? undefined : () => router.setParams({ year: next });
-  const reset = asked
-    ? { label: t.calendar.nextChhath, onPress: () => router.setParams({ year: undefined }) }
-    : undefined;
+  const reset = asked ? { label: t.chhath.next, onPress: () => router.setParams({ year: undefined }) } : undefined;
 
   return (
     <PlacePage title={t.calendar.chhath} onBack={goBack}>

@@ -5,12 +5,12 @@ import { Chip } from '@/components/ui/Chip';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Text } from '@/components/ui/Text';
 import { observanceDates, observanceName, relativeDate } from '@/lib/i18n';
-import type { ObservanceType, Occurrence } from '@/lib/rules';
+import type { OccurrenceType, Occurrence } from '@/lib/rules';
 import { useToday } from '@/lib/store/clock';
 import { observanceRoute } from '@/lib/store/routes';
 import { useWords } from '@/lib/store/words';
 
-export function TypeChip({ type }: { type: ObservanceType }): ReactElement {
+export function TypeChip({ type }: { type: OccurrenceType }): ReactElement {
   return <Chip label={useWords().calendar.types[type]} tone={type === 'vrat' ? 'brand' : 'active'} />;
 }
 

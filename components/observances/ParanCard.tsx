@@ -14,10 +14,11 @@ import { useWords } from '@/lib/store/words';
 export function ParanCard({ title, occurrence }: { title: string; occurrence: EkadashiOccurrence }): ReactElement {
   const t = useWords();
   const today = useToday();
+  const ekadashi = occurrence.ekadashi!;
   return (
     <Card title={title}>
-      {fastsOf(occurrence.ekadashi).map((fast) => {
-        const whose = fastLabel(t, occurrence.ekadashi, fast);
+      {fastsOf(ekadashi).map((fast) => {
+        const whose = fastLabel(t, ekadashi, fast);
         const [label, times] = paranWindow(t, fast);
         return (
           <Fragment key={fast.ekadashiDate}>

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { ObservanceList } from '@/components/observances/ObservanceList';
 import { ParanCard } from '@/components/observances/ParanCard';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
-import { ekadashiNear, paranClosesAt, upcomingObservances } from '@/lib/calendar';
+import { ekadashiNear, upcomingObservances } from '@/lib/calendar';
 import { observanceName } from '@/lib/i18n';
+import { paranClosesAt } from '@/lib/rules';
 import { useCalendar } from '@/lib/store/calendar';
 import { useHasPassed } from '@/lib/store/clock';
 import { useWords } from '@/lib/store/words';
@@ -12,7 +13,7 @@ export function NearEkadashi({ today }: { today: string }): ReactElement | null 
   const t = useWords();
   const calendar = useCalendar();
   const occurrence = ekadashiNear(today, calendar);
-  const isOver = useHasPassed(occurrence ? paranClosesAt(occurrence.ekadashi) : Infinity);
+  const isOver = useHasPassed(occurrence ? Math.max(...occurrence.fasts.map(paranClosesAt)) : Infinity);
   if (!occurrence || isOver) return null;
   return (
     <>

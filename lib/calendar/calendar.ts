@@ -1,33 +1,83 @@
 // What the screens, reminders and widget ask of the calendar: the calculated one with the feed laid over it.
-import { addDays, attempt, checkDate, LAST_DATE, makeDate, type Place, yearOf } from '@/lib/engine';
+import { addDays, attempt, checkDate, istDateAt, LAST_DATE, makeDate, type Place, yearOf } from '@/lib/engine';
 import { FEED_REACH_DAYS, type FeedRecord, overlayFeed } from '@/lib/feed';
 import {
   anchorDateOf,
-  calculatedBetween,
+  byDate,
+  calculatedAround,
   type DateRange,
-  type Ekadashi,
+  eclipsesBetween,
   fallsIn,
-  fastsOf,
+  type FamilyDay,
+  familyDatesBetween,
+  type Household,
+  type KeyFilter,
   type Occurrence,
+  occurrenceId,
+  oneRowEach,
+  rankOf,
+  splitByFast,
 } from '@/lib/rules';
 
-export type Calendar = { place: Place; remote: FeedRecord[] };
+export type Calendar = { place: Place; remote: FeedRecord[]; household?: Household; familyDays?: FamilyDay[] };
 
 const widen = ({ from, to }: DateRange, days: number): DateRange => ({
   from: addDays(from, -days),
   to: addDays(to, days),
 });
 
-export function observancesBetween(range: DateRange, { place, remote }: Calendar): Occurrence[] {
-  const wide = remote.length === 0 ? range : widen(range, FEED_REACH_DAYS);
+const inOrder = (a: Occurrence, b: Occurrence): number => byDate(a, b) || rankOf(a) - rankOf(b);
+
+function vratsAndFestivals(range: DateRange, { place, remote, household }: Calendar, wants?: KeyFilter): Occurrence[] {
+  const wide = widen(range, FEED_REACH_DAYS);
   const nearby = remote.filter(({ date }) => date >= wide.from && date <= wide.to);
-  return overlayFeed(calculatedBetween(wide, place), nearby).filter((occurrence) => fallsIn(occurrence, range));
+  const calculated = calculatedAround(nearby.length > 0 ? wide : range, place, household, wants);
+  return oneRowEach(overlayFeed(calculated, nearby));
 }
 
+function eclipses(range: DateRange, { place }: Calendar, wants?: KeyFilter): Occurrence[] {
+  if (wants && !wants('solar-eclipse') && !wants('lunar-eclipse')) return [];
+  return eclipsesBetween(range, place).map((eclipse) => {
+    const key = eclipse.body === 'sun' ? 'solar-eclipse' : 'lunar-eclipse';
+    return { id: occurrenceId(istDateAt(eclipse.peak), key), key, date: eclipse.date, type: 'eclipse', eclipse };
+  });
+}
+
+const familyDays = (range: DateRange, { place, familyDays: days = [] }: Calendar): Occurrence[] =>
+  familyDatesBetween(range, days, place).map((family) => {
+    const { id, date, tithi } = family;
+    return { id, key: null, date, type: 'family', tithi, family };
+  });
+
+/** Everything in a range, by date, and the most important first within a day. With `wants`, only those keys. */
+export function observancesBetween(range: DateRange, calendar: Calendar, wants?: KeyFilter): Occurrence[] {
+  const all = [
+    ...vratsAndFestivals(range, calendar, wants),
+    ...eclipses(range, calendar, wants),
+    ...(wants ? [] : familyDays(range, calendar)),
+  ];
+  return all.filter((each) => fallsIn(each, range) && (!wants || (each.key && wants(each.key)))).sort(inOrder);
+}
+
+/** One day's observances. Of an Ekadashi with two fasts it gives that day's, which says whose it is. */
+export const observancesOn = (date: string, calendar: Calendar): Occurrence[] =>
+  observancesBetween({ from: date, to: date }, calendar)
+    .flatMap(splitByFast)
+    .filter((occurrence) => occurrence.date === date);
+
+/** Nearly all lie within the first of these of their id's date. Abroad, one kept on a weekday can be a week away. */
+const DAYS_FROM_ID = [3, 8];
+
+/** It also finds the row that has taken an id's place. */
 export function observanceById(id: string, calendar: Calendar): Occurrence | undefined {
-  const date = anchorDateOf(id);
+  const date = calendar.remote.find((entry) => entry.id === id)?.date ?? anchorDateOf(id);
   if (attempt(() => checkDate(date)).problem) return undefined;
-  return observancesBetween(widen({ from: date, to: date }, 3), calendar).find((occurrence) => occurrence.id === id);
+  for (const days of DAYS_FROM_ID) {
+    const near = observancesBetween(widen({ from: date, to: date }, days), calendar);
+    const found = near.find((each) => each.id === id) ?? near.find((each) => each.replaces?.includes(id));
+    if (found) return found;
+  }
+  return undefined;
 }
 
 /** This year and the next. */
@@ -40,34 +90,3 @@ export function isCovered(date: string, today: string): boolean {
   const { from, to } = coverageOn(today);
   return date >= from && date <= to;
 }
-
-const DAYS_A_STEP = 31;
-
-/** The first `count` that pass the filter, from today to the end of coverage. It computes no further than it must. */
-export function upcomingObservances(
-  today: string,
-  calendar: Calendar,
-  count: number,
-  isWanted: (occurrence: Occurrence) => boolean = () => true,
-): Occurrence[] {
-  const last = coverageOn(today).to;
-  const found: Occurrence[] = [];
-  for (let from = today; from <= last && found.length < count; from = addDays(from, DAYS_A_STEP)) {
-    const to = addDays(from, DAYS_A_STEP - 1);
-    const step = observancesBetween({ from, to: to < last ? to : last }, calendar);
-    found.push(...step.filter((occurrence) => isWanted(occurrence) && (from === today || occurrence.date >= from)));
-  }
-  return found.slice(0, count);
-}
-
-export type EkadashiOccurrence = Occurrence & { ekadashi: Ekadashi };
-
-export const hasEkadashi = (occurrence: Occurrence): occurrence is EkadashiOccurrence =>
-  occurrence.ekadashi !== undefined;
-
-/** The Ekadashi within three days of tomorrow, or one whose Paran may not have closed yet. */
-export const ekadashiNear = (today: string, calendar: Calendar): EkadashiOccurrence | undefined =>
-  observancesBetween({ from: addDays(today, -2), to: addDays(today, 4) }, calendar).find(hasEkadashi);
-
-export const paranClosesAt = (ekadashi: Ekadashi): number =>
-  Math.max(...fastsOf(ekadashi).map((fast) => fast.windowEnd));

@@ -1,25 +1,44 @@
 import { makeDate, yearOf } from '@/lib/engine';
-import { CHHATH_KEYS, type FestivalKey, keyTimeOf } from '@/lib/rules';
+import { type FestivalKey, keyTimesOf, type Occurrence } from '@/lib/rules';
 import { type Calendar, observancesBetween } from './calendar';
+
+export const CHHATH_SEASONS = ['chaiti', 'kartik'] as const;
+export type ChhathSeason = (typeof CHHATH_SEASONS)[number];
+
+/** Each season's four days in order, and the civil months that hold them. */
+const SEASONS: Record<ChhathSeason, { keys: FestivalKey[]; months: [number, number] }> = {
+  chaiti: { keys: ['chaiti-nahay-khay', 'chaiti-kharna', 'chaiti-chhath', 'chaiti-usha-arghya'], months: [3, 4] },
+  kartik: { keys: ['nahay-khay', 'kharna', 'chhath', 'usha-arghya'], months: [10, 11] },
+};
 
 export type ChhathStep = 1 | 2 | 3 | 4;
 
-/** `keyTime` is the sunset of Sandhya Arghya or the sunrise of Usha Arghya. `key` names its ritual notes in lib/i18n. */
-export type ChhathDay = { year: number; step: ChhathStep; date: string; keyTime: number | null; key: FestivalKey };
+/** `keyTime` is the sunset of Kharna and of Sandhya Arghya, and the sunrise of Usha Arghya. */
+export type ChhathDay = {
+  year: number;
+  step: ChhathStep;
+  date: string;
+  keyTime: number | null;
+  occurrence: Occurrence;
+};
 
 /** Nahay Khay, Kharna, Sandhya Arghya and Usha Arghya. */
-export function chhathIn(year: number, calendar: Calendar): ChhathDay[] {
-  const season = observancesBetween({ from: makeDate(year, 10, 10), to: makeDate(year, 11, 30) }, calendar);
-  return CHHATH_KEYS.map((key, i) => {
-    // Of several, the calculated one: the feed may add a namesake on a far date, which has no type of its own.
-    const occurrence = season.filter((each) => each.key === key && each.type === 'chhath')[0];
-    const keyTime = i < 2 ? null : (keyTimeOf(occurrence, calendar.place)?.start ?? null);
-    return { year, step: (i + 1) as ChhathStep, date: occurrence.date, keyTime, key };
+export function chhathIn(year: number, calendar: Calendar, season: ChhathSeason = 'kartik'): ChhathDay[] {
+  const { keys, months } = SEASONS[season];
+  const range = { from: makeDate(year, months[0], 1), to: makeDate(year, months[1], 30) };
+  const found = observancesBetween(range, calendar, (key) => keys.some((each) => each === key));
+  return keys.map((key, i) => {
+    // The feed may add a namesake on a far date, which belongs to no run.
+    const [occurrence] = found.filter((each) => each.key === key && each.run);
+    const keyTime = keyTimesOf(occurrence, calendar.place)[0]?.start ?? null;
+    return { year, step: (i + 1) as ChhathStep, date: occurrence.date, keyTime, occurrence };
   });
 }
 
 /** This year, until its Chhath is over. */
-export function nextChhathYear(today: string, calendar: Calendar): number {
+export function nextChhathYear(today: string, calendar: Calendar, season: ChhathSeason = 'kartik'): number {
   const year = yearOf(today);
-  return today <= chhathIn(year, calendar)[3].date ? year : year + 1;
+  return today <= chhathIn(year, calendar, season)[3].date ? year : year + 1;
 }
+
+export const chhathSeasonOf = ({ run }: Occurrence): ChhathSeason => (run === 'chaiti-chhath' ? 'chaiti' : 'kartik');

@@ -1,14 +1,6 @@
-export {
-  type Calendar,
-  coverageOn,
-  ekadashiNear,
-  type EkadashiOccurrence,
-  hasEkadashi,
-  isCovered,
-  observanceById,
-  observancesBetween,
-  paranClosesAt,
-  upcomingObservances,
-} from './calendar';
-export { type ChhathDay, chhathIn, nextChhathYear } from './chhath';
+export { type Calendar, coverageOn, isCovered, observanceById, observancesBetween, observancesOn } from './calendar';
+export { CHHATH_SEASONS, type ChhathDay, chhathIn, type ChhathSeason, chhathSeasonOf, nextChhathYear } from './chhath';
+export { ekadashiNear, type EkadashiOccurrence, hasEkadashi } from './ekadashi';
 export { monthStart, rangeOfMonth, weeksOfMonth } from './months';
+export { runOf } from './runs';
+export { comingUp, monthlyVratIn, nextOfEach, upcomingObservances } from './upcoming';

@@ -6,7 +6,7 @@ export { type Attempt, attempt, PanchangError, type PanchangErrorCode } from './
 export { type ElementSpan, nakshatrasDuring, runsDuring } from './lunar-steps';
 export { moonOn, moonriseOn, sunOn } from './sun-and-moon';
 export { type LunarMonth, lunarMonthOf, type Samvat } from './lunar-month';
-export { checkPlace, type Place } from './place';
+export { checkPlace, daysAheadOfUt, type Place } from './place';
 export {
   nakshatraAt,
   sankrantiOf,
@@ -19,3 +19,4 @@ export {
 export { dayAfter, type SolarDay, solarDayAt, solarDayOf } from './solar-day';
 export { ENGINE_REVISION } from './revision';
 export { combustAt, isCombustAt, type Planet } from './planets';
+export { lagnaNear } from './lagna';

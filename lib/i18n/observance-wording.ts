@@ -1,52 +1,152 @@
-import { type Ekadashi, fastsOf, type KeyTime, type Occurrence, shownParan, type Vrat } from '@/lib/rules';
+// The words for an observance. Its dates and times are handed in, already worked out.
+import { dayNumberOf, indexInCycle, TITHIS, weekdayOf } from '@/lib/engine';
+import {
+  type Ekadashi,
+  type Fast,
+  type KeyTime,
+  type ObservanceKey,
+  type Occurrence,
+  roundedInwards,
+  shownParan,
+  type Vrat,
+} from '@/lib/rules';
 import type { Words } from './catalogue';
 import { shortDate, time, timeRange } from './date-time';
+import { familyDateName } from './family-wording';
+
+const PAUSH = 10;
+
+const tithiIndexOf = ({ tithi }: Occurrence): number | undefined => tithi && indexInCycle(tithi.serial, TITHIS);
+
+function withMonth(t: Words, { month }: Occurrence, name: string): string {
+  if (!month) return name;
+  const monthName = t.panchang.months[month.index - 1];
+  return `${month.adhik ? t.panchang.adhik(monthName) : monthName} ${name}`;
+}
+
+/** "Tritiya", without its paksh. */
+const bareTithiName = ({ panchang }: Words, index: number): string =>
+  index === 15 ? panchang.purnima : index === 30 ? panchang.amavasya : panchang.tithis[(index % 15) - 1];
+
+function nameByKey(t: Words, occurrence: Occurrence, key: ObservanceKey): string {
+  const name = t.observanceNames[key];
+  const tithi = tithiIndexOf(occurrence);
+  switch (key) {
+    case 'shukla-pradosh':
+    case 'krishna-pradosh':
+      return t.pradoshNames[weekdayOf(dayNumberOf(occurrence.date))] ?? name;
+    case 'purnima':
+    case 'purnima-vrat':
+    case 'amavasya':
+    case 'putrada-ekadashi':
+      return withMonth(t, occurrence, name);
+    case 'navratri-day':
+      return tithi ? `${name} ${bareTithiName(t, tithi)}: ${t.navratriGoddesses[tithi - 1]}` : name;
+    case 'shraddh':
+      return tithi ? `${bareTithiName(t, tithi)} ${name}` : name;
+    default:
+      return name;
+  }
+}
 
 /** The feed wins on the fields that it has. A missing Hindi name falls back to the English one. */
-export function observanceName(t: Words, { key, feed }: Occurrence): string {
-  const ours = key ? t.observances[key][0] : undefined;
+function plainName(t: Words, occurrence: Occurrence): string {
+  const { key, feed, family } = occurrence;
+  if (family) return familyDateName(t, family);
+  const ours = key ? nameByKey(t, occurrence, key) : undefined;
   return (t.language === 'hi' ? (feed?.nameHi ?? ours ?? feed?.name) : (feed?.name ?? ours)) ?? '';
+}
+
+/** "Som Pradosh", "Magh Purnima", or "Kamika Ekadashi (Vaishnava)" for one of two days. */
+export function observanceName(t: Words, occurrence: Occurrence): string {
+  const name = plainName(t, occurrence);
+  return occurrence.whose ? `${name} (${t.tradition.names[occurrence.whose]})` : name;
+}
+
+/** For a named day of Navratri or Pitru Paksha, what its own name leaves out: its tithi, and the day's goddess. */
+export function runDayNote(t: Words, occurrence: Occurrence): string | null {
+  const { run, isMinor } = occurrence;
+  const tithi = tithiIndexOf(occurrence);
+  if (!tithi || isMinor) return null;
+  if (run === 'pitru-paksha') return `${bareTithiName(t, tithi)} ${t.observanceNames.shraddh}`;
+  return run?.endsWith('navratri') ? `${bareTithiName(t, tithi)}: ${t.navratriGoddesses[tithi - 1]}` : null;
 }
 
 const DEVANAGARI = /[\u0900-\u097f]/;
 
-export function observanceDescription(t: Words, { key, feed }: Occurrence): string {
+export function observanceDescription(t: Words, occurrence: Occurrence): string {
+  const { key, feed, month, family } = occurrence;
   if (feed?.description && DEVANAGARI.test(feed.description) === (t.language === 'hi')) return feed.description;
-  return key ? t.observances[key][1] : t.calendar.fromFeed;
-}
-
-/** Whose fast it is, where an Ekadashi has two. */
-export function fastLabel(t: Words, ekadashi: Ekadashi, fast: Vrat): string | null {
-  if (!ekadashi.householder) return null;
-  return fast === ekadashi.householder ? t.ekadashi.householders : t.ekadashi.vaishnavas;
-}
-
-/** "Putrada Ekadashi (Householders)" */
-export function fastName(t: Words, occurrence: Occurrence, fast: Vrat): string {
-  const label = occurrence.ekadashi && fastLabel(t, occurrence.ekadashi, fast);
-  return label ? `${observanceName(t, occurrence)} (${label})` : observanceName(t, occurrence);
+  if (!key) return family ? '' : t.calendar.fromFeed;
+  if (key === 'putrada-ekadashi' && month) return t.putradaAccounts[month.index === PAUSH ? 'paush' : 'shravan'];
+  const tithi = key === 'navratri-day' && tithiIndexOf(occurrence);
+  return tithi ? `${t.navratriAccounts[tithi - 1]} ${t.observanceAccounts[key]}` : t.observanceAccounts[key];
 }
 
 /** One date, or both of an Ekadashi's, labelled. */
 export function observanceDates(
   t: Words,
-  { date, ekadashi }: Occurrence,
+  { date, fasts = [] }: Occurrence,
   sayDate: (date: string) => string = (each) => shortDate(t, each),
 ): string[] {
-  if (!ekadashi?.householder) return [sayDate(date)];
-  return fastsOf(ekadashi).map((fast) => `${fastLabel(t, ekadashi, fast)}: ${sayDate(fast.ekadashiDate)}`);
+  if (fasts.length < 2) return [sayDate(date)];
+  return fasts.map((fast) => `${t.tradition.labels[fast.tradition]}: ${sayDate(fast.ekadashiDate)}`);
 }
 
-export const paranWindow = (t: Words, fast: Vrat): [label: string, times: string] => [
-  fast.customary ? t.ekadashi.customary : t.ekadashi.window,
-  timeRange(t, shownParan(fast), fast.paranDate),
-];
+type Fact = [label: string, times: string];
 
-export const keyTimeWords = (
-  t: Words,
-  { moment, start, end }: KeyTime,
-  date: string,
-): [label: string, times: string] => [
-  t.calendar.moments[moment],
-  end === undefined ? time(t, start, date) : timeRange(t, { start, end }, date),
-];
+/** A window of under a second is said as one time. */
+function windowTimes(t: Words, shown: ReturnType<typeof shownParan>, dateInView: string): string {
+  return shown.start === shown.end
+    ? timeRange(t, shown, dateInView).replace(/[\d:]+ – /, '')
+    : timeRange(t, shown, dateInView);
+}
+
+/** The window of a fast and, beside one too short to eat in, the commonly followed one. */
+export function paranFacts(t: Words, fast: Vrat, dateInView: string = fast.paranDate): Fact[] {
+  const own: Fact = [
+    fast.customary ? t.ekadashi.customary : t.ekadashi.window,
+    windowTimes(t, shownParan(fast), dateInView),
+  ];
+  if (!fast.alternative) return [own];
+  return [own, [t.ekadashi.customary, timeRange(t, roundedInwards(fast.alternative), dateInView)]];
+}
+
+export const paranLines = (t: Words, fast: Vrat): string[] => paranFacts(t, fast).map((fact) => fact.join(' '));
+
+/** "7:15 – 9:21 AM, 20 Jan", and for a short window "… (commonly followed 1:36 – 3:42 PM)". */
+function paranTimes(t: Words, fast: Fast, dateInView: string): string {
+  const [own] = paranFacts(t, fast, dateInView);
+  const [, common] = paranFacts(t, fast);
+  return common ? t.ekadashi.orCommonly(own[1], common[1]) : own[1];
+}
+
+export function keyTimeWords(t: Words, { moment, start, end, fast, whose }: KeyTime, dateInView: string): Fact {
+  const [name] = t.calendar.moments[moment];
+  if (fast) return [whose ? `${name} (${t.tradition.names[whose]})` : name, paranTimes(t, fast, dateInView)];
+  return [name, end === undefined ? time(t, start, dateInView) : timeRange(t, { start, end }, dateInView)];
+}
+
+/** "Moonrise 7:30 PM" */
+export const keyTimeLine = (t: Words, keyTime: KeyTime, dateInView: string): string =>
+  keyTimeWords(t, keyTime, dateInView).join(' ');
+
+/** What there is to warn of in the window itself. */
+export function keyTimeNote(t: Words, { missesTithi, inBhadra }: KeyTime): string | null {
+  return missesTithi ? t.calendar.missesTithi : inBhadra ? t.calendar.inBhadra : null;
+}
+
+/** @deprecated */
+export function fastLabel(t: Words, ekadashi: Ekadashi, fast: Vrat): string | null {
+  if (!ekadashi.householder) return null;
+  return fast === ekadashi.householder ? t.ekadashi.householders : t.ekadashi.vaishnavas;
+}
+
+/** @deprecated */
+export function fastName(t: Words, occurrence: Occurrence, fast: Vrat): string {
+  const label = occurrence.ekadashi && fastLabel(t, occurrence.ekadashi, fast);
+  return label ? `${observanceName(t, occurrence)} (${label})` : observanceName(t, occurrence);
+}
+
+/** @deprecated */
+export const paranWindow = (t: Words, fast: Vrat): Fact => paranFacts(t, fast)[0];

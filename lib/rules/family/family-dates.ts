@@ -17,9 +17,10 @@ import {
   type TithiSpan,
   tithiSpanOf,
 } from '@/lib/engine';
+import { byDate, type DateRange, rangeOfYear, serialsAround } from '../observances/date-range';
 import { aparahna } from '../observances/day-parts';
-import { byDate, type DateRange, occurrenceId, rangeOfYear, serialsAround } from '../observances/occurrence';
-import { atSunrise, coveringMost, daysOfTithi, type Selector, type TithiDays } from '../observances/selectors';
+import { occurrenceId } from '../observances/occurrence';
+import { atSunrise, daysOfTithi, forShraddh, type TithiDays } from '../observances/selectors';
 import { overlaps, shared } from '../spans';
 import type { FamilyDay, FamilyKind, FamilyTithi, LunarDate } from './family-day';
 
@@ -39,11 +40,8 @@ export type FamilyDate = {
 const BHADRAPAD = 6;
 const PURNIMA = 15;
 
-const shraddhAfternoon: Selector = (choice) =>
-  choice.days.some((day) => overlaps(choice.tithi, aparahna(day))) ? coveringMost(aparahna)(choice) : choice.days[0];
-
 const dayKept = (kind: FamilyKind, choice: TithiDays): SolarDay =>
-  (kind === 'shraddh' ? shraddhAfternoon : atSunrise)(choice);
+  (kind === 'shraddh' ? forShraddh : atSunrise)(choice);
 
 function isItsMonth({ month, adhik: prefersAdhik }: LunarDate, serial: number): boolean {
   const { amanta, adhik, kshaya } = lunarMonthOf(serial);

@@ -11,3 +11,6 @@ export const arunodaya: DayPart = ({ sunrise }) => ({ start: sunrise - 96 * MINU
 
 /** The instant at which a share of the daytime has passed. */
 export const daytimeMark = (day: SolarDay, share: number): number => partOf(daytimeOf(day), 1, share).start;
+
+/** The middle of the night, which the clock's midnight only comes near. */
+export const midNightOf = (day: SolarDay): number => partOf(nightOf(day), 2, 0).end;

@@ -1,22 +1,18 @@
-import {
-  checkPlace,
-  dayAfter,
-  dayNumberOf,
-  indexInCycle,
-  lunarMonthOf,
-  type Place,
-  type SolarDay,
-  solarDayOf,
-  TITHIS,
-  tithiSpanOf,
-  yearOf,
-} from '@/lib/engine';
-import { type Occurrence, rangeOfYear, recurringId, serialsAround } from './occurrence';
+import { checkPlace, indexInCycle, lunarMonthOf, type Place, TITHIS, yearOf } from '@/lib/engine';
+import type { Tradition } from '../household';
+import { rangeOfYear, serialsAround } from './date-range';
+import { fastDay } from './fast-days';
 import { paranAfter, type Vrat } from './paran';
-import { atLastSunrise, daysOfTithi, sunrisesIn } from './selectors';
+import { dayFrom, tithiOf } from './remembered-sky';
+import { atLastSunrise, daysOfTithi } from './selectors';
 
-/** Where householders fast a day earlier than Vaishnavas, `householder` holds that day. */
-export type Ekadashi = Vrat & { householder: Vrat | null };
+export type Fast = Vrat & {
+  tradition: Tradition;
+  /** The sunrise at which it begins. */
+  startsAt: number;
+  /** It is on the last day with Ekadashi at sunrise, which is the plain rule that `ekadashisIn` lists. */
+  isSpecDay: boolean;
+};
 
 /** By purnimanta month from Chaitra, then adhik: Krishna and Shukla. */
 const NAMES = [
@@ -36,43 +32,58 @@ const NAMES = [
 ] as const;
 
 export type EkadashiKey = `${(typeof NAMES)[number][number]}-ekadashi`;
-export const EKADASHI_KEYS: EkadashiKey[] = NAMES.flat().map((name) => `${name}-ekadashi` as const);
+export const EKADASHI_KEYS: EkadashiKey[] = [...new Set(NAMES.flat())].map((name) => `${name}-ekadashi` as const);
 
 export const isEkadashi = (tithiSerial: number): boolean => indexInCycle(tithiSerial, 15) === 11;
 
-function keyOf(tithiSerial: number): EkadashiKey {
+export function ekadashiKeyOf(tithiSerial: number): EkadashiKey {
   const { adhik, purnimanta } = lunarMonthOf(tithiSerial);
   const [krishna, shukla] = NAMES[adhik ? 12 : purnimanta - 1];
   return `${indexInCycle(tithiSerial, TITHIS) === 11 ? shukla : krishna}-ekadashi`;
 }
 
-export function ekadashiOf(tithiSerial: number, place: Place): Occurrence & { ekadashi: Ekadashi } {
-  const tithi = tithiSpanOf(tithiSerial);
-  const dwadashi = tithiSpanOf(tithiSerial + 1);
-  const choice = daysOfTithi(tithi, place);
-  const day = atLastSunrise(choice);
-  const vratOn = (fastDay: SolarDay): Vrat => paranAfter(fastDay, dayAfter(fastDay, place), dwadashi);
-  const isSplit = sunrisesIn(choice).length === 1 && dwadashi.end <= day.nextSunrise;
-  const householder = isSplit ? vratOn(solarDayOf(dayNumberOf(day.date) - 1, place)) : null;
-  const key = keyOf(tithiSerial);
-  return {
-    id: recurringId(tithi, key),
-    key,
-    date: householder?.ekadashiDate ?? day.date,
-    type: 'vrat',
-    tithi,
-    ekadashi: { ...vratOn(day), householder },
-  };
+function fastOf(tithiSerial: number, place: Place, tradition: Tradition): Fast {
+  const ekadashi = daysOfTithi(tithiOf(tithiSerial), place);
+  const day = fastDay(ekadashi, tradition);
+  const vrat = paranAfter(day, dayFrom(day, 1, place), tithiOf(tithiSerial + 1), tradition);
+  return { ...vrat, tradition, startsAt: day.sunrise, isSpecDay: day.date === atLastSunrise(ekadashi).date };
 }
 
-/** Each fast of an Ekadashi, earlier first. */
-export const fastsOf = (ekadashi: Ekadashi): Vrat[] =>
-  ekadashi.householder ? [ekadashi.householder, ekadashi] : [ekadashi];
+/** The fast of a tradition. With none chosen, the Smartas' and then, if it differs, the Vaishnavas'. */
+export function fastsOfEkadashi(tithiSerial: number, place: Place, tradition: Tradition | null): Fast[] {
+  const first = fastOf(tithiSerial, place, tradition ?? 'smarta');
+  if (tradition) return [first];
+  const vaishnava = fastOf(tithiSerial, place, 'vaishnava');
+  return vaishnava.ekadashiDate === first.ekadashiDate ? [first] : [first, vaishnava];
+}
 
-export function ekadashisIn(year: number, place: Place): (Ekadashi & { key: EkadashiKey })[] {
+/** One view of each Ekadashi, for those whose date falls in a year. */
+function viewsIn<View extends Vrat>(
+  year: number,
+  place: Place,
+  viewOf: (tithiSerial: number) => View,
+): (View & { key: EkadashiKey })[] {
   checkPlace(place);
   return serialsAround(rangeOfYear(year))
     .filter(isEkadashi)
-    .map((serial) => ({ ...ekadashiOf(serial, place).ekadashi, key: keyOf(serial) }))
+    .map((serial) => ({ ...viewOf(serial), key: ekadashiKeyOf(serial) }))
     .filter(({ ekadashiDate }) => yearOf(ekadashiDate) === year);
 }
+
+export const fastsIn = (year: number, place: Place, tradition: Tradition): (Fast & { key: EkadashiKey })[] =>
+  viewsIn(year, place, (serial) => fastOf(serial, place, tradition));
+
+/** Where householders fast a day before the plain rule's date, `householder` holds that day. */
+export type Ekadashi = Vrat & { householder: Vrat | null };
+
+export function plainView([first, second]: Fast[]): Ekadashi {
+  return second?.isSpecDay ? { ...second, householder: first } : { ...first, householder: null };
+}
+
+/** The fasts on the last day with Ekadashi at sunrise, each of which is the Smartas' or the Vaishnavas'. */
+export const ekadashisIn = (year: number, place: Place): (Ekadashi & { key: EkadashiKey })[] =>
+  viewsIn(year, place, (serial) => plainView(fastsOfEkadashi(serial, place, null)));
+
+/** @deprecated Use an occurrence's `fasts`. */
+export const fastsOf = (ekadashi: Ekadashi): Vrat[] =>
+  ekadashi.householder ? [ekadashi.householder, ekadashi] : [ekadashi];

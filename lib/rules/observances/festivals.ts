@@ -1,95 +1,73 @@
-// Turns the rule tables into dates.
-import {
-  addDays,
-  attempt,
-  indexInCycle,
-  istDayNumberAt,
-  lunarMonthOf,
-  type Place,
-  sankrantiOf,
-  SIGNS,
-  signSerialAt,
-  solarDayOf,
-  TITHIS,
-  tithiSpanOf,
-} from '@/lib/engine';
-import { ekadashiOf, isEkadashi } from './ekadashi';
-import {
-  type FestivalKey,
-  LUNAR_FESTIVALS,
-  RECURRING_VRATS,
-  type RecurringKey,
-  type SankrantiRule,
-  SOLAR_FESTIVALS,
-  type TithiRule,
-} from './festival-table';
-import {
-  byDate,
-  type DateRange,
-  fallsIn,
-  type Occurrence,
-  occurrenceId,
-  rangeOfYear,
-  recurringId,
-  serialsAround,
-} from './occurrence';
-import { daysOfTithi } from './selectors';
+// The calculated calendar of a range of dates or of a year.
+import { checkPlace, type Place, signSerialAt } from '@/lib/engine';
+import { DEFAULT_HOUSEHOLD, type Household, type Tradition } from '../household';
+import { byDate, type DateRange, rangeOfYear, serialsAround } from './date-range';
+import { type KeyFilter, TITHI_RULES } from './keys';
+import { festivalsOn, runDaysOn, vratsOn, withSmartaDay } from './lunar-dates';
+import { fallsIn, type Occurrence } from './occurrence';
+import { NEW_DELHI, type Reckoning } from './reckoning';
+import { sankrantiVratOf, solarFestivalsOf } from './solar-dates';
 
-/** National lists of festivals are worked for the capital, and so are ours. */
-const NEW_DELHI: Place = { lat: 28.64, lon: 77.22 };
+const everyKey: KeyFilter = () => true;
 
-const LUNAR = Object.entries(LUNAR_FESTIVALS) as [FestivalKey, TithiRule][];
-const SOLAR = Object.entries(SOLAR_FESTIVALS) as [FestivalKey, SankrantiRule][];
-const RECURRING = Object.entries(RECURRING_VRATS) as [RecurringKey, TithiRule][];
+type Serials = { tithis: number[]; signs: number[] };
 
-function isItsMonth({ month, prefersAdhik }: TithiRule, tithiSerial: number): boolean {
-  if (month === undefined) return true;
-  const { amanta, adhik, kshaya } = lunarMonthOf(tithiSerial);
-  if (month !== amanta) return kshaya && month === (amanta % SIGNS) + 1;
-  return prefersAdhik ? !lunarMonthOf(tithiSerial - TITHIS).adhik : !adhik;
+const serialsFor = (range: DateRange): Serials => ({
+  tithis: serialsAround(range),
+  signs: serialsAround(range, signSerialAt),
+});
+
+function festivalsAmong({ tithis, signs }: Serials, reckoning: Reckoning): Occurrence[] {
+  const last = tithis[tithis.length - 1];
+  const early = {
+    ...reckoning,
+    wants: ((key) => !!TITHI_RULES[key]?.isOnWeekday && reckoning.wants(key)) as KeyFilter,
+  };
+  return [
+    ...signs.flatMap((serial) => solarFestivalsOf(serial, reckoning)),
+    ...tithis.flatMap((serial) => festivalsOn(serial, reckoning)),
+    ...[1, 2, 3, 4, 5].flatMap((ahead) => festivalsOn(last + ahead, early)),
+  ];
 }
 
-function onTithi(rules: [FestivalKey | RecurringKey, TithiRule][], serial: number, place: Place): Occurrence[] {
-  const index = indexInCycle(serial, TITHIS);
-  const due = rules.filter((row) => row[1].tithi === index && isItsMonth(row[1], serial));
-  if (due.length === 0) return [];
-  const choice = daysOfTithi(tithiSpanOf(serial), place);
-  return due.map(([key, { month, on, type = 'festival', moment, shift }]) => {
-    const date = addDays(on(choice).date, shift ?? 0);
-    const id = month === undefined ? recurringId(choice.tithi, key) : occurrenceId(date, key);
-    // A day that is counted from another's tithi has none of its own to show.
-    return { id, key, date, type, moment, tithi: shift ? undefined : choice.tithi };
-  });
-}
-
-const onSankranti = (signSerial: number): Occurrence[] =>
-  SOLAR.filter(([, { sign }]) => sign === indexInCycle(signSerial, SIGNS)).map(([key, { waitsAfterSunset, shift }]) => {
-    const sankranti = sankrantiOf(signSerial);
-    const day = solarDayOf(istDayNumberAt(sankranti), NEW_DELHI);
-    const date = addDays(day.date, (waitsAfterSunset && sankranti > day.sunset ? 1 : 0) + (shift ?? 0));
-    return { id: occurrenceId(date, key), key, date, type: 'festival', sankranti: shift ? undefined : sankranti };
-  });
-
-const festivalsAround = (range: DateRange, tithiSerials: number[]): Occurrence[] => [
-  ...serialsAround(range, signSerialAt).flatMap(onSankranti),
-  ...tithiSerials.flatMap((serial) => onTithi(LUNAR, serial, NEW_DELHI)),
+const vratsAmong = ({ tithis, signs }: Serials, reckoning: Reckoning): Occurrence[] => [
+  ...tithis.flatMap((serial) => vratsOn(serial, reckoning)),
+  ...signs.flatMap((serial) => sankrantiVratOf(serial, reckoning)),
 ];
-
-const vratsOnTithi = (serial: number, place: Place): Occurrence[] =>
-  isEkadashi(serial) ? [ekadashiOf(serial, place)] : onTithi(RECURRING, serial, place);
 
 const inOrder = (occurrences: Occurrence[], range: DateRange): Occurrence[] =>
   occurrences.filter((occurrence) => fallsIn(occurrence, range)).sort(byDate);
 
-/** The year's festivals, which are the same in every city. */
-export function festivalsIn(year: number): Occurrence[] {
+/** The year's festivals. In India they have their national dates, and abroad they are worked for the place. */
+export function festivalsIn(year: number, place: Place = NEW_DELHI, tradition: Tradition | null = null): Occurrence[] {
   const range = rangeOfYear(year);
-  return inOrder(festivalsAround(range, serialsAround(range)), range);
+  checkPlace(place);
+  return inOrder(festivalsAmong(serialsFor(range), { ...DEFAULT_HOUSEHOLD, tradition, place, wants: everyKey }), range);
 }
 
-/** Festivals, then the city's recurring vrats. Vrats are left out where the Sun does not rise and set. */
-export function calculatedBetween(range: DateRange, place: Place): Occurrence[] {
-  const serials = serialsAround(range);
-  const vrats = serials.flatMap((serial) => attempt(() => vratsOnTithi(serial, place)).value ?? []);
-  return inOrder([...festivalsAround(range, serials), ...vrats], range);
+/** Every monthly vrat of a year, before any is replaced by a named day or joined to another. */
+export function vratsIn(year: number, place: Place, household: Household = DEFAULT_HOUSEHOLD): Occurrence[] {
+  const range = rangeOfYear(year);
+  checkPlace(place);
+  return inOrder(vratsAmong(serialsFor(range), { ...household, place, wants: everyKey }), range);
+}
+
+/**
+ * Festivals, then the days of their runs, then monthly vrats, before `oneRowEach` has joined any. It reaches a few days
+ * past both ends of the range, so that a named day and the vrat that it replaces always come together.
+ */
+export function calculatedAround(
+  range: DateRange,
+  place: Place,
+  household: Household = DEFAULT_HOUSEHOLD,
+  wants: KeyFilter = everyKey,
+): Occurrence[] {
+  const serials = serialsFor(range);
+  const reckoning = { ...household, place, wants };
+  return [
+    ...festivalsAmong(serials, reckoning).flatMap((festival) => withSmartaDay(festival, reckoning)),
+    ...serials.tithis.flatMap((serial) => runDaysOn(serial, reckoning)),
+    // Makar Sankranti is among the festivals already.
+    ...vratsAmong(serials, reckoning).filter(({ key }) => key !== 'makar-sankranti'),
+  ];
 }

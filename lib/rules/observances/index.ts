@@ -1,23 +1,23 @@
-export { type Ekadashi, EKADASHI_KEYS, ekadashisIn, fastsOf } from './ekadashi';
-export {
-  CHHATH_KEYS,
-  type FestivalKey,
-  type KeyMoment,
-  LUNAR_FESTIVALS,
-  type ObservanceType,
-  RECURRING_VRATS,
-  SOLAR_FESTIVALS,
-} from './festival-table';
-export { calculatedBetween, festivalsIn } from './festivals';
-export { type KeyTime, keyTimeOf } from './key-times';
+export { byDate, type DateRange, rangeOfYear, serialsAround } from './date-range';
+export { type Ekadashi, EKADASHI_KEYS, ekadashisIn, type Fast, fastsIn, fastsOf } from './ekadashi';
+export { LUNAR_FESTIVALS } from './festival-table';
+export { calculatedAround, festivalsIn, vratsIn } from './festivals';
+export { keyTimeOf, keyTimesOf, type PujaWindow, pujaWindowsOf, timesOf } from './key-times';
+export { type FestivalKey, type KeyFilter, MAJOR_FESTIVALS, OBSERVANCE_KEYS, type ObservanceKey } from './keys';
+export { isFestival, isFollowed, isMajor, isPlainMonthly, isVrat, keysOfVrat, rankOf, switchesOf } from './kinds';
+export { RECURRING_VRATS } from './monthly-table';
 export {
   anchorDateOf,
-  byDate,
-  type DateRange,
   fallsIn,
   lastDateOf,
-  type ObservanceKey,
   type Occurrence,
   occurrenceId,
+  type OccurrenceType,
+  splitByFast,
 } from './occurrence';
-export { shownParan, type Vrat } from './paran';
+export { oneRowEach, withPartners } from './one-row';
+export { paranClosesAt, roundedInwards, shownParan, type Vrat } from './paran';
+export { shraddhDayOf, sunriseDayOf } from './selectors';
+export { SOLAR_FESTIVALS } from './solar-table';
+export type { KeyMoment, KeyTime } from './time-rules';
+export type { ObservanceType, Run } from './tithi-rule';

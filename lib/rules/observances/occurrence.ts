@@ -1,68 +1,64 @@
-import {
-  checkDate,
-  dayNumberOf,
-  istDateAt,
-  istMidnightOf,
-  makeDate,
-  type Span,
-  tithiSerialAt,
-  type TithiSpan,
-} from '@/lib/engine';
-import type { Ekadashi, EkadashiKey } from './ekadashi';
-import type { FestivalKey, KeyMoment, ObservanceType, RecurringKey } from './festival-table';
+import { istDateAt, type Span, type TithiSpan } from '@/lib/engine';
+import type { FamilyDate } from '../family/family-dates';
+import type { MonthlyVrat, Tradition } from '../household';
+import type { Eclipse } from '../periods/eclipses';
+import type { DateRange } from './date-range';
+import type { Ekadashi, Fast } from './ekadashi';
+import type { ObservanceKey } from './keys';
+import type { ObservanceType, Run } from './tithi-rule';
 
-export type ObservanceKey = FestivalKey | RecurringKey | EkadashiKey;
+export type OccurrenceType = ObservanceType | 'eclipse' | 'family';
 
-/** One vrat or festival on one date, without its words. */
+/** One vrat, festival, eclipse or family day on one date, without its words. */
 export type Occurrence = {
-  /** "2027-10-29_diwali". It stays the same when a change of city or the feed moves `date`. */
+  /** "2027-10-29_diwali". It stays the same when the city, the tradition or the feed moves `date`. */
   id: string;
-  /** Null for one that only the feed knows. */
+  /** Null for a family day, and for one that only the feed knows. */
   key: ObservanceKey | null;
   date: string;
-  type: ObservanceType;
+  type: OccurrenceType;
   tithi?: TithiSpan;
   sankranti?: number;
-  moment?: KeyMoment;
+  /** The month that it is named by, from 1 for Chaitra, in the household's own system. */
+  month?: { index: number; adhik: boolean };
+  /** An Ekadashi has the household's fast. Until a tradition is chosen, it has the Vaishnavas' too where that differs. */
+  fasts?: Fast[];
+  /** @deprecated Use `fasts`. */
   ekadashi?: Ekadashi;
-  /** What the feed says of it. `otherDate` is the date that lost, where the two disagree. */
-  feed?: { name: string; nameHi: string | null; description: string; otherDate: string | null };
+  /** Whose day this is, where two are shown. */
+  whose?: Tradition;
+  /** A festival that counts as a vrat too. */
+  isFasted?: boolean;
+  /** A lesser day of a run. The calendar lists it, but Coming up and the reminder switches pass it over. */
+  isMinor?: boolean;
+  /** The monthly vrat that it is, or that it stands in for. */
+  monthly?: MonthlyVrat;
+  run?: Run;
+  /** The ids of the rows that it stands in for. */
+  replaces?: string[];
+  /** Its date was worked for the place or the tradition, so the feed does not move it. */
+  keepsDate?: boolean;
+  eclipse?: Eclipse;
+  family?: FamilyDate;
+  /** What the feed says of it. A null `name` leaves ours. `otherDate` is the date that lost, where the two disagree. */
+  feed?: { name: string | null; nameHi: string | null; description: string; otherDate: string | null };
 };
-
-/** Both ends included. */
-export type DateRange = { from: string; to: string };
 
 export const occurrenceId = (anchorDate: string, name: string): string => `${anchorDate}_${name}`;
 export const anchorDateOf = (id: string): string => id.slice(0, 10);
 
 /** A recurring vrat's date depends on the city, but the day its tithi begins does not. */
-export const recurringId = (tithi: Span, key: ObservanceKey): string => occurrenceId(istDateAt(tithi.start), key);
+export const recurringId = (tithi: Span, name: string): string => occurrenceId(istDateAt(tithi.start), name);
 
-/** An Ekadashi with a householder day spans two dates. */
-export const lastDateOf = (occurrence: Occurrence): string => occurrence.ekadashi?.ekadashiDate ?? occurrence.date;
+/** An Ekadashi with two fasts spans two dates. */
+export const lastDateOf = ({ date, fasts }: Occurrence): string => fasts?.[1]?.ekadashiDate ?? date;
 
 export const fallsIn = (occurrence: Occurrence, { from, to }: DateRange): boolean =>
   occurrence.date <= to && lastDateOf(occurrence) >= from;
 
-export const byDate = (a: { date: string }, b: { date: string }): number =>
-  a.date < b.date ? -1 : a.date > b.date ? 1 : 0;
-
-export function rangeOfYear(year: number): DateRange {
-  checkDate(makeDate(year, 1, 1));
-  return { from: makeDate(year, 1, 1), to: makeDate(year, 12, 31) };
-}
-
-/** No observance lies further than this from its tithi or sankranti. */
-const REACH_DAYS = 4;
-
-const instantsAround = ({ from, to }: DateRange): Span => ({
-  start: istMidnightOf(dayNumberOf(from) - REACH_DAYS),
-  end: istMidnightOf(dayNumberOf(to) + 1 + REACH_DAYS),
-});
-
-/** The serials that a count takes on around a range of dates. */
-export function serialsAround(range: DateRange, serialAt: (instant: number) => number = tithiSerialAt): number[] {
-  const { start, end } = instantsAround(range);
-  const first = serialAt(start);
-  return Array.from({ length: serialAt(end) - first + 1 }, (_, i) => first + i);
+/** An Ekadashi with two fasts as one occurrence for each. Both keep its id. */
+export function splitByFast(occurrence: Occurrence): Occurrence[] {
+  const { fasts = [] } = occurrence;
+  if (fasts.length < 2) return [occurrence];
+  return fasts.map((fast) => ({ ...occurrence, date: fast.ekadashiDate, fasts: [fast], whose: fast.tradition }));
 }

@@ -20,7 +20,7 @@ import {
   tithiSpanOf,
 } from '@/lib/engine';
 import { aparahna } from '../observances/day-parts';
-import { atLastSunrise, atSunrise, coveringMost, daysOfTithi, type Selector } from '../observances/selectors';
+import { atLastSunrise, atSunrise, coveringMost, daysOfTithi, type PlainSelector } from '../observances/selectors';
 
 export type SeasonKind = 'kharmas' | 'chaturmas' | 'holashtak' | 'pitru-paksha' | 'adhik';
 
@@ -47,7 +47,7 @@ const MOST_LUNATIONS = 5;
 const monthOfLunation = (lunation: number): LunarMonth => lunarMonthOf(lunation * TITHIS);
 const serialOf = (lunation: number, tithi: number): number => lunation * TITHIS + tithi - 1;
 
-function betweenTithis(kind: SeasonKind, first: number, last: number, on: Selector): LunarSeason {
+function betweenTithis(kind: SeasonKind, first: number, last: number, on: PlainSelector): LunarSeason {
   const dayOfTithi =
     (serial: number): Edge =>
     (place) =>
