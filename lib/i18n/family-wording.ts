@@ -1,5 +1,7 @@
-import { type FamilyDate, type LunarDate, monthInSystem, type MonthSystem } from '@/lib/rules';
+import { indexInCycle, TITHIS } from '@/lib/engine';
+import { type FamilyDate, tithisOnDate, type LunarDate, monthInSystem, type MonthSystem } from '@/lib/rules';
 import type { Words } from './catalogue';
+import { time } from './date-time';
 import { tithiName } from './panchang-wording';
 
 /** "Pitaji · Shraddh" */
@@ -10,4 +12,15 @@ export const familyDateName = (t: Words, { day, isPitruPaksha }: FamilyDate): st
 export function lunarDateName(t: Words, lunar: LunarDate, system: MonthSystem): string {
   const month = t.panchang.months[monthInSystem(lunar, system) - 1];
   return `${lunar.adhik ? t.panchang.adhik(month) : month} ${tithiName(t, lunar.tithi)}`;
+}
+
+/** Says that a date had more than one tithi, and when each gave way. Null if it had only one. */
+export function tithisThatDay(t: Words, date: string): string | null {
+  const tithis = tithisOnDate(date);
+  if (tithis.length === 1) return null;
+  const parts = tithis.map(({ serial, end }, i) => {
+    const name = tithiName(t, indexInCycle(serial, TITHIS));
+    return i === tithis.length - 1 ? t.panchang.then(name) : `${name} ${t.panchang.until(time(t, end, date))}`;
+  });
+  return t.familyForm.tithisThatDay(tithis.length, parts.join(', '));
 }

@@ -28,6 +28,6 @@ export function deleteFamilyDay(day: FamilyDay): void {
   useFamily.setState(({ days }) => ({ days: days.filter(({ id }) => id !== day.id) }));
   showToast(family.deleted(day.name), {
     label: app.undo,
-    onPress: () => saveFamilyDay(day) || showToast(family.full(MOST_FAMILY_DAYS)),
+    onPress: () => saveFamilyDay(day) || showToast(family.full),
   });
 }

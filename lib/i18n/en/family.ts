@@ -1,4 +1,11 @@
-import type { FamilyKind } from '@/lib/rules';
+import type { DateProblem, FamilyDraft, LunarField } from '@/lib/calendar/family-draft';
+import {
+  type FamilyKind,
+  type MonthSystem,
+  MOST_FAMILY_DAYS,
+  MOST_NAME_CHARACTERS,
+  type NameProblem,
+} from '@/lib/rules';
 
 export const family = {
   title: 'Family days',
@@ -6,6 +13,85 @@ export const family = {
   kinds: { shraddh: 'Shraddh', birthday: 'Birthday', anniversary: 'Anniversary' } satisfies Record<FamilyKind, string>,
   pitruPakshaShraddh: 'Pitru Paksha shraddh',
   aparahna: 'Aparahna',
+  emptyTitle: 'Keep your family’s tithis here',
+  empty:
+    'Add a shraddh, birthday or anniversary once. It then comes round each year by its tithi, in the calendar, on Today and in your reminders.',
+  add: 'Add a family day',
+  edit: 'Edit',
+  editName: (name: string): string => `Edit: ${name}`,
+  keep: 'Copies and calendar',
+  saved: (name: string): string => `Saved: ${name}`,
   deleted: (name: string): string => `Deleted: ${name}`,
-  full: (most: number): string => `You can keep up to ${most} family days. Delete one to add another.`,
+  full: `You can keep up to ${MOST_FAMILY_DAYS} family days. Delete one to add another.`,
+  unknown: 'This family day is no longer in your list.',
+  lunarDate: 'Lunar date',
+  systems: { purnimanta: 'purnimanta', amanta: 'amanta' } satisfies Record<MonthSystem, string>,
+  howKept: {
+    shraddh: 'A shraddh is kept on the day when its tithi covers more of aparahna, the afternoon.',
+    birthday: 'A birthday is kept on the day that has its tithi at sunrise.',
+    anniversary: 'An anniversary is kept on the day that has its tithi at sunrise.',
+  } satisfies Record<FamilyKind, string>,
+  origins: {
+    shraddh: 'Date of death',
+    birthday: 'Date of birth',
+    anniversary: 'Original date',
+  } satisfies Record<FamilyKind, string>,
+  next: 'Next date',
+  everyYear: 'Every year',
+  yearAfter: 'The year after',
+  nextYearly: 'Next yearly shraddh',
+  noNext: 'No date can be worked out for this place up to 2100.',
+  inPitruPaksha: 'In Pitru Paksha',
+  pitruPakshaMeaning: 'The fortnight of the ancestors has a shraddh day for each tithi.',
+  chaturdashi: 'In Pitru Paksha, many families keep a Chaturdashi shraddh on Amavasya, the last day, instead.',
+  adhikRule: 'It falls in the adhik month in years that have the same one, and otherwise in the ordinary month.',
+};
+
+export const familyForm = {
+  addTitle: 'New family day',
+  editTitle: 'Edit family day',
+  name: 'Name',
+  nameExample: 'Pitaji',
+  kind: 'Kind',
+  knownBy: 'What do you know?',
+  ways: { date: 'The date', tithi: 'The tithi' } satisfies Record<FamilyDraft['knownBy'], string>,
+  day: 'Day',
+  month: 'Month',
+  year: 'Year',
+  time: 'Time (IST), if known',
+  noTime: 'Add the time',
+  clearTime: 'Remove the time',
+  lunarMonths: { purnimanta: 'Month (purnimanta)', amanta: 'Month (amanta)' } satisfies Record<MonthSystem, string>,
+  systems: {
+    purnimanta: 'Your months end at Purnima. Settings can change that.',
+    amanta: 'Your months end at Amavasya. Settings can change that.',
+  } satisfies Record<MonthSystem, string>,
+  adhik: 'In an adhik month',
+  adhikMeaning: 'The extra month that comes about every third year.',
+  tithisThatDay: (count: number, tithis: string): string =>
+    `That day had ${count === 2 ? 'two' : 'three'} tithis: ${tithis}. The one at sunrise is used. Add the time if you know it.`,
+  save: 'Save',
+  delete: 'Delete',
+  nameProblems: {
+    empty: 'Enter a name.',
+    long: `A name can have up to ${MOST_NAME_CHARACTERS} characters.`,
+  } satisfies Record<NameProblem, string>,
+  duplicate: 'This name is already in your list, with the same kind and tithi.',
+  dateProblems: {
+    day: 'Enter the day as a number from 1 to 31.',
+    month: 'Enter the month as a number from 1 to 12.',
+    year: 'Enter the year in full, such as 1998.',
+    range: 'Only dates from 1900 to 2100 are supported.',
+    impossible: 'That month does not have this day. Check the date.',
+    'no-sunrise': 'The Sun did not rise and set here on that day. Add the time, or choose a city.',
+  } satisfies Record<DateProblem, string>,
+  unchosen: {
+    lunarMonth: 'Choose the month.',
+    paksh: 'Choose the paksh.',
+    tithiNumber: 'Choose the tithi.',
+  } satisfies Record<LunarField, string>,
+  leaveTitle: 'Leave without saving?',
+  leaveWarning: 'What you entered here will be lost.',
+  stay: 'Keep editing',
+  leave: 'Discard',
 };

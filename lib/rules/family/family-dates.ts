@@ -137,3 +137,12 @@ export function comingFamilyDates(today: string, days: FamilyDay[], place: Place
     ...ahead.flatMap((day) => familyDatesBetween(yearFrom(startOf(day)), [day], place)),
   ].sort(byDate);
 }
+
+export type NextFamilyDate = { day: FamilyDay; next?: FamilyDate };
+
+/** Each entry with its next yearly date, soonest first. Those that have none come last. */
+export function nextFamilyDates(today: string, days: FamilyDay[], place: Place): NextFamilyDate[] {
+  const waiting = new Set(days);
+  const dated = comingFamilyDates(today, days, place).filter((each) => !each.isPitruPaksha && waiting.delete(each.day));
+  return [...dated.map((next) => ({ day: next.day, next })), ...Array.from(waiting, (day) => ({ day }))];
+}

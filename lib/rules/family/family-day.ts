@@ -20,8 +20,8 @@ export type FamilyDay = FamilyTithi & {
   origin: Origin | null;
 };
 
-/** Control characters, and the marks that reverse the text after them. */
-const UNPRINTABLE = /[\u0000-\u001f\u007f-\u009f\u202a-\u202e\u2066-\u2069]/g;
+/** Control characters, the marks that reverse the text after them, and half of an emoji. */
+const UNPRINTABLE = /[\u0000-\u001f\u007f-\u009f\u202a-\u202e\u2066-\u2069\ud800-\udfff]/gu;
 const VISIBLE = /[^\s\u00ad\u200b-\u200f\u2060]/;
 
 /** A name as it is kept: on one line, with single spaces. */

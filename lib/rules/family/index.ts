@@ -1,4 +1,11 @@
-export { comingFamilyDates, type FamilyDate, familyDatesBetween, familyDatesIn } from './family-dates';
+export {
+  comingFamilyDates,
+  type FamilyDate,
+  familyDatesBetween,
+  familyDatesIn,
+  type NextFamilyDate,
+  nextFamilyDates,
+} from './family-dates';
 export {
   FAMILY_KINDS,
   type FamilyDay,
