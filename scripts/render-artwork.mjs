@@ -42,7 +42,7 @@ async function renderIllustration(file) {
     .resize(900, 600)
     .removeAlpha();
   // Every illustration ships inside the app, so each gets the best quality that fits the budget.
-  for (let quality = 92; quality >= 60; quality -= 2) {
+  for (let quality = 92; quality >= 40; quality -= 2) {
     const webp = await drawing.webp({ quality, effort: 6, smartSubsample: true }).toBuffer();
     if (webp.length < MAX_ILLUSTRATION_BYTES) {
       return writeFile(path.join(festivals, `${path.basename(file, '.svg')}.webp`), webp);

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { pictureOf } from '@/components/observances/pictures';
+import { drawingOf, photographOf } from '@/components/observances/pictures';
 import { Text } from '@/components/ui/Text';
 import type { Occurrence } from '@/lib/rules';
 import { useWords } from '@/lib/store/words';
@@ -10,13 +10,13 @@ const FRAME = { width: '100%', aspectRatio: 3 / 2, borderRadius: 12, marginBotto
 
 export function CaptionedPicture({ occurrence }: { occurrence: Occurrence }): ReactElement {
   const { pictures } = useWords();
-  const { source, photograph } = pictureOf(occurrence);
+  const photograph = photographOf(occurrence);
   const subject = photograph && pictures.subjects[photograph.subject];
   const credit = photograph && pictures.credit(photograph.author, photograph.isCc0 ? 'CC0' : pictures.publicDomain);
   return (
     <View>
       <Image
-        source={source}
+        source={photograph?.source ?? drawingOf(occurrence)}
         style={FRAME}
         contentFit="cover"
         contentPosition="top"
