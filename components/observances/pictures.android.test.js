@@ -1,7 +1,5 @@
-import { WORDS } from '@/lib/i18n';
+import { MAJOR_FESTIVALS, OBSERVANCE_KEYS } from '@/lib/rules';
 import { drawingOf, photographOf } from './pictures';
-
-const KEYS = Object.keys(WORDS.en.observanceNames);
 
 const drawingName = (occurrence) => /([\w-]+)\.webp$/.exec(drawingOf(occurrence).testUri)[1];
 
@@ -25,13 +23,13 @@ const MAJOR_DRAWINGS = {
 };
 
 test('every major festival has a drawing of itself, which no other major festival has', () => {
-  const drawn = Object.keys(MAJOR_DRAWINGS).map((key) => [key, drawingName({ key })]);
+  const drawn = [...MAJOR_FESTIVALS].map((key) => [key, drawingName({ key })]);
   expect(Object.fromEntries(drawn)).toEqual(MAJOR_DRAWINGS);
   expect(new Set(drawn.map(([, name]) => name)).size).toBe(drawn.length);
 });
 
 test('a photograph is shown only where its subject belongs', () => {
-  const photographed = KEYS.filter((key) => photographOf({ key }));
+  const photographed = OBSERVANCE_KEYS.filter((key) => photographOf({ key }));
   expect(Object.fromEntries(photographed.map((key) => [key, photographOf({ key }).subject]))).toEqual({
     'makar-sankranti': 'konark',
     'ratha-saptami': 'konark',
@@ -43,7 +41,7 @@ test('a photograph is shown only where its subject belongs', () => {
 });
 
 test('no observance is left with the kalash for want of a picture', () => {
-  expect(KEYS.filter((key) => drawingName({ key }) === 'kalash').sort()).toEqual([
+  expect(OBSERVANCE_KEYS.filter((key) => drawingName({ key }) === 'kalash').sort()).toEqual([
     'gudi-padwa',
     'gujarati-new-year',
     'sheetala-ashtami',
@@ -57,6 +55,8 @@ test.each([
   [{ key: 'karka-sankranti' }, 'sun'],
   [{ key: 'solar-eclipse' }, 'solar-eclipse'],
   [{ key: 'lunar-eclipse' }, 'lunar-eclipse'],
+  [{ key: null, family: { day: { kind: 'shraddh' } } }, 'tarpan'],
+  [{ key: null, family: { day: { kind: 'birthday' } } }, 'thali'],
   [{ key: null }, 'kalash'],
 ])('%j is drawn as %s', (occurrence, name) => {
   expect(drawingName(occurrence)).toBe(name);

@@ -38,9 +38,7 @@ import trishul from '@/assets/festivals/trishul.webp';
 import tulsi from '@/assets/festivals/tulsi.webp';
 import veena from '@/assets/festivals/veena.webp';
 import type { Words } from '@/lib/i18n';
-import type { Occurrence } from '@/lib/rules';
-
-type ObservanceKey = keyof Words['observanceNames'];
+import type { ObservanceKey, Occurrence } from '@/lib/rules';
 
 export type Photograph = {
   source: number;
@@ -129,7 +127,8 @@ export const photographOf = ({ key }: Occurrence): Photograph | undefined =>
   PHOTOGRAPHS.find(({ keys }) => key && keys.includes(key));
 
 /** Every occurrence has a drawing, which needs no credit. The kalash serves where nothing fits better. */
-export function drawingOf({ key }: Occurrence): number {
+export function drawingOf({ key, family }: Occurrence): number {
+  if (family) return family.day.kind === 'shraddh' ? tarpan : thali;
   if (!key) return kalash;
   const listed = DRAWINGS.find(([, keys]) => keys.includes(key));
   if (listed) return listed[0];

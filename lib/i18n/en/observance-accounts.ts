@@ -1,7 +1,7 @@
-import type { observanceNames } from './observance-names';
+import type { ObservanceKey } from '@/lib/rules';
 
 /** Why each day is kept and what is done, in two or three sentences that state only what is widely held. */
-export const observanceAccounts: Record<keyof typeof observanceNames, string> = {
+export const observanceAccounts: Record<ObservanceKey, string> = {
   'chaitra-navratri':
     'Nine spring days of worship for the nine forms of Durga begin, and with them the lunar new year. A kalash is set up, barley is sown beside it, and many fast until Ram Navami.',
   'gudi-padwa':

@@ -1,4 +1,6 @@
-export const observanceNames = {
+import type { ObservanceKey } from '@/lib/rules';
+
+export const observanceNames: Record<ObservanceKey, string> = {
   'chaitra-navratri': 'Chaitra Navratri',
   'gudi-padwa': 'Gudi Padwa',
   gangaur: 'Gangaur',
