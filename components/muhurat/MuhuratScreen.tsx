@@ -1,68 +1,67 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DayBar } from '@/components/day/DayBar';
 import { PlacePage } from '@/components/day/PlacePage';
 import { RouteDay } from '@/components/day/RouteDay';
-import { Sheet } from '@/components/frame/Sheet';
+import { useRouteDay } from '@/components/day/use-route-day';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { Card } from '@/components/ui/Card';
-import { useIsWide } from '@/components/ui/use-is-wide';
+import { Notice } from '@/components/ui/Notice';
 import type { Day } from '@/lib/engine';
+import { eclipseLine } from '@/lib/i18n';
+import { eclipsesDuring, wholeDayOf } from '@/lib/rules';
 import { useHasPassed, useToday } from '@/lib/store/clock';
+import { useLocation } from '@/lib/store/settings';
+import { shareDay } from '@/lib/store/share-day';
 import { useRunningDay } from '@/lib/store/sky';
 import { useWords } from '@/lib/store/words';
-import { Answer } from './Answer';
-import { FindTime } from './FindTime';
-import { MuhuratActions } from './MuhuratActions';
+import { AnswerOfDate, LiveAnswer } from './Answer';
+import { BellLead } from './BellLead';
+import { Finders } from './Finders';
+import { usePickedInstant } from './PickedWindow';
+import { useAvoided } from './use-avoided';
 import { LastNight, MainWindows, WindowTabs } from './WindowLists';
 
-function DayMuhurat({ day, onFind }: { day: Day; onFind: () => void }): ReactElement {
-  const isWide = useIsWide();
+function DayMuhurat({ day }: { day: Day }): ReactElement {
+  const t = useWords();
+  const location = useLocation();
   const isToday = useToday() === day.date;
   const running = useRunningDay();
   // Before sunrise, "now" belongs to yesterday's night, and both dates answer from it.
   const live = running && (isToday || running.date === day.date) ? running : undefined;
   const isNight = useHasPassed(live?.sunset ?? Infinity);
-  const actions = <MuhuratActions day={day} onFind={onFind} />;
+  const avoided = useAvoided(day);
+  const pickedAt = usePickedInstant(day);
+  const [eclipse] = eclipsesDuring(wholeDayOf(day), location);
   return (
     <View className="gap-3 md:flex-row md:items-start">
       <View className="gap-3 md:flex-1">
-        <Answer day={day} isLive={live !== undefined} />
+        {live ? <LiveAnswer /> : <AnswerOfDate day={day} />}
+        {eclipse && <Notice message={eclipseLine(t, eclipse, day.date)} />}
+        <Finders date={day.date} />
         <Card>
           <DayBar day={live ?? day} isNight={isNight} />
         </Card>
         <PermissionNotice />
-        {isWide && actions}
       </View>
       <View className="gap-3 md:flex-1">
         {live && live.date !== day.date && <LastNight day={live} />}
-        <MainWindows day={day} />
-        <WindowTabs day={day} />
-        {!isWide && actions}
+        <MainWindows day={day} avoided={avoided} />
+        <WindowTabs day={day} avoided={avoided} pickedAt={pickedAt} />
+        <BellLead />
       </View>
     </View>
   );
 }
 
-function MuhuratPage({ onFind, onBack }: { onFind: () => void; onBack?: () => void }): ReactElement {
-  return (
-    <PlacePage hasColumns title={useWords().app.tabs.muhurat} onBack={onBack}>
-      <RouteDay>{(day) => <DayMuhurat day={day} onFind={onFind} />}</RouteDay>
-    </PlacePage>
-  );
-}
-
-/** It is a tab, and with `onBack` a screen stacked over Panchang. */
+/** It is a tab, and with `onBack` a screen stacked over the one that opened it. */
 export function MuhuratScreen({ onBack }: { onBack?: () => void }): ReactElement {
   const t = useWords();
-  const [isFinding, setIsFinding] = useState(false);
-  const find = (): void => setIsFinding(true);
+  const { day } = useRouteDay();
+  const share = day && (() => shareDay(day, { withClearWindows: true }));
   return (
-    <>
-      <MuhuratPage onFind={find} onBack={onBack} />
-      <Sheet isTall title={t.muhurat.find.title} isOpen={isFinding} onClose={() => setIsFinding(false)}>
-        <FindTime />
-      </Sheet>
-    </>
+    <PlacePage hasColumns title={t.app.tabs.muhurat} onBack={onBack} onShare={share}>
+      <RouteDay>{(shown) => <DayMuhurat day={shown} />}</RouteDay>
+    </PlacePage>
   );
 }

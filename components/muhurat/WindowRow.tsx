@@ -4,9 +4,8 @@ import { QualityChip } from '@/components/day/QualityChip';
 import { Bell } from '@/components/reminders/Bell';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { fullWindowName, overlapNote, timeRange } from '@/lib/i18n';
-import { windowRef } from '@/lib/reminders';
-import { overlapsOf, type TimeWindow } from '@/lib/rules';
+import { fullWindowName, overlapText, timeRange } from '@/lib/i18n';
+import { type Avoided, overlapsWith, type TimeWindow } from '@/lib/rules';
 import { useClock } from '@/lib/store/clock';
 import { useWords } from '@/lib/store/words';
 import { classNames } from '@/lib/theme/class-names';
@@ -14,18 +13,19 @@ import { classNames } from '@/lib/theme/class-names';
 type Props = {
   date: string;
   window: TimeWindow;
-  windowsOfDay: TimeWindow[];
+  /** The day's deciding bad periods. A row that is not itself Ashubh names those that it overlaps. */
+  avoided: Avoided[];
   /** In a list whose dividers name each new date, the times need not. */
   isUnderDividers?: boolean;
 };
 
-export function WindowRow({ date, window, windowsOfDay, isUnderDividers }: Props): ReactElement {
+export function WindowRow({ date, window, avoided, isUnderDividers }: Props): ReactElement {
   const t = useWords();
   const phase = useClock(({ now }) => (now >= window.end ? 'past' : now >= window.start ? 'running' : 'ahead'));
   const [explained, setExplained] = useState<string | null>(null);
   const [name, meaning] = t.windows[window.name];
   const isExplained = explained === window.name;
-  const notes = overlapsOf(window, windowsOfDay).map((overlap) => overlapNote(t, overlap));
+  const notes = window.quality === 'ashubh' ? [] : overlapsWith(window, avoided).map((each) => overlapText(t, each));
   const subject = `${fullWindowName(t, window.name)}, ${timeRange(t, window, date)}`;
   const sentence = [
     subject,
@@ -40,6 +40,7 @@ export function WindowRow({ date, window, windowsOfDay, isUnderDividers }: Props
       className={classNames(
         'flex-row items-center border-t border-border',
         phase === 'running' && 'relative bg-active-fill',
+        phase !== 'ahead' && 'pr-11',
       )}
     >
       {phase === 'running' && <View className="absolute inset-y-0 left-0 w-1 bg-saffron" />}
@@ -79,7 +80,7 @@ export function WindowRow({ date, window, windowsOfDay, isUnderDividers }: Props
           </Text>
         )}
       </Pressable>
-      {phase === 'ahead' ? <Bell refId={windowRef(date, window)} subject={subject} /> : <View className="w-11" />}
+      {phase === 'ahead' && <Bell target={{ kind: 'row', date, window }} subject={subject} />}
     </View>
   );
 }

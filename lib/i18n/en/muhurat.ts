@@ -36,7 +36,12 @@ export const muhurat = {
   horaNamed: (name: string): string => `${name} hora`,
   clearWindow: 'Clear window',
   nextClear: 'Next clear window',
-  firstAfterSunrise: 'First after sunrise',
+  firstInDaytime: 'First in daytime',
+  firstAtNight: 'First after sunset',
+  noneInDaytime: 'None in daytime',
+  noneAtNight: 'There is none before the next sunrise either.',
+  thenNeutral: (time: string): string => `Then neutral until ${time}`,
+  morePeriods: ['More in Panchang', 'Bhadra, Panchak, Amrit Kaal and other periods'],
   longestClear: 'Longest clear daytime window',
   mainWindows: 'Main periods',
   choghadiya: 'Choghadiya',
@@ -44,21 +49,28 @@ export const muhurat = {
   day: 'Day',
   night: 'Night',
   lastNight: (weekday: string, sunrise: string): string => `${weekday} night, until sunrise ${sunrise}`,
-  overlaps: {
-    all: (period: string): string => `During ${period}`,
-    start: (period: string, time: string): string => `${period} until ${time}`,
-    end: (period: string, time: string): string => `${period} from ${time}`,
-  },
   badPeriods: 'Rahukaal, Yamaganda, Gulika',
   how: {
     title: 'How this is worked out',
-    steps: [
-      'Rahukaal, Yamaganda and Gulika come first. They are Ashubh even under a good Choghadiya.',
-      'Outside them, Abhijit is Shubh, except on Wednesday.',
+    eclipses: 'An eclipse that can be seen here, and its sutak, are always Ashubh.',
+    avoided: (names: string): string => `Next comes what your family avoids, even under a good Choghadiya: ${names}.`,
+    abhijit: 'Outside these, Abhijit is Shubh, except on Wednesday.',
+    choghadiya:
       'Otherwise the Choghadiya decides: Amrit, Shubh and Labh are Shubh, Chal is neutral, and Rog, Kaal and Udveg are Ashubh.',
-      'A clear window is an unbroken Shubh stretch. Hora does not count towards it.',
-    ],
+    choghadiyaWithChal:
+      'Otherwise the Choghadiya decides: Amrit, Shubh, Labh and Chal are Shubh, and Rog, Kaal and Udveg are Ashubh.',
+    clear: 'A clear window is an unbroken Shubh stretch. Hora does not count towards it.',
+    cautions: (names: string): string =>
+      `Some periods do not change the answer, but a clear window names them: ${names}.`,
+    change: 'Change it in Settings',
     traditions: 'Traditions differ. For a wedding, a new home or another major event, ask your pandit.',
+  },
+  avoids: {
+    title: 'What my family avoids',
+    about: 'No time is recommended in the periods that are on. Rahukaal, sutak and an eclipse are always avoided.',
+    avoid: (name: string): string => `Avoid ${name}`,
+    chal: 'Count Chal as good',
+    chalHint: 'Clear windows then include the Chal Choghadiya.',
   },
   find: {
     title: 'Find a time',
@@ -69,6 +81,15 @@ export const muhurat = {
     from: 'From',
     to: 'To',
     results: 'Clear windows in the next 7 days',
+    resultsFrom: (date: string): string => `Clear windows in the 7 days from ${date}`,
+    part: {
+      daytime: (times: string): string => `In daytime: ${times}`,
+      chosenHours: (times: string): string => `In your hours: ${times}`,
+    },
+    overnight: (from: string, to: string, length: string): string =>
+      `“To” is earlier than “From”, so these hours run overnight: from ${from} to ${to} the next day (${length}).`,
+    allHours: 'The two times are the same, so all 24 hours are searched.',
+    dayMatters: 'For a vehicle, a home or a wedding, the day matters too.',
     none: 'No clear window is that long in these hours. Try a shorter length or wider hours.',
   },
 };

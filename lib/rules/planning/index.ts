@@ -1,1 +1,7 @@
-export { findTimes } from './find-times';
+export { type EmptyRange, nextFoundDay, whyEmpty } from './empty-range';
+export { type DaySearch, findDays, type FoundDay, SHORTEST_WINDOW_MINUTES, whyNot } from './find-days';
+export { findTimes, type FoundTime, type Hours, openingOf } from './find-times';
+export type { Obstacle, PlainObstacle } from './obstacles';
+export { occasionDays } from './occasion-days';
+export { indicesDuring } from './occasion-spans';
+export { allows, type Limb, type Occasion, OCCASIONS, ruleOf } from './occasions';

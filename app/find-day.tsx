@@ -1,0 +1,2 @@
+export { FindDayScreen as default } from '@/components/muhurat/find-day/FindDayScreen';
+export { ErrorBoundary } from '@/components/shell/DeadEnds';
