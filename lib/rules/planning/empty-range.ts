@@ -1,6 +1,6 @@
 // What to say of a month in which Find a day lists nothing.
 import { addDays, attempt, dayNumberOf, dayOf, FIRST_DATE, istDateAt, LAST_DATE } from '@/lib/engine';
-import type { DateRange } from '../observances/occurrence';
+import type { DateRange } from '../observances/date-range';
 import { seasonsBetween } from '../periods/seasons';
 import { type DaySearch, findDays, type FoundDay, foundDayOn, isOver, WEEKEND } from './find-days';
 import type { Obstacle } from './obstacles';

@@ -1,11 +1,11 @@
 // Find a day: the days of an occasion that are still ahead, each with the verdict's clear windows inside its spans.
 import { attempt, checkDate, checkPlace, dayNumberOf, dayOf, type Place, type SolarDay, weekdayOf } from '@/lib/engine';
 import type { Household } from '../household';
-import { clearWindowsDuring } from '../muhurat/clear-windows';
-import { clipStretch, type Stretch } from '../muhurat/stretches';
-import type { DateRange } from '../observances/occurrence';
+import { clearWindowsWithin } from '../muhurat/clear-windows';
+import { type Stretch, stretchesWithin } from '../muhurat/stretches';
+import type { DateRange } from '../observances/date-range';
 import { type Season, seasonsBetween } from '../periods/seasons';
-import { overlaps, shared, startOfMinute } from '../spans';
+import { startOfMinute } from '../spans';
 import { lastsAsShown } from './find-times';
 import type { Obstacle } from './obstacles';
 import { datesIn, obstaclesOn, type OccasionDay, occasionDayOn } from './occasion-days';
@@ -32,14 +32,11 @@ const isLeftOut = (date: string, { isWeekendsOnly }: DaySearch): boolean =>
 
 export const isOver = (day: SolarDay, now: number): boolean => day.nextSunrise <= now;
 
-function windowsOf({ spans }: OccasionDay, { place, household, now }: DaySearch): Stretch[] {
-  const ahead = { start: Math.max(spans[0].start, startOfMinute(now)), end: spans[spans.length - 1].end };
-  if (ahead.start >= ahead.end) return [];
-  const clearWindows = attempt(() => clearWindowsDuring(ahead, place, household)).value ?? [];
+/** The spans lie between the day's two sunrises, so the days on either side need not be judged. */
+function windowsOf({ day, spans }: OccasionDay, { place, household, now }: DaySearch): Stretch[] {
+  const stretches = stretchesWithin(day, place, household);
   return spans
-    .flatMap((span) =>
-      clearWindows.filter((clear) => overlaps(clear, span)).map((clear) => clipStretch(clear, shared(span, ahead))),
-    )
+    .flatMap(({ start, end }) => clearWindowsWithin(stretches, { start: Math.max(start, startOfMinute(now)), end }))
     .filter((window) => lastsAsShown(window, SHORTEST_WINDOW_MINUTES));
 }
 

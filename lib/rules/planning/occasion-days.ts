@@ -17,7 +17,7 @@ import {
   type Span,
   weekdayOf,
 } from '@/lib/engine';
-import type { DateRange } from '../observances/occurrence';
+import type { DateRange } from '../observances/date-range';
 import { type Season, seasonsBetween } from '../periods/seasons';
 import type { Obstacle } from './obstacles';
 import { limbObstacles, spansOf } from './occasion-spans';
