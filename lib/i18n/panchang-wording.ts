@@ -4,10 +4,14 @@ import { rahukaalOf } from '@/lib/rules';
 import type { Words } from './catalogue';
 import { time, timeRange } from './date-time';
 
-export function tithiName({ panchang }: Words, index: number): string {
+/** "Dwadashi", without its paksh. */
+export function shortTithiName({ panchang }: Words, index: number): string {
   if (index % 15 === 0) return index === 15 ? panchang.purnima : panchang.amavasya;
-  return `${panchang.pakshas[pakshOf(index)]} ${panchang.tithis[(index % 15) - 1]}`;
+  return panchang.tithis[(index % 15) - 1];
 }
+
+export const tithiName = (t: Words, index: number): string =>
+  index % 15 === 0 ? shortTithiName(t, index) : `${t.panchang.pakshas[pakshOf(index)]} ${shortTithiName(t, index)}`;
 
 export const nakshatraName = (t: Words, index: number): string => t.panchang.nakshatras[index - 1];
 export const yogName = (t: Words, index: number): string => t.panchang.yogs[index - 1];
@@ -16,6 +20,19 @@ export function karanName({ panchang }: Words, index: number): string {
   if (index === 1) return panchang.firstKaran;
   return index < 58 ? panchang.cyclingKarans[(index - 2) % 7] : panchang.lastKarans[index - 58];
 }
+
+/** The four limbs that the Moon moves through, in the almanac's order. */
+export const ELEMENT_KINDS = ['tithi', 'nakshatra', 'yog', 'karan'] as const;
+export type ElementKind = (typeof ELEMENT_KINDS)[number];
+
+const NAME_OF = { tithi: tithiName, nakshatra: nakshatraName, yog: yogName, karan: karanName };
+export const elementName = (t: Words, kind: ElementKind, index: number): string => NAME_OF[kind](t, index);
+
+export const signName = (t: Words, index: number): string => t.panchang.signs[index - 1];
+
+/** The time of a moonrise or moonset, or that the day has none. */
+export const moonTime = (t: Words, instant: number | null, date: string): string =>
+  instant === null ? t.panchang.noMoonrise : time(t, instant, date);
 
 export const pakshName = (t: Words, day: Day): string => t.panchang.pakshName(t.panchang.pakshas[day.paksh]);
 

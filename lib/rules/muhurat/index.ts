@@ -5,6 +5,7 @@ export {
   longestClearDaytime,
   longestClearDaytimeOf,
 } from './clear-windows';
+export { type ListedPeriod, listedPeriods, type PeriodList } from './listed-periods';
 export { avoidedDuring, type Overlap, overlapsOf, overlapsWith } from './overlaps';
 export type { Avoided, AvoidedName, Caution, CautionName, ReasonName } from './precedence';
 export {

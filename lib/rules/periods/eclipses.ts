@@ -18,6 +18,7 @@ import {
   type Span,
 } from '@/lib/engine';
 import { daytimeOf, holds, nightOf, overlaps, partOf } from '../spans';
+import { isNearIndia } from '../today';
 
 /** `date` is that of the sunrise-to-sunrise day in which it starts. Sutak ends with the eclipse. */
 export type Eclipse = EclipseSighting & { date: string; sutakStart: number };
@@ -75,4 +76,10 @@ export function eclipsesIn(year: number, place: Place): Eclipse[] {
     end: istMidnightOf(dayNumberOf(makeDate(year + 1, 1, 1))),
   };
   return eclipsesDuring(span, place).filter(({ start }) => holds(span, start));
+}
+
+/** The eclipses that a day's page tells of. In India the page opens at midnight, so the hours before sunrise count. */
+export function eclipsesOnPage(day: SolarDay, place: Place): Eclipse[] {
+  const start = isNearIndia(place) ? istMidnightOf(dayNumberOf(day.date)) : day.sunrise;
+  return eclipsesDuring({ start, end: day.nextSunrise }, place);
 }

@@ -5,6 +5,7 @@ import {
   checkPlace,
   DAY,
   dayAfter,
+  dayNumberOf,
   indexInCycle,
   type LunarMonth,
   lunarMonthOf,
@@ -14,13 +15,16 @@ import {
   signSerialAt,
   type SolarDay,
   solarDayAt,
+  solarDayOf,
   type Span,
   TITHIS,
   tithiSerialAt,
   tithiSpanOf,
 } from '@/lib/engine';
 import { aparahna } from '../observances/day-parts';
+import { NEW_DELHI } from '../observances/reckoning';
 import { atLastSunrise, atSunrise, coveringMost, daysOfTithi, type PlainSelector } from '../observances/selectors';
+import { isNearIndia } from '../today';
 
 export type SeasonKind = 'kharmas' | 'chaturmas' | 'holashtak' | 'pitru-paksha' | 'adhik';
 
@@ -33,7 +37,6 @@ type Edge = (place: Place) => SolarDay;
 /** `serials` are its first and last tithi, which tell cheaply whether it can be near a date. */
 type LunarSeason = { kind: SeasonKind; serials: [number, number]; opens: Edge; closes: Edge };
 
-const NEW_DELHI: Place = { lat: 28.64, lon: 77.22 };
 const ASHADH = 4;
 const BHADRAPAD = 6;
 const KARTIK = 8;
@@ -55,6 +58,12 @@ function betweenTithis(kind: SeasonKind, first: number, last: number, on: PlainS
   return { kind, serials: [first, last], opens: dayOfTithi(first), closes: dayOfTithi(last) };
 }
 
+/** Pitru Paksha opens and closes on festivals, which keep the national date in India. */
+const asNationalShraddh: PlainSelector = ({ tithi, place }) => {
+  const { date } = coveringMost(aparahna)(daysOfTithi(tithi, isNearIndia(place) ? NEW_DELHI : place));
+  return solarDayOf(dayNumberOf(date), place);
+};
+
 /** Like the month's own name, it holds the days whose sunrises fall between its new moons. */
 function adhikMonth(lunation: number): LunarSeason {
   const [first, last] = [serialOf(lunation, 1), serialOf(lunation, TITHIS)];
@@ -71,7 +80,7 @@ function seasonOpeningIn(lunation: number): LunarSeason | null {
   if (adhik) return adhikMonth(lunation);
   if (amanta === PHALGUN) return betweenTithis('holashtak', serialOf(lunation, 8), serialOf(lunation, 15), atSunrise);
   if (amanta === BHADRAPAD) {
-    return betweenTithis('pitru-paksha', serialOf(lunation, 16), serialOf(lunation, 30), coveringMost(aparahna));
+    return betweenTithis('pitru-paksha', serialOf(lunation, 16), serialOf(lunation, 30), asNationalShraddh);
   }
   if (amanta !== ASHADH) return null;
   let closing = lunation;

@@ -1,0 +1,91 @@
+// Lays the day out as lanes. Positions are pixels along a track that runs from sunrise to the next sunrise.
+import { type Day, HOUR, IST_OFFSET } from '@/lib/engine';
+import { ELEMENT_KINDS, type ElementKind, elementName, moonTime, shortTithiName, time, type Words } from '@/lib/i18n';
+
+/** A word that would not fit its box is left out, since the rows beneath give every fact. */
+export type Box = { left: number; width: number; name: string | null; end: string | null };
+
+/** A rise or a set. Its time stands to its right, or to its left near the end of the track, or nowhere if crowded. */
+export type Mark = { x: number; isRise: boolean; time: string; side: 'left' | 'right' | null };
+
+export type Tick = { x: number; label: string | null };
+
+export type Lanes = {
+  ticks: Tick[];
+  marks: Record<'sun' | 'moon', Mark[]>;
+  boxes: Record<ElementKind, Box[]>;
+};
+
+/** Room for any time of day in either language, with its arrow. */
+export const TIME_WIDTH = 72;
+const HOURS_PER_TICK = 3;
+const HOURS_PER_LABEL = 6;
+const LETTER_WIDTH = 6.2;
+const BOX_PADDING = 8;
+
+export const xAt = (day: Day, trackWidth: number, instant: number): number =>
+  Math.min(1, (instant - day.sunrise) / (day.nextSunrise - day.sunrise)) * trackWidth;
+
+const ifItFits = (text: string, width: number): string | null =>
+  text.length * LETTER_WIDTH + BOX_PADDING <= width ? text : null;
+
+function boxesOf(t: Words, day: Day, trackWidth: number, kind: ElementKind): Box[] {
+  return [day[kind], ...day[kind].following].map(({ index, endsAt }, i, all) => {
+    const left = i === 0 ? 0 : xAt(day, trackWidth, all[i - 1].endsAt);
+    const width = xAt(day, trackWidth, endsAt) - left;
+    const name = kind === 'tithi' ? shortTithiName(t, index) : elementName(t, kind, index);
+    const end = endsAt < day.nextSunrise ? ifItFits(time(t, endsAt), width) : null;
+    return { left, width, name: ifItFits(name, width), end };
+  });
+}
+
+function marksOf(t: Words, day: Day, trackWidth: number, rise: number | null, set: number | null): Mark[] {
+  const crossings = [rise, set]
+    .flatMap((instant, i) =>
+      instant === null ? [] : [{ x: xAt(day, trackWidth, instant), isRise: i === 0, time: time(t, instant) }],
+    )
+    .sort((a, b) => a.x - b.x);
+  let takenUntil = 0;
+  return crossings.map((crossing, i) => {
+    const roomAfter = (crossings[i + 1]?.x ?? trackWidth) - crossing.x;
+    const side = roomAfter >= TIME_WIDTH ? 'right' : crossing.x - takenUntil >= TIME_WIDTH ? 'left' : null;
+    takenUntil = crossing.x + (side === 'right' ? TIME_WIDTH : 0);
+    return { ...crossing, side };
+  });
+}
+
+function ticksOf(t: Words, day: Day, trackWidth: number): Tick[] {
+  const step = HOURS_PER_TICK * HOUR;
+  const ticks: Tick[] = [];
+  for (let ist = Math.ceil((day.sunrise + IST_OFFSET) / step) * step; ist - IST_OFFSET < day.nextSunrise; ist += step) {
+    const hour = new Date(ist).getUTCHours();
+    const label = hour % HOURS_PER_LABEL === 0 ? t.dates.clock(String(hour % 12 || 12), t.dates.periodOf(hour)) : null;
+    ticks.push({ x: xAt(day, trackWidth, ist - IST_OFFSET), label });
+  }
+  return ticks;
+}
+
+export const lanesOf = (t: Words, day: Day, moonset: number | null, trackWidth: number): Lanes => ({
+  ticks: ticksOf(t, day, trackWidth),
+  marks: {
+    sun: marksOf(t, day, trackWidth, day.sunrise, day.sunset),
+    moon: marksOf(t, day, trackWidth, day.moonrise, moonset),
+  },
+  boxes: Object.fromEntries(ELEMENT_KINDS.map((kind) => [kind, boxesOf(t, day, trackWidth, kind)])) as Lanes['boxes'],
+});
+
+/** The same facts, for a screen reader. */
+export function spokenTimeline(t: Words, day: Day, moonset: number | null): string {
+  const { panchang } = t;
+  const runOf = (kind: ElementKind): string[] =>
+    [day[kind], ...day[kind].following].map(
+      ({ index, endsAt }) => `${elementName(t, kind, index)} ${panchang.until(time(t, endsAt, day.date))}`,
+    );
+  return [
+    `${panchang.sunrise}: ${time(t, day.sunrise, day.date)}`,
+    `${panchang.sunset}: ${time(t, day.sunset, day.date)}`,
+    `${panchang.moonrise}: ${moonTime(t, day.moonrise, day.date)}`,
+    `${panchang.moonset}: ${moonTime(t, moonset, day.date)}`,
+    ...ELEMENT_KINDS.map((kind) => `${panchang[kind]}: ${runOf(kind).join('; ')}`),
+  ].join('. ');
+}
