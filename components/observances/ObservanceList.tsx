@@ -4,29 +4,40 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Text } from '@/components/ui/Text';
-import { observanceDates, observanceName, relativeDate } from '@/lib/i18n';
-import type { OccurrenceType, Occurrence } from '@/lib/rules';
+import { observanceLines, observanceName, relativeDate } from '@/lib/i18n';
+import { keyTimesOf, type Occurrence, type OccurrenceType } from '@/lib/rules';
 import { useToday } from '@/lib/store/clock';
 import { observanceRoute } from '@/lib/store/routes';
+import { useLocation } from '@/lib/store/settings';
 import { useWords } from '@/lib/store/words';
 
+const TONES = { vrat: 'brand', festival: 'active', chhath: 'active', eclipse: 'ashubh', family: 'neutral' } as const;
+
 export function TypeChip({ type }: { type: OccurrenceType }): ReactElement {
-  return <Chip label={useWords().calendar.types[type]} tone={type === 'vrat' ? 'brand' : 'active'} />;
+  return <Chip label={useWords().calendar.types[type]} tone={TONES[type]} />;
+}
+
+/** An observance with its date and key times. It opens the detail. */
+export function ObservanceRow({ occurrence }: { occurrence: Occurrence }): ReactElement {
+  const t = useWords();
+  const today = useToday();
+  const place = useLocation();
+  return (
+    <LinkRow
+      title={observanceName(t, occurrence)}
+      details={observanceLines(t, occurrence, keyTimesOf(occurrence, place), (date) => relativeDate(t, date, today))}
+      badge={<TypeChip type={occurrence.type} />}
+      onPress={() => openRoute(observanceRoute(occurrence))}
+    />
+  );
 }
 
 export function ObservanceList({ title, occurrences }: { title: string; occurrences: Occurrence[] }): ReactElement {
   const t = useWords();
-  const today = useToday();
   return (
     <Card title={title}>
       {occurrences.map((occurrence) => (
-        <LinkRow
-          key={occurrence.id}
-          title={observanceName(t, occurrence)}
-          details={observanceDates(t, occurrence, (date) => relativeDate(t, date, today))}
-          badge={<TypeChip type={occurrence.type} />}
-          onPress={() => openRoute(observanceRoute(occurrence))}
-        />
+        <ObservanceRow key={occurrence.id} occurrence={occurrence} />
       ))}
       {occurrences.length === 0 && (
         <Text tone="quiet" className="p-4">

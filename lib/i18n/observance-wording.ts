@@ -121,19 +121,38 @@ function paranTimes(t: Words, fast: Fast, dateInView: string): string {
   return common ? t.ekadashi.orCommonly(own[1], common[1]) : own[1];
 }
 
+const flawOf = ({ missesTithi, inBhadra }: KeyTime): keyof Words['calendar']['flaws'] | null =>
+  missesTithi ? 'missesTithi' : inBhadra ? 'inBhadra' : null;
+
 export function keyTimeWords(t: Words, { moment, start, end, fast, whose }: KeyTime, dateInView: string): Fact {
   const [name] = t.calendar.moments[moment];
   if (fast) return [whose ? `${name} (${t.tradition.names[whose]})` : name, paranTimes(t, fast, dateInView)];
   return [name, end === undefined ? time(t, start, dateInView) : timeRange(t, { start, end }, dateInView)];
 }
 
-/** "Moonrise 7:30 PM" */
-export const keyTimeLine = (t: Words, keyTime: KeyTime, dateInView: string): string =>
-  keyTimeWords(t, keyTime, dateInView).join(' ');
+/** "Moonrise 7:30 PM", or "Dahan 6:33 – 8:55 PM (in Bhadra)". */
+export function keyTimeLine(t: Words, keyTime: KeyTime, dateInView: string): string {
+  const line = keyTimeWords(t, keyTime, dateInView).join(' ');
+  const flaw = flawOf(keyTime);
+  return flaw ? `${line} (${t.calendar.flaws[flaw][0]})` : line;
+}
 
-/** What there is to warn of in the window itself. */
-export function keyTimeNote(t: Words, { missesTithi, inBhadra }: KeyTime): string | null {
-  return missesTithi ? t.calendar.missesTithi : inBhadra ? t.calendar.inBhadra : null;
+/** A sentence on what is amiss in the window itself. */
+export function keyTimeNote(t: Words, keyTime: KeyTime): string | null {
+  const flaw = flawOf(keyTime);
+  return flaw ? t.calendar.flaws[flaw][1] : null;
+}
+
+/** An observance's date, then its key times. Each of an Ekadashi's two dates is followed by its own Paran. */
+export function observanceLines(
+  t: Words,
+  occurrence: Occurrence,
+  keyTimes: KeyTime[],
+  sayDate?: (date: string) => string,
+): string[] {
+  const dates = observanceDates(t, occurrence, sayDate);
+  const times = keyTimes.map((each) => keyTimeLine(t, { ...each, whose: undefined }, occurrence.date));
+  return dates.length > 1 ? dates.flatMap((date, i) => [date, times[i]]) : [...dates, ...times];
 }
 
 /** @deprecated */

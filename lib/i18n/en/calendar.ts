@@ -63,11 +63,13 @@ export const calendar = {
     eclipse: ['Eclipse', 'The part of the eclipse that can be seen from here.'],
     sutak: ['Sutak begins', 'From now until the eclipse ends, worship and meals are customarily put off.'],
   } satisfies Record<KeyMoment, Term> as Record<KeyMoment, Term>,
-  missesTithi: 'The tithi does not reach this window, so it is given whole.',
-  inBhadra: 'This lies in Bhadra, which does not end in time tonight.',
-  keptAllTheSame: 'The window is prescribed, so it stands.',
-  alsoTheDayOf: (vrat: string): string => `Also this month’s ${vrat}`,
-  fastIsOn: 'The fast is kept the day before',
+  flaws: {
+    missesTithi: ['outside the tithi', 'The tithi does not reach this window, so it is given whole.'],
+    inBhadra: ['in Bhadra', 'This lies in Bhadra, which does not end before the middle of the night.'],
+  },
+  prescribed: (overlaps: string): string => `${overlaps}. The window is prescribed, so it stands.`,
+  alsoTheDayOf: (vrat: string): string => `This is also the month’s ${vrat}.`,
+  forBathing: 'This day is for bathing and giving. The Purnima fast is kept on another.',
   wholeYear: (vrat: string, year: number): string => `${vrat}: every date in ${year}`,
   runs: {
     'chaitra-navratri': 'The days of Navratri',

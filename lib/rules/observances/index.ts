@@ -17,6 +17,7 @@ export {
 } from './occurrence';
 export { oneRowEach, withPartners } from './one-row';
 export { paranClosesAt, roundedInwards, shownParan, type Vrat } from './paran';
+export { overlapsOfPrescribed } from './prescribed';
 export { shraddhDayOf, sunriseDayOf } from './selectors';
 export { SOLAR_FESTIVALS } from './solar-table';
 export type { KeyMoment, KeyTime } from './time-rules';

@@ -1,31 +1,21 @@
 // Onam is Shravan nakshatra with the Sun in Simha. It is the only festival that follows a nakshatra.
-import {
-  DAY,
-  dayOf,
-  istDayNumberAt,
-  nakshatraAt,
-  type Place,
-  sankrantiOf,
-  type SolarDay,
-  type Span,
-} from '@/lib/engine';
+import { DAY, istDayNumberAt, nakshatraAt, type Place, sankrantiOf, type SolarDay, type Span } from '@/lib/engine';
 import { type Occurrence, occurrenceId } from './occurrence';
 import { dateAbroad } from './reckoning';
+import { dayOn } from './remembered-sky';
 import { daysOfTithi, lastingFromSunrise, SHRAVAN_NAKSHATRA } from './selectors';
 
 const KOCHI: Place = { lat: 9.93, lon: 76.27 };
 const NAKSHATRAS = 27;
 const SIDEREAL_MONTH = 27.32 * DAY;
 
-/** The last Shravan to begin before an instant, or within a day or so after it. */
+/** The last Shravan to begin before an instant. */
 function shravanBefore(instant: number): Span {
-  const behind = (nakshatraAt(instant) - SHRAVAN_NAKSHATRA + NAKSHATRAS) % NAKSHATRAS;
-  let dayNumber = istDayNumberAt(instant - (behind * SIDEREAL_MONTH) / NAKSHATRAS) - 4;
-  for (; ; dayNumber += 1) {
-    const { nakshatra } = dayOf(dayNumber, KOCHI);
-    const all = [nakshatra, ...nakshatra.following];
-    const at = all.findIndex(({ index }) => index === SHRAVAN_NAKSHATRA);
-    if (at > 0) return { start: all[at - 1].endsAt, end: all[at].endsAt };
+  const behind = indexInCycle(nakshatraAt(instant) - SHRAVAN_NAKSHATRA, NAKSHATRAS) - 1;
+  // The Moon's uneven pace puts it up to two days from this estimate.
+  for (let day = istDayNumberAt(instant - (behind * SIDEREAL_MONTH) / NAKSHATRAS) - 3; ; day += 1) {
+    const shravan = nakshatrasDuring(dayOn(day, KOCHI)).find(({ index }) => index === SHRAVAN_NAKSHATRA);
+    if (shravan) return shravan;
   }
 }
 
