@@ -1,5 +1,15 @@
 // Onam is Shravan nakshatra with the Sun in Simha. It is the only festival that follows a nakshatra.
-import { DAY, istDayNumberAt, nakshatraAt, type Place, sankrantiOf, type SolarDay, type Span } from '@/lib/engine';
+import {
+  DAY,
+  indexInCycle,
+  istDayNumberAt,
+  nakshatraAt,
+  nakshatrasDuring,
+  type Place,
+  sankrantiOf,
+  type SolarDay,
+  type Span,
+} from '@/lib/engine';
 import { type Occurrence, occurrenceId } from './occurrence';
 import { dateAbroad } from './reckoning';
 import { dayOn } from './remembered-sky';
