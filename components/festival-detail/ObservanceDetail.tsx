@@ -12,17 +12,14 @@ import { Text } from '@/components/ui/Text';
 import { hasEkadashi } from '@/lib/calendar';
 import { yearOf } from '@/lib/engine';
 import { longDate, observanceDates, observanceDescription, observanceName } from '@/lib/i18n';
-import { observanceCandidate } from '@/lib/reminders';
 import type { Occurrence } from '@/lib/rules';
 import { chhathRoute } from '@/lib/store/routes';
-import { useSettings } from '@/lib/store/settings';
 import { useWords } from '@/lib/store/words';
 import { CaptionedPicture } from './CaptionedPicture';
 import { Timings } from './Timings';
 
 export function ObservanceDetail({ occurrence }: { occurrence: Occurrence }): ReactElement {
   const t = useWords();
-  const prefs = useSettings((settings) => settings.reminderPrefs);
   const name = observanceName(t, occurrence);
   const otherDate = occurrence.feed?.otherDate;
   return (
@@ -40,7 +37,7 @@ export function ObservanceDetail({ occurrence }: { occurrence: Occurrence }): Re
           ))}
           <Text className="max-w-full pt-1">{observanceDescription(t, occurrence)}</Text>
         </View>
-        <RemindMe candidate={observanceCandidate(occurrence, prefs)} subject={name} hint={t.reminders.dayBefore} />
+        <RemindMe of="eve" occurrence={occurrence} subject={name} />
       </Card>
       <PermissionNotice />
       {otherDate && (

@@ -5,7 +5,6 @@ import { FactRow } from '@/components/ui/FactRow';
 import { Text } from '@/components/ui/Text';
 import type { EkadashiOccurrence } from '@/lib/calendar';
 import { fastLabel, fastName, paranWindow, relativeDate } from '@/lib/i18n';
-import { paranCandidate } from '@/lib/reminders';
 import { fastsOf } from '@/lib/rules';
 import { useToday } from '@/lib/store/clock';
 import { useWords } from '@/lib/store/words';
@@ -32,9 +31,10 @@ export function ParanCard({ title, occurrence }: { title: string; occurrence: Ek
             )}
             <FactRow label={label} value={times} />
             <RemindMe
-              candidate={paranCandidate(occurrence, fast)}
+              of="paran"
+              occurrence={occurrence}
+              fast={occurrence.fasts?.find((each) => each.ekadashiDate === fast.ekadashiDate)}
               subject={`${t.ekadashi.paran}, ${fastName(t, occurrence, fast)}`}
-              hint={t.reminders.whenParanOpens}
             />
           </Fragment>
         );

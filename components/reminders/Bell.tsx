@@ -1,18 +1,20 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
-import { bellRefOf, type BellTarget } from '@/lib/reminders';
-import { setReminder } from '@/lib/store/reminder-actions';
-import { useIsDenied, useIsReminderOn } from '@/lib/store/reminders';
-import { useLocation } from '@/lib/store/settings';
+import { type BellTarget, momentOf } from '@/lib/reminders';
+import { useHasPassed } from '@/lib/store/clock';
+import { setBell } from '@/lib/store/reminder-actions';
+import { usePermission } from '@/lib/store/reminder-permission';
+import { useLitBells } from '@/lib/store/reminders';
 import { useWords } from '@/lib/store/words';
 
-type Props = { target?: BellTarget; refId?: string; subject: string; isOnHero?: boolean };
+type ButtonProps = { moment: number; subject: string; isOnHero?: boolean; onChange: (on: boolean) => void };
 
-export function Bell({ target, refId, subject, isOnHero }: Props): ReactElement {
+/** It is lit by any bell that is set for its moment, and only if that will ring. It goes once the moment has passed. */
+export function BellButton({ moment, subject, isOnHero, onChange }: ButtonProps): ReactElement | null {
   const t = useWords();
-  const place = useLocation();
-  const ref = { type: 'muhurat', refId: target ? bellRefOf(target, place) : (refId ?? '') } as const;
-  const isOn = useIsReminderOn(ref);
+  const permission = usePermission((state) => state.permission);
+  const isOn = useLitBells(({ bells }) => bells.has(moment)) && permission === 'granted';
+  if (useHasPassed(moment)) return null;
   return (
     <IconButton
       role="switch"
@@ -20,8 +22,21 @@ export function Bell({ target, refId, subject, isOnHero }: Props): ReactElement 
       label={t.reminders.remindMeOf(subject)}
       icon={isOn ? 'notifications' : 'notifications-outline'}
       color={isOnHero ? 'on-hero' : isOn ? 'active' : 'quiet'}
-      disabled={useIsDenied()}
-      onPress={() => setReminder(ref, !isOn)}
+      disabled={permission === 'denied'}
+      onPress={() => onChange(!isOn)}
+    />
+  );
+}
+
+type Props = { target: BellTarget; subject: string; isOnHero?: boolean };
+
+export function Bell({ target, subject, isOnHero }: Props): ReactElement {
+  return (
+    <BellButton
+      moment={momentOf(target)}
+      subject={subject}
+      isOnHero={isOnHero}
+      onChange={(on) => setBell(target, on)}
     />
   );
 }

@@ -8,7 +8,8 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { openSystemSettings } from '@/lib/device/system-settings';
 import { hasDeliveryTime, REMINDER_TYPES, type ReminderType } from '@/lib/reminders';
 import { setReminderPref, setReminderType } from '@/lib/store/reminder-actions';
-import { usePermission, useReminders } from '@/lib/store/reminders';
+import { usePermission } from '@/lib/store/reminder-permission';
+import { useReminders } from '@/lib/store/reminders';
 import { useSettings } from '@/lib/store/settings';
 import { useWords } from '@/lib/store/words';
 

@@ -1,39 +1,72 @@
 import { type ReactElement, useState } from 'react';
+import { Pressable, View } from 'react-native';
 import { openRoute } from '@/components/frame/navigation';
 import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
 import { LinkRow } from '@/components/ui/LinkRow';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { dateAndTime } from '@/lib/i18n';
-import { useToday } from '@/lib/store/clock';
-import { useUpcomingReminders } from '@/lib/store/upcoming-reminders';
+import { setReminder } from '@/lib/store/reminder-actions';
+import { ringAgain } from '@/lib/store/reminder-warnings';
+import { type UpcomingReminder, useRangAheadCount, useUpcomingReminders } from '@/lib/store/upcoming-reminders';
 import { useWords } from '@/lib/store/words';
 
 const SHOWN_AT_FIRST = 5;
 
-export function UpcomingReminders(): ReactElement {
+function UpcomingRow({ upcoming }: { upcoming: UpcomingReminder }): ReactElement {
   const t = useWords();
-  const today = useToday();
+  const { reminder, title, when, note, route } = upcoming;
+  return (
+    <View className="flex-row items-center border-t border-border pr-1.5">
+      <Pressable
+        role="button"
+        onPress={() => openRoute(route)}
+        className="min-h-12 flex-1 py-2.5 pl-4 active:opacity-70"
+      >
+        <Text strong>{title}</Text>
+        <Text size="secondary" tone="quiet">
+          {when}
+        </Text>
+        {note && (
+          <Text size="secondary" tone="quiet">
+            {note}
+          </Text>
+        )}
+      </Pressable>
+      <IconButton
+        icon="close"
+        color="quiet"
+        label={t.reminders.remove(title, when)}
+        onPress={() => setReminder(reminder, false)}
+      />
+    </View>
+  );
+}
+
+export function UpcomingReminders(): ReactElement {
+  const { reminders } = useWords();
   const upcoming = useUpcomingReminders();
+  const rangAhead = useRangAheadCount();
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? upcoming : upcoming.slice(0, SHOWN_AT_FIRST);
   return (
-    <Card title={t.reminders.upcoming}>
-      {shown.map(({ key, title, ringsAt, route, isScheduled }) => (
-        <LinkRow
-          key={key}
-          title={title}
-          details={[dateAndTime(t, ringsAt, today), ...(isScheduled ? [] : [t.reminders.notYetScheduled])]}
-          onPress={() => openRoute(route)}
-        />
-      ))}
-      {shown.length < upcoming.length && (
-        <LinkRow title={t.reminders.showAll(upcoming.length)} onPress={() => setShowsAll(true)} />
+    <>
+      {rangAhead > 0 && (
+        <Notice message={reminders.rangAhead(rangAhead)} action={{ label: reminders.ringAgain, onPress: ringAgain }} />
       )}
-      {upcoming.length === 0 && (
-        <Text size="secondary" tone="quiet" className="p-4">
-          {t.reminders.noneUpcoming}
-        </Text>
-      )}
-    </Card>
+      <Card title={reminders.upcoming}>
+        {shown.map((each) => (
+          <UpcomingRow key={each.key} upcoming={each} />
+        ))}
+        {shown.length < upcoming.length && (
+          <LinkRow title={reminders.showAll(upcoming.length)} onPress={() => setShowsAll(true)} />
+        )}
+        {upcoming.length === 0 && (
+          <Text size="secondary" tone="quiet" className="p-4">
+            {reminders.noneUpcoming}
+          </Text>
+        )}
+      </Card>
+    </>
   );
 }

@@ -1,16 +1,26 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Permission, ReminderScheduler } from './reminder-scheduler';
+import { checkIsAhead, type DevicePermission, type ReminderScheduler } from './reminder-scheduler';
 
 const CHANNEL_ID = 'reminders';
 /** iOS silently drops all but 64 pending notifications, and Android refuses an app's 501st alarm. */
 const CAPACITY = Platform.OS === 'ios' ? 60 : 400;
 
-// Android 13 can report "denied" before any prompt, and `granted` can be true while notifications are blocked.
-const permissionOf = ({ status, canAskAgain }: Notifications.NotificationPermissionsStatus): Permission =>
-  status === 'granted' ? 'granted' : canAskAgain ? 'undetermined' : 'denied';
+/** Blocking our channel in Android's settings leaves the permission itself granted. */
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
 
-const permissionStatus = async (): Promise<Permission> => permissionOf(await Notifications.getPermissionsAsync());
+async function permissionOf(answer: Notifications.NotificationPermissionsStatus): Promise<DevicePermission> {
+  if (answer.status === 'granted') return (await isChannelBlocked()) ? 'denied' : 'granted';
+  // Where the permission is granted but notifications are off, no prompt can turn them on.
+  if (!answer.canAskAgain || answer.granted) return 'denied';
+  return answer.status === 'denied' ? 'off' : 'undetermined';
+}
+
+const permissionStatus = async (): Promise<DevicePermission> => permissionOf(await Notifications.getPermissionsAsync());
 
 export const scheduler: ReminderScheduler = {
   capacity: CAPACITY,
@@ -37,13 +47,20 @@ export const scheduler: ReminderScheduler = {
     return permissionOf(await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }));
   },
 
-  async schedule({ id, fireAt, title, body, route }) {
+  async schedule(notice) {
     if ((await permissionStatus()) !== 'granted') return 'denied';
-    // Android would drop a past trigger and report success.
-    if (Date.parse(fireAt) <= Date.now()) throw new Error(`${fireAt} has passed`);
+    checkIsAhead(notice);
+    const { id, type, fireAt, title, body, route } = notice;
     return Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, data: { route } },
+      content: {
+        title,
+        body,
+        sound: true,
+        data: { route },
+        // iOS's Sleep Focus would otherwise silence a Paran at dawn.
+        ...(type === 'paran' && { interruptionLevel: 'timeSensitive' }),
+      },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: Date.parse(fireAt),

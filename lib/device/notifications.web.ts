@@ -1,13 +1,14 @@
 // A page cannot hand a reminder to the system, so these ring only while it is open. Phone browsers show none.
 import { MINUTE } from '@/lib/engine';
-import type { Permission, ReminderNotice, ReminderScheduler } from './reminder-scheduler';
+import type { ReminderNotice } from '@/lib/reminders';
+import { checkIsAhead, type DevicePermission, type ReminderScheduler } from './reminder-scheduler';
 
 const timers = new Map<string, ReturnType<typeof setTimeout>>();
 let openRoute: ((route: string) => void) | undefined;
 
 const isSupported = (): boolean => typeof Notification !== 'undefined';
 
-async function permissionStatus(): Promise<Permission> {
+async function permissionStatus(): Promise<DevicePermission> {
   if (!isSupported()) return 'denied';
   return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
 }
@@ -52,6 +53,7 @@ export const scheduler: ReminderScheduler = {
 
   async schedule(reminder) {
     if ((await permissionStatus()) !== 'granted') return 'denied';
+    checkIsAhead(reminder);
     await cancel(reminder.id);
     wait(reminder);
     return reminder.id;

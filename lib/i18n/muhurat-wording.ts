@@ -5,7 +5,6 @@ import {
   type Eclipse,
   type Household,
   kindOfWindow,
-  type Overlap,
   type ReasonName,
   reasonNames,
   type Stretch,
@@ -14,7 +13,7 @@ import {
 import type { Words } from './catalogue';
 import { duration, longDate, spokenDateOf, time, timeRange } from './date-time';
 import { keyTimingLines, placeName, tithiEnd, tithiName } from './panchang-wording';
-import { cautionNote, eclipseName, overlapText, periodName } from './period-wording';
+import { cautionNote, eclipseName, periodName } from './period-wording';
 
 /** "Amrit Choghadiya", "Venus hora" or "Rahukaal". */
 export function fullWindowName(t: Words, name: ReasonName): string {
@@ -85,9 +84,6 @@ export function hoursNote(t: Words, from: string, to: string): string | null {
   const hours = { start: istInstantOf(0, from), end: istInstantOf(1, to) };
   return t.muhurat.find.overnight(time(t, hours.start), time(t, hours.end), duration(t, hours));
 }
-
-/** "Yamaganda until 12:25 PM" */
-export const overlapNote = (t: Words, overlap: Overlap): string => overlapText(t, overlap);
 
 /** The text that Share sends. */
 export const daySummary = (t: Words, day: Day, location: Location): string =>

@@ -1,72 +1,76 @@
-// Everything that could be reminded of, and when.
-import { type Calendar, observanceById } from '@/lib/calendar';
-import { attempt, dateOf, DAY, type Day, dayNumberOf, dayOf, istInstantOf, MINUTE, type Place } from '@/lib/engine';
-import { fastsOf, nearestMinute, type Occurrence, shownParan, type Vrat } from '@/lib/rules';
-import type { DailyType, LeadMinutes, ReminderPrefs, ReminderRef } from './preferences';
-import { type BellWindow, windowOfRef } from './window-refs';
+// Everything that could be reminded of.
+import type { Calendar } from '@/lib/calendar';
+import { anchorDateOf, DEFAULT_HOUSEHOLD, type Fast, type Occurrence, splitByFast, switchesOf } from '@/lib/rules';
+import { type Bell, bellOf } from './bells';
+import { idOfRef, meansOccurrence, occurrenceOf, partOfRef } from './observance-refs';
+import { type DailyType, type EveType, isDaily, isEve, type ReminderRef, type ReminderSettings } from './preferences';
 
-export type ReminderSubject =
-  | { type: DailyType; day: Day }
-  | { type: 'vrat' | 'festival'; occurrence: Occurrence }
-  | { type: 'paran'; occurrence: Occurrence; fast: Vrat }
-  | { type: 'muhurat'; window: BellWindow };
+export type EveCandidate = { type: EveType; refId: string; occurrence: Occurrence };
+export type ParanCandidate = { type: 'paran'; refId: string; occurrence: Occurrence; fast: Fast };
+export type BellCandidate = { type: 'muhurat'; refId: string; bell: Bell };
 
-/** `lastChance` is used if the user asks after `dueAt` has passed. */
-export type Candidate = ReminderSubject & { refId: string; dueAt: number; lastChance?: number };
+/** An Ekadashi with two fasts has candidates for each, whose `occurrence` holds that fast alone. */
+export type Candidate = { type: DailyType; refId: string } | EveCandidate | ParanCandidate | BellCandidate;
 
-export type ReminderSettings = { calendar: Calendar; prefs: ReminderPrefs; leadMinutes: LeadMinutes };
+/** ISKCON's fast is a Vaishnava one, so a choice carries over between the two. */
+export const SIDES = ['smarta', 'vaishnava'] as const;
+export const sideOf = ({ tradition }: Fast): (typeof SIDES)[number] =>
+  tradition === 'smarta' ? 'smarta' : 'vaishnava';
 
-const HOUSEHOLDER = '/householder';
+const WEEK = 'week';
+export const isWeekAhead = ({ refId }: ReminderRef): boolean => partOfRef(refId) === WEEK;
 
-export const occurrenceIdOf = (refId: string): string => refId.replace(HOUSEHOLDER, '');
-
-export function dailyCandidate(
-  type: DailyType,
-  deliveryDay: number,
-  place: Place,
-  time: string,
-): Candidate | undefined {
-  const dayNumber = type === 'tomorrow' ? deliveryDay + 1 : deliveryDay;
-  const day = attempt(() => dayOf(dayNumber, place)).value;
-  return day && { type, day, refId: dateOf(dayNumber), dueAt: istInstantOf(deliveryDay, time) };
+/** A fast that both sides keep, while no tradition is chosen, goes by the bare id. */
+function refIdOf({ id, fasts, whose }: Occurrence, { household }: Calendar): string {
+  return fasts && (whose ?? household?.tradition) ? `${id}/${sideOf(fasts[0])}` : id;
 }
 
-export function observanceCandidate(occurrence: Occurrence, prefs: ReminderPrefs): Candidate {
-  const type = occurrence.type === 'vrat' ? 'vrat' : 'festival';
-  const onTheDay = istInstantOf(dayNumberOf(occurrence.date), prefs[type].time);
-  return { type, refId: occurrence.id, occurrence, dueAt: onTheDay - DAY, lastChance: onTheDay };
+export const ownTypeOf = ({ type }: Occurrence): EveType => (type === 'vrat' ? 'vrat' : 'festival');
+
+/** Both switches can cover a fasted festival. It rings once, at the time of the one that asked for it. */
+function eveTypeOf(occurrence: Occurrence, { calendar, prefs, choices }: ReminderSettings): EveType {
+  const own = ownTypeOf(occurrence);
+  const byHand = choices
+    .filter(({ type, refId, on }) => on && isEve(type) && meansOccurrence(idOfRef(refId), occurrence, calendar))
+    .map(({ type }) => type as EveType);
+  const asking =
+    byHand.length > 0
+      ? byHand
+      : switchesOf(occurrence, calendar.household ?? DEFAULT_HOUSEHOLD).filter((type) => prefs[type].enabled);
+  return asking.length === 0 || asking.includes(own) ? own : asking[0];
 }
 
-export function paranCandidate(occurrence: Occurrence, fast: Vrat): Candidate {
-  const refId = fast === occurrence.ekadashi?.householder ? occurrence.id + HOUSEHOLDER : occurrence.id;
-  return { type: 'paran', refId, occurrence, fast, dueAt: shownParan(fast).start };
+export function eveCandidates(whole: Occurrence, settings: ReminderSettings): EveCandidate[] {
+  const type = eveTypeOf(whole, settings);
+  const eves = splitByFast(whole).map((occurrence) => ({
+    type,
+    refId: refIdOf(occurrence, settings.calendar),
+    occurrence,
+  }));
+  const isShraddh = whole.family?.day.kind === 'shraddh';
+  return isShraddh ? [...eves, { type, refId: `${whole.id}/${WEEK}`, occurrence: whole }] : eves;
 }
 
-export const paranCandidates = (occurrence: Occurrence): Candidate[] =>
-  occurrence.ekadashi ? fastsOf(occurrence.ekadashi).map((fast) => paranCandidate(occurrence, fast)) : [];
+export const paranCandidates = (whole: Occurrence, calendar: Calendar): ParanCandidate[] =>
+  splitByFast(whole).flatMap((occurrence) =>
+    (occurrence.fasts ?? []).map((fast) => ({ type: 'paran', refId: refIdOf(occurrence, calendar), occurrence, fast })),
+  );
 
-export const observanceCandidates = (occurrence: Occurrence, prefs: ReminderPrefs): Candidate[] => [
-  observanceCandidate(occurrence, prefs),
-  ...paranCandidates(occurrence),
-];
-
-export function bellCandidate(refId: string, { calendar, leadMinutes }: ReminderSettings): Candidate | undefined {
-  const window = windowOfRef(refId, calendar.place);
-  if (!window) return undefined;
-  const start = nearestMinute(window.start);
-  return { type: 'muhurat', refId, window, dueAt: start - leadMinutes * MINUTE, lastChance: start };
+/** Every reminder of a ref's subject, however far off it is. */
+export function candidatesOf({ type, refId }: ReminderRef, settings: ReminderSettings): Candidate[] {
+  const { calendar } = settings;
+  if (isDaily(type)) return [{ type, refId: anchorDateOf(refId) }];
+  if (type === 'muhurat') {
+    const bell = bellOf(refId, calendar);
+    return bell ? [{ type, refId, bell }] : [];
+  }
+  const occurrence = occurrenceOf(idOfRef(refId), calendar);
+  if (!occurrence) return [];
+  return type === 'paran' ? paranCandidates(occurrence, calendar) : eveCandidates(occurrence, settings);
 }
 
-/** What a bell or toggle stands for, however far off it is. */
-export function candidateOf({ type, refId }: ReminderRef, settings: ReminderSettings): Candidate | undefined {
-  if (type === 'muhurat') return bellCandidate(refId, settings);
-  const occurrence = observanceById(occurrenceIdOf(refId), settings.calendar);
-  const candidates = occurrence ? observanceCandidates(occurrence, settings.prefs) : [];
-  return candidates.find((candidate) => candidate.type === type && candidate.refId === refId);
-}
-
-/** Null once it is too late. One that has already rung gets no last chance. */
-export function ringTimeOf({ dueAt, lastChance }: Candidate, now: number, hasRung: boolean): number | null {
-  if (dueAt > now) return dueAt;
-  return !hasRung && lastChance !== undefined && lastChance > now ? lastChance : null;
+/** The one that a ref stands for now. Where two fasts have become one, either's ref gives it. */
+export function candidateOf(ref: ReminderRef, settings: ReminderSettings): Candidate | undefined {
+  const candidates = candidatesOf(ref, settings);
+  return candidates.find(({ refId }) => partOfRef(refId) === partOfRef(ref.refId)) ?? candidates[0];
 }

@@ -1,24 +1,12 @@
-export {
-  type Candidate,
-  candidateOf,
-  observanceCandidate,
-  paranCandidate,
-  type ReminderSettings,
-  ringTimeOf,
-} from './candidates';
-export { choicesAfterMove } from './follow-city';
-export { type PlannedReminder, planReminders } from './plan';
-export {
-  hasDeliveryTime,
-  isDaily,
-  isWanted,
-  LEAD_MINUTES,
-  type LeadMinutes,
-  REMINDER_TYPES,
-  type ReminderChoice,
-  reminderKey,
-  type ReminderPrefs,
-  type ReminderRef,
-  type ReminderType,
-} from './preferences';
-export { bellRefOf, type BellTarget, type BellWindow, clearWindowRef, windowOfRef, windowRef } from './window-refs';
+export { bellRefOf, type BellTarget, momentOf } from './bell-refs';
+export { type Bell, isGhatBell } from './bells';
+export { type Candidate, candidateOf, isWeekAhead } from './candidates';
+export { isWanted, unkeptBells, withChoice } from './choices';
+export { contentOf, type ReminderContent } from './content';
+export { choiceFromFirstRelease, marksFromFirstRelease, withFastsNamed } from './first-release';
+export { hasRung, isMarkOf, markOf, type Rung } from './marks';
+export { type CallToOpen, handSetCandidates, type PlannedReminder, planReminders, stillToRing } from './plan';
+export * from './preferences';
+export * from './records';
+export { nextRingTime, ringTimesOf } from './ring-times';
+export { type ToggleKind, togglesOf } from './toggles';

@@ -1,22 +1,27 @@
 import * as v from 'valibot';
-import type { ReminderNotice } from '@/lib/device/reminder-scheduler';
-import { REMINDER_TYPES, type ReminderChoice } from '@/lib/reminders';
-import { type Format, instantSchema } from './format';
+import {
+  choiceFromFirstRelease,
+  type History,
+  marksFromFirstRelease,
+  marksLeftBy,
+  REF_ID_SHAPE,
+  type Reminder,
+  REMINDER_TYPES,
+  type ReminderChoice,
+  timeOf,
+} from '@/lib/reminders';
+import { type Format, instantSchema, type Migration } from './format';
 
-export type Reminder = ReminderNotice & {
-  refId: string;
-  scheduledNotificationId: string;
-  status: 'scheduled' | 'fired' | 'cancelled';
-};
+/** `choices` are what the user asked for. They come first, as a document that is cut short loses its end. */
+export type SavedReminders = { choices: ReminderChoice[]; hasAskedPermission: boolean } & History;
 
-/** `choices` are what the user asked for; `records` are what the device was last told. */
-export type SavedReminders = { choices: ReminderChoice[]; records: Reminder[] };
-
-const refShape = { type: v.picklist(REMINDER_TYPES), refId: v.pipe(v.string(), v.regex(/^\d{4}-\d\d-\d\d/)) };
+const refShape = { type: v.picklist(REMINDER_TYPES), refId: v.pipe(v.string(), v.regex(REF_ID_SHAPE)) };
 
 const choiceSchema = v.object({ ...refShape, on: v.boolean() });
 
-const reminderSchema = v.object({
+const rungSchema = v.object({ mark: v.string(), fireAt: instantSchema });
+
+const firstRecordShape = {
   ...refShape,
   id: v.string(),
   fireAt: instantSchema,
@@ -25,13 +30,42 @@ const reminderSchema = v.object({
   title: v.string(),
   body: v.string(),
   route: v.pipe(v.string(), v.startsWith('/')),
+};
+
+const recordSchema = v.object({
+  ...firstRecordShape,
+  marks: v.array(v.string()),
+  isConfirmed: v.boolean(),
+  isHeld: v.boolean(),
 });
+
+const fromFirstRelease: Migration = (data, { fields, records }): SavedReminders => {
+  const stored = fields(data);
+  const all = records(v.object(firstRecordShape), stored.records).map((record): Reminder => ({
+    ...record,
+    marks: marksFromFirstRelease(record, timeOf(record)),
+    isConfirmed: false,
+    isHeld: false,
+  }));
+  return {
+    choices: records(choiceSchema, stored.choices).map(choiceFromFirstRelease),
+    hasAskedPermission: false,
+    rung: marksLeftBy(all.filter(({ status }) => status === 'fired')),
+    records: all,
+  };
+};
 
 export const REMINDERS: Format<SavedReminders> = {
   name: 'reminders',
-  empty: () => ({ choices: [], records: [] }),
-  read(data, { fields, records }) {
+  migrations: [fromFirstRelease],
+  empty: () => ({ choices: [], hasAskedPermission: false, rung: [], records: [] }),
+  read(data, { field, fields, records }) {
     const stored = fields(data);
-    return { choices: records(choiceSchema, stored.choices), records: records(reminderSchema, stored.records) };
+    return {
+      choices: records(choiceSchema, stored.choices),
+      hasAskedPermission: field(v.boolean(), stored.hasAskedPermission, false),
+      rung: records(rungSchema, stored.rung),
+      records: records(recordSchema, stored.records),
+    };
   },
 };

@@ -1,59 +1,59 @@
 // What bells, toggles and switches do.
-import { scheduler } from '@/lib/device/notifications';
 import { istDateAt } from '@/lib/engine';
 import { dateAndTime } from '@/lib/i18n';
 import {
+  bellRefOf,
+  type BellTarget,
   candidateOf,
+  isMarkOf,
+  isScheduled,
+  markOf,
+  nextRingTime,
+  type Reminder,
   type ReminderChoice,
   reminderKey,
   type ReminderPrefs,
   type ReminderRef,
   type ReminderType,
-  ringTimeOf,
+  timeOf,
+  withChoice,
 } from '@/lib/reminders';
+import { notificationIdOf } from './reminder-notices';
+import { ensurePermission } from './reminder-permission';
 import { syncReminders } from './reminder-sync';
-import { currentReminderSettings, hasRung, usePermission, useReminders } from './reminders';
-import { useSettings } from './settings';
+import { currentReminderSettings, useReminders } from './reminders';
+import { currentLocation, useSettings } from './settings';
 import { showToast } from './toast';
 import { currentWords } from './words';
 
 /** Past choices are dropped by count and not by date, so that a wrong clock cannot erase future ones. */
 const MOST_PAST_CHOICES = 200;
 
-let asking: Promise<boolean> | undefined;
-
-async function askPermission(): Promise<boolean> {
-  const t = currentWords();
-  try {
-    await scheduler.prepare(t.reminders.title);
-    const status = await scheduler.permissionStatus();
-    const permission = status === 'undetermined' ? await scheduler.requestPermission() : status;
-    usePermission.setState({ permission });
-    if (permission !== 'granted') showToast(t.reminders.denied);
-    return permission === 'granted';
-  } catch {
-    showToast(t.reminders.outcomes.failed);
-    return false;
-  }
-}
-
-/** A double tap shares one prompt. */
-const ensurePermission = (): Promise<boolean> => (asking ??= askPermission().finally(() => (asking = undefined)));
-
-function choose({ type, refId }: ReminderRef, on: boolean): void {
+function withoutOldest(choices: ReminderChoice[]): ReminderChoice[] {
   const today = istDateAt(Date.now());
-  const others = useReminders.getState().choices.filter((choice) => choice.type !== type || choice.refId !== refId);
-  const past = others.filter((choice) => choice.refId < today).slice(-MOST_PAST_CHOICES);
-  // "Off" needs saying only where the type's switch would otherwise cover it.
-  const isCovered = type !== 'muhurat' && useSettings.getState().reminderPrefs[type].enabled;
-  const own: ReminderChoice[] = on || isCovered ? [{ type, refId, on }] : [];
-  useReminders.setState({ choices: [...past, ...others.filter((choice) => choice.refId >= today), ...own] });
+  const oldest = choices.filter(({ refId }) => refId < today).slice(0, -MOST_PAST_CHOICES);
+  return choices.filter((choice) => !oldest.includes(choice));
 }
 
-/** Null once it is too late to ask. */
-function nextRingTime(ref: ReminderRef, now: number): number | null {
-  const candidate = candidateOf(ref, currentReminderSettings());
-  return candidate ? ringTimeOf(candidate, now, hasRung(useReminders.getState().records, ref, now)) : null;
+/** Returns a function that takes back this change and no other. */
+function setChoices(next: ReminderChoice[]): () => void {
+  const before = useReminders.getState().choices;
+  const added = next.filter((choice) => !before.includes(choice));
+  const removed = before.filter((choice) => !next.includes(choice));
+  useReminders.setState({ choices: withoutOldest(next) });
+  return () =>
+    useReminders.setState(({ choices }) => ({
+      choices: [...choices.filter((choice) => !added.includes(choice)), ...removed],
+    }));
+}
+
+/** An alarm that was held after damage goes like any other once the user speaks of it. */
+function release(isMeant: (record: Reminder) => boolean): void {
+  const { records } = useReminders.getState();
+  if (!records.some((record) => record.isHeld && isMeant(record))) return;
+  useReminders.setState({
+    records: records.map((record) => (isMeant(record) ? { ...record, isHeld: false } : record)),
+  });
 }
 
 /** Resolves to what the user should be told, unless they have been told already. */
@@ -62,32 +62,54 @@ async function turnOn(ref: ReminderRef): Promise<string | undefined> {
   const { outcomes } = t.reminders;
   if (ref.type === 'muhurat' && !useSettings.getState().reminderPrefs.muhurat.enabled) return outcomes.silenced;
   if (!(await ensurePermission())) return undefined;
-  const ringsAt = nextRingTime(ref, Date.now());
-  if (ringsAt === null) return outcomes.tooLate;
+  // The marks must be up to date, or one that has just rung would be counted after they are cleared.
+  if (useReminders.getState().records.some((record) => isScheduled(record) && timeOf(record) <= Date.now()))
+    await syncReminders();
+  const settings = currentReminderSettings();
+  const candidate = candidateOf(ref, settings);
+  const ringsAt = candidate && nextRingTime(candidate, settings, Date.now());
+  if (!candidate || ringsAt === undefined) return outcomes.tooLate;
 
-  choose(ref, true);
+  // Asking again for one that has rung is a new request.
+  useReminders.setState(({ rung }) => ({
+    rung: rung.filter(({ mark }) => !isMarkOf(mark, candidate, settings.calendar)),
+  }));
+  const undo = setChoices(withChoice(candidate, true, settings));
   const result = await syncReminders();
-  const key = reminderKey(ref);
-  if (result === 'not-run' || result.failedKeys.has(key)) {
-    choose(ref, false);
+  if (result === 'not-run' || result.refusedIds.has(notificationIdOf(candidate))) {
+    undo();
     return outcomes.failed;
   }
-  const isScheduled = useReminders
+  const mark = markOf(candidate);
+  const isOnDevice = useReminders
     .getState()
-    .records.some((each) => reminderKey(each) === key && each.status === 'scheduled');
-  return outcomes[isScheduled ? 'set' : 'kept'](dateAndTime(t, ringsAt, istDateAt(Date.now())));
+    .records.some((record) => isScheduled(record) && record.marks.includes(mark));
+  return outcomes[isOnDevice ? 'set' : 'kept'](dateAndTime(t, ringsAt, istDateAt(Date.now())));
 }
 
-async function turnOff(ref: ReminderRef): Promise<string> {
-  choose(ref, false);
+async function turnOff(ref: ReminderRef): Promise<void> {
+  const { reminders } = currentWords();
+  const settings = currentReminderSettings();
+  const candidate = candidateOf(ref, settings);
+  const isIt = (other: ReminderRef): boolean => reminderKey(other) === reminderKey(ref);
+  const next = candidate ? withChoice(candidate, false, settings) : settings.choices.filter((choice) => !isIt(choice));
+  const wasHeld = useReminders.getState().records.some((record) => record.isHeld && isIt(record));
+  release(isIt);
+  const undo = setChoices(next);
   await syncReminders();
-  return currentWords().reminders.outcomes.removed;
+  // No choice stood behind a held alarm, so taking back its removal means asking for it.
+  const onPress = wasHeld ? () => setReminder(ref, true) : undo;
+  showToast(reminders.outcomes.removed, { label: reminders.undo, onPress });
 }
 
 export async function setReminder(ref: ReminderRef, on: boolean): Promise<void> {
-  const outcome = await (on ? turnOn(ref) : turnOff(ref));
+  if (!on) return turnOff(ref);
+  const outcome = await turnOn(ref);
   if (outcome) showToast(outcome);
 }
+
+export const setBell = (target: BellTarget, on: boolean): Promise<void> =>
+  setReminder({ type: 'muhurat', refId: bellRefOf(target, currentLocation()) }, on);
 
 export function setReminderPref(type: ReminderType, change: Partial<ReminderPrefs[ReminderType]>): void {
   useSettings.setState(({ reminderPrefs }) => ({
@@ -95,14 +117,14 @@ export function setReminderPref(type: ReminderType, change: Partial<ReminderPref
   }));
 }
 
+/** A switch leaves alone what was set by hand, either way. */
 export async function setReminderType(type: ReminderType, enabled: boolean): Promise<void> {
   if (enabled && !(await ensurePermission())) return;
-  // A switch speaks for every occurrence, except that silenced bells are kept for later.
-  if (type !== 'muhurat') {
-    useReminders.setState(({ choices }) => ({
-      choices: choices.filter((choice) => choice.type !== type || (enabled && choice.on)),
-    }));
-  }
+  if (!enabled) release((record) => record.type === type);
   setReminderPref(type, { enabled });
   await syncReminders();
+}
+
+export async function allowReminders(): Promise<void> {
+  if (await ensurePermission()) await syncReminders();
 }

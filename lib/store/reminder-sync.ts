@@ -1,112 +1,166 @@
-// Makes the device match the plan.
+// Makes the device match the plan. The app may be killed at any step, so the order matters: it cancels, saves what it
+// is about to schedule, schedules, and then saves that this is done. It never cancels an alarm that it has no record of.
 import { scheduler } from '@/lib/device/notifications';
-import type { ReminderNotice } from '@/lib/device/reminder-scheduler';
 import { newUuid } from '@/lib/device/uuid';
-import { DAY } from '@/lib/engine';
-import { reminderText } from '@/lib/i18n';
-import { type PlannedReminder, planReminders, reminderKey } from '@/lib/reminders';
-import type { Reminder } from '@/lib/saved/reminders';
-import { useStorageStatus } from './persistence';
-import { currentReminderSettings, usePermission, useReminders } from './reminders';
-import { reminderRoute } from './routes';
-import { currentLocation, useSettings } from './settings';
-import { currentWords } from './words';
-
-/** Long enough to know, on the day itself, that the day before's reminder rang. */
-const KEEP_PAST_RECORDS_FOR = 3 * DAY;
+import {
+  isRinging,
+  isScheduled,
+  marksLeftBy,
+  mayStillArrive,
+  planReminders,
+  type Reminder,
+  settle,
+  timeOf,
+} from '@/lib/reminders';
+import { REMINDERS } from '@/lib/saved/reminders';
+import { troubleOf, whenSaved } from './persistence';
+import { callNoticeOf, noticeOf, type WantedNotice } from './reminder-notices';
+import { readPermission } from './reminder-permission';
+import { restoreChoicesOf, restoreMarks } from './reminder-rescue';
+import { tellOfEarlyRings, tellOfLost } from './reminder-warnings';
+import { currentReminderSettings, useReminders } from './reminders';
+import { useSettings } from './settings';
 
 /** Those that this run of the app has scheduled. A force-stop clears Android's alarms but not its list of them. */
 const armed = new Set<string>();
 export const forgetArmedReminders = (): void => armed.clear();
 
-type Wanted = ReminderNotice & { refId: string };
+let isFirstSync = true;
+let latest: Promise<unknown> = Promise.resolve();
 
-function noticeOf(planned: PlannedReminder, id: string): Wanted {
-  const t = currentWords();
-  const { title, facts } = reminderText(t, planned, currentLocation());
-  const body = facts.join(' · ') + (planned.asksToOpen ? `\n${t.reminders.keepOpening}` : '');
-  const { type, refId } = planned;
-  return {
-    id,
-    type,
-    refId,
-    fireAt: new Date(planned.fireAt).toISOString(),
-    title,
-    body,
-    route: reminderRoute(planned),
-  };
+export function resetReminderSync(): void {
+  forgetArmedReminders();
+  isFirstSync = true;
+  latest = Promise.resolve();
 }
 
-const isUpToDate = (record: Reminder | undefined, wanted: Wanted): record is Reminder =>
-  record?.status === 'scheduled' &&
-  (['fireAt', 'title', 'body', 'route'] as const).every((key) => record[key] === wanted[key]);
+const idOf = (record: Reminder): string => record.scheduledNotificationId;
 
-function recordsAt(now: number): Map<string, Reminder> {
-  const records = useReminders
-    .getState()
-    .records.filter(({ fireAt }) => Date.parse(fireAt) > now - KEEP_PAST_RECORDS_FOR)
-    .map((record): Reminder =>
-      record.status === 'scheduled' && Date.parse(record.fireAt) <= now ? { ...record, status: 'fired' } : record,
-    );
-  return new Map(records.map((record) => [reminderKey(record), record]));
+const scheduledRecords = (): Reminder[] => useReminders.getState().records.filter(isScheduled);
+
+/** Each replaces the record of its notification. Nothing is saved if nothing differs. */
+function putRecords(changed: Reminder[]): void {
+  const { records } = useReminders.getState();
+  const next = [...new Map([...records, ...changed].map((record) => [idOf(record), record])).values()];
+  if (changed.length > 0 && JSON.stringify(next) !== JSON.stringify(records)) useReminders.setState({ records: next });
 }
 
-/** One that fails stays pending, so the next sync meets it again. */
-async function cancelAllBut(keptIds: Set<string>, pendingIds: string[]): Promise<void> {
-  const strays = pendingIds.filter((id) => !keptIds.has(id));
-  const isEverything = strays.length > 0 && strays.length === pendingIds.length;
-  await Promise.allSettled(isEverything ? [scheduler.cancelAll()] : strays.map((id) => scheduler.cancel(id)));
+function catchUp(pendingIds: Set<string>, now: number): void {
+  const saved = useReminders.getState();
+  const history = settle(saved, pendingIds, now);
+  if (history !== saved) useReminders.setState(history);
+
+  const wasDamaged = isFirstSync && troubleOf(REMINDERS) !== null;
+  const known = new Set(wasDamaged ? [] : history.records.map(idOf));
+  restoreChoicesOf([...pendingIds].filter((id) => !known.has(id)));
+  if (wasDamaged) restoreMarks(pendingIds, now);
+  isFirstSync = false;
 }
 
-export type SyncResult = { failedKeys: Set<string> } | 'not-run';
+function noticesFor(now: number, capacity: number): WantedNotice[] {
+  const settings = currentReminderSettings();
+  const ringing = scheduledRecords().filter((record) => isRinging(record, now));
+  const rung = [...useReminders.getState().rung, ...marksLeftBy(ringing)];
+  const { reminders, call } = planReminders({ ...settings, now, rung, capacity });
+  const notices = reminders.flatMap((planned) => noticeOf(planned, settings.calendar.place) ?? []);
+  return call ? [...notices, callNoticeOf(call)] : notices;
+}
+
+/** The notices that the device should hold, and the records of the alarms that must go. */
+function compare(pendingIds: Set<string>, now: number): { wanted: WantedNotice[]; stale: Reminder[] } {
+  const all = noticesFor(now, scheduler.capacity);
+  const ids = new Set(all.map(({ id }) => id));
+  const marks = new Set(all.flatMap((notice) => notice.marks));
+  const isLeftAlone = (record: Reminder): boolean =>
+    !ids.has(idOf(record)) &&
+    !record.marks.some((mark) => marks.has(mark)) &&
+    pendingIds.has(idOf(record)) &&
+    (timeOf(record) > now ? record.isHeld : mayStillArrive(record, now));
+  const ours = scheduledRecords().filter((record) => !isLeftAlone(record));
+
+  const ourIds = new Set([...ids, ...ours.map(idOf)]);
+  const room = scheduler.capacity - [...pendingIds].filter((id) => !ourIds.has(id)).length;
+  const wanted = all.length > room ? noticesFor(now, Math.max(0, room)) : all;
+  const wantedIds = new Set(wanted.map(({ id }) => id));
+  return { wanted, stale: ours.filter((record) => !wantedIds.has(idOf(record))) };
+}
+
+/** One that cannot be cancelled keeps its record, so the next sync meets it again. */
+async function cancel(stale: Reminder[]): Promise<void> {
+  const results = await Promise.allSettled(stale.map((record) => scheduler.cancel(idOf(record))));
+  const cancelled = stale.filter((_, i) => results[i].status === 'fulfilled');
+  putRecords(cancelled.map((record) => ({ ...record, status: 'cancelled', isHeld: false })));
+}
+
+const isSameNotice = (record: Reminder | undefined, notice: WantedNotice): record is Reminder =>
+  record !== undefined && (['fireAt', 'title', 'body', 'route'] as const).every((key) => record[key] === notice[key]);
+
+/** Resolves to the ids that the device refused. */
+async function schedule(wanted: WantedNotice[], pendingIds: Set<string>): Promise<Set<string>> {
+  const before = new Map(scheduledRecords().map((record) => [idOf(record), record]));
+  const steps = wanted.map((notice) => {
+    const old = before.get(notice.id);
+    const record: Reminder = {
+      ...notice,
+      id: old?.id ?? newUuid(),
+      scheduledNotificationId: notice.id,
+      status: 'scheduled',
+      isConfirmed: true,
+      isHeld: false,
+    };
+    return {
+      notice,
+      record,
+      old,
+      isInPlace: isSameNotice(old, notice) && old.isConfirmed && pendingIds.has(notice.id),
+    };
+  });
+
+  // Until the device has answered it may hold either time, so the saved one is the earlier.
+  putRecords(
+    steps.map(({ record, old, isInPlace }) => {
+      const fireAt = old && pendingIds.has(idOf(old)) && old.fireAt < record.fireAt ? old.fireAt : record.fireAt;
+      return isInPlace ? record : { ...record, fireAt, isConfirmed: false };
+    }),
+  );
+  await whenSaved(REMINDERS);
+
+  const refused = new Set<string>();
+  const done: Reminder[] = [];
+  for (const { notice, record, isInPlace } of steps) {
+    if (isInPlace && armed.has(notice.id)) continue;
+    if ((await scheduler.schedule(notice).catch(() => 'denied')) !== 'denied') {
+      armed.add(notice.id);
+      done.push(record);
+    } else if (!isInPlace) {
+      refused.add(notice.id);
+    }
+  }
+  putRecords(done);
+  // The device may still hold the earlier version of one that it refused, whose time or text is now wrong.
+  await cancel(scheduledRecords().filter((record) => refused.has(idOf(record))));
+  return refused;
+}
+
+export type SyncResult = { refusedIds: Set<string> } | 'not-run';
 
 async function syncOnce(): Promise<SyncResult> {
-  await scheduler.prepare(currentWords().reminders.title);
-  const permission = await scheduler.permissionStatus();
-  usePermission.setState({ permission });
-  // A plan made from data that we could not read would cancel what the user really asked for.
-  if (useStorageStatus.getState().isReadOnly || !useSettings.getState().hasChosenPlace) return 'not-run';
-
-  const pendingIds = await scheduler.pendingIds();
+  const permission = await readPermission();
+  if (!useSettings.getState().hasChosenPlace) return 'not-run';
+  const pendingIds = new Set(await scheduler.pendingIds());
   const now = Date.now();
-  const records = recordsAt(now);
-  const fired = [...records.values()].filter(({ status }) => status === 'fired');
-  const { choices } = useReminders.getState();
-  const input = { ...currentReminderSettings(), now, choices, rung: new Set(fired.map(reminderKey)) };
-  const plan = permission === 'granted' ? planReminders({ ...input, capacity: scheduler.capacity }) : [];
-  const wanted = plan.map((planned) => noticeOf(planned, records.get(reminderKey(planned))?.id ?? newUuid()));
+  catchUp(pendingIds, now);
+  const { wanted, stale } = compare(pendingIds, now);
+  tellOfEarlyRings(now);
+  tellOfLost(stale, now);
+  await cancel(stale);
+  if (permission === 'granted') return { refusedIds: await schedule(wanted, pendingIds) };
 
-  const upToDate = wanted.flatMap((notice) => {
-    const record = records.get(reminderKey(notice));
-    return isUpToDate(record, notice) && pendingIds.includes(record.scheduledNotificationId) ? [record] : [];
-  });
-  // One that is due may only be running late, so it is left to arrive.
-  await cancelAllBut(new Set([...upToDate, ...fired].map((record) => record.scheduledNotificationId)), pendingIds);
-  for (const [key, record] of records) {
-    if (record.status === 'scheduled' && !upToDate.includes(record))
-      records.set(key, { ...record, status: 'cancelled' });
-  }
-
-  const failedKeys = new Set<string>();
-  for (const notice of wanted) {
-    const key = reminderKey(notice);
-    if (records.get(key)?.status === 'scheduled' && armed.has(notice.id)) continue;
-    const scheduledNotificationId = await scheduler.schedule(notice).catch(() => 'denied');
-    if (scheduledNotificationId === 'denied') {
-      failedKeys.add(key);
-      continue;
-    }
-    armed.add(notice.id);
-    records.set(key, { ...notice, scheduledNotificationId, status: 'scheduled' });
-  }
-
-  const next = [...records.values()];
-  if (JSON.stringify(next) !== JSON.stringify(useReminders.getState().records))
-    useReminders.setState({ records: next });
-  return { failedKeys };
+  // Alarms that are still right stay, so that they ring if notifications are turned on again from outside the app.
+  const times = new Map(wanted.map(({ id, fireAt }) => [id, fireAt]));
+  await cancel(scheduledRecords().filter((record) => (times.get(idOf(record)) ?? record.fireAt) !== record.fireAt));
+  return 'not-run';
 }
-
-let latest: Promise<unknown> = Promise.resolve();
 
 /** Syncs run one at a time, so that two at once do no more than one. */
 export function syncReminders(): Promise<SyncResult> {

@@ -1,5 +1,4 @@
 import type { Href } from 'expo-router';
-import type { Candidate } from '@/lib/reminders';
 import type { Occurrence } from '@/lib/rules';
 
 export type Route = Extract<Href, string>;
@@ -10,8 +9,3 @@ export const muhuratRoute = (date: string): Route => `/muhurat?date=${date}`;
 export const dayMuhuratRoute = (date: string): Route => `/day-muhurat?date=${date}`;
 export const chhathRoute = (year: number): Route => `/chhath?year=${year}`;
 export const observanceRoute = ({ id }: Occurrence): Route => `/festival/${encodeURIComponent(id)}`;
-
-export function reminderRoute(candidate: Candidate): Route {
-  if ('day' in candidate) return panchangRoute(candidate.day.date);
-  return 'window' in candidate ? muhuratRoute(candidate.window.date) : observanceRoute(candidate.occurrence);
-}

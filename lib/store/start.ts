@@ -3,12 +3,16 @@ import { useEffect, useState } from 'react';
 import { onForeground } from '@/lib/device/foreground';
 import { describePage } from '@/lib/device/web-page';
 import { istDayNumberAt, MINUTE } from '@/lib/engine';
+import { withFastsNamed } from '@/lib/reminders';
+import type { SavedReminders } from '@/lib/saved/reminders';
 import { redrawWidgets } from '@/lib/widget/home-screen';
-import { useFeed } from './calendar';
+import { currentCalendar, useFeed } from './calendar';
 import { startClock, stopClock, useClock } from './clock';
 import { loadDocuments } from './documents';
 import { useFamily } from './family';
-import { forgetArmedReminders, syncReminders } from './reminder-sync';
+import { holdAlarmsAfterDamage } from './reminder-rescue';
+import { forgetArmedReminders, resetReminderSync, syncReminders } from './reminder-sync';
+import { lightBells, useReminders } from './reminders';
 import { useSettings } from './settings';
 import { hideToast } from './toast';
 import { currentWords } from './words';
@@ -27,6 +31,22 @@ function syncSoon(): void {
   }, SYNC_DELAY);
 }
 
+function onChange(): void {
+  lightBells();
+  syncSoon();
+}
+
+function onRemindersChange(reminders: SavedReminders, before: SavedReminders): void {
+  if (reminders.choices !== before.choices) lightBells();
+  if (reminders.choices !== before.choices || reminders.rung.length < before.rung.length) syncSoon();
+}
+
+function finishMigration(): void {
+  const { choices } = useReminders.getState();
+  const named = withFastsNamed(choices, currentCalendar());
+  if (named !== choices) useReminders.setState({ choices: named });
+}
+
 function onTick({ now }: { now: number }, before: { now: number }): void {
   const hasJumped = Math.abs(now - before.now) > MINUTE;
   // iOS counts down to a reminder instead of watching the clock, so a changed clock needs them set afresh.
@@ -36,16 +56,19 @@ function onTick({ now }: { now: number }, before: { now: number }): void {
 
 /** Resolves once the screens have what they need, to a function that stops everything. */
 export async function startApp(): Promise<() => void> {
-  forgetArmedReminders();
+  resetReminderSync();
   const stopSaving = await loadDocuments();
+  holdAlarmsAfterDamage();
+  finishMigration();
   startClock();
-  syncSoon();
+  onChange();
 
   const stops = [
     stopSaving,
-    useSettings.subscribe(syncSoon),
-    useFeed.subscribe((feed, before) => feed.remote !== before.remote && syncSoon()),
-    useFamily.subscribe(syncSoon),
+    useSettings.subscribe(onChange),
+    useFeed.subscribe((feed, before) => feed.remote !== before.remote && onChange()),
+    useFamily.subscribe(onChange),
+    useReminders.subscribe(onRemindersChange),
     useClock.subscribe(onTick),
     onForeground(() => {
       startClock();

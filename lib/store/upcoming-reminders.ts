@@ -1,50 +1,81 @@
-import { useMemo } from 'react';
-import { reminderText } from '@/lib/i18n';
-import { candidateOf, isDaily, isWanted, reminderKey } from '@/lib/reminders';
-import { useCalendar } from './calendar';
-import { useClock } from './clock';
-import { useIsAllowed, useReminders } from './reminders';
-import { reminderRoute, type Route } from './routes';
-import { useSettings } from './settings';
+import { istDateAt } from '@/lib/engine';
+import { dateAndTime, reminderName, shortDate, type Words } from '@/lib/i18n';
+import {
+  handSetCandidates,
+  isDaily,
+  isScheduled,
+  rangAhead,
+  type Reminder,
+  reminderKey,
+  type ReminderRef,
+  type ReminderSettings,
+  stillToRing,
+  timeOf,
+  unkeptBells,
+} from '@/lib/reminders';
+import { anchorDateOf } from '@/lib/rules';
+import { useClock, useNow } from './clock';
+import { CALL_ID, reminderRoute } from './reminder-notices';
+import { useReminders, useReminderSettings } from './reminders';
+import { muhuratRoute, type Route } from './routes';
 import { useWords } from './words';
 
-export type UpcomingReminder = { key: string; title: string; ringsAt: number; route: Route; isScheduled: boolean };
+export type UpcomingReminder = {
+  key: string;
+  reminder: ReminderRef;
+  title: string;
+  when: string;
+  note?: string;
+  route: Route;
+};
 
-/** Those on the device, and those set by hand that are still too far off to be. Soonest first. */
+type Timed = Omit<UpcomingReminder, 'key' | 'when'> & { ringsAt: number };
+
+const onDevice = (t: Words, record: Reminder): Timed => ({
+  reminder: record,
+  // A daily notice's own title says "Today", which is true only when it rings.
+  title: isDaily(record.type) ? t.reminders.types[record.type][0] : record.title,
+  route: record.route as Route,
+  ringsAt: timeOf(record),
+});
+
+function unkept(t: Words, settings: ReminderSettings, today: string): UpcomingReminder[] {
+  return unkeptBells(settings, today).map((reminder) => {
+    const date = anchorDateOf(reminder.refId);
+    const title = t.reminders.bellOn(shortDate(t, date, today));
+    return { key: reminderKey(reminder), reminder, title, when: t.reminders.cannotBeKept, route: muhuratRoute(date) };
+  });
+}
+
+/** Bells that cannot ring here; then, soonest first, what is on the device or is set by hand and too far off to be. */
 export function useUpcomingReminders(): UpcomingReminder[] {
   const t = useWords();
-  const calendar = useCalendar();
-  const { choices, records } = useReminders();
-  const prefs = useSettings((settings) => settings.reminderPrefs);
-  const leadMinutes = useSettings((settings) => settings.bellLeadMinutes);
-  const isAllowed = useIsAllowed();
+  const now = useNow();
+  const today = istDateAt(now);
+  const settings = useReminderSettings();
+  const records = useReminders((reminders) => reminders.records);
+  const rung = useReminders((reminders) => reminders.rung);
 
-  const all = useMemo(() => {
-    const scheduled = records
-      .filter(({ status }) => status === 'scheduled')
-      .map((record) => ({
-        ...record,
-        key: reminderKey(record),
-        // A daily one's own title says "Today", which is true only when it rings.
-        title: isDaily(record.type) ? t.reminders.types[record.type][0] : record.title,
-        route: record.route as Route,
-        ringsAt: Date.parse(record.fireAt),
-        isScheduled: true,
-      }));
-    const scheduledKeys = new Set(scheduled.map(({ key }) => key));
-    const kept = choices
-      .filter((choice) => isAllowed && isWanted(choice, prefs, choices) && !scheduledKeys.has(reminderKey(choice)))
-      .flatMap((choice) => candidateOf(choice, { calendar, prefs, leadMinutes }) ?? [])
-      .map((candidate) => ({
-        key: reminderKey(candidate),
-        title: reminderText(t, candidate, calendar.place).title,
-        ringsAt: candidate.dueAt,
-        route: reminderRoute(candidate),
-        isScheduled: false,
-      }));
-    return [...scheduled, ...kept].sort((a, b) => a.ringsAt - b.ringsAt);
-  }, [t, calendar, choices, records, prefs, leadMinutes, isAllowed]);
+  const scheduled = records.filter((record) => isScheduled(record) && record.scheduledNotificationId !== CALL_ID);
+  const marks = new Set(scheduled.flatMap((record) => record.marks));
+  const waiting = stillToRing(handSetCandidates(settings, now), { ...settings, now, rung })
+    .filter((planned) => !planned.marks.some((mark) => marks.has(mark)))
+    .map((planned) => ({
+      reminder: planned,
+      title: reminderName(t, planned),
+      note: t.reminders.notYetScheduled,
+      route: reminderRoute(planned),
+      ringsAt: planned.fireAt,
+    }));
+  const timed = [...scheduled.map((record) => onDevice(t, record)), ...waiting]
+    .filter(({ ringsAt }) => ringsAt > now)
+    .sort((a, b) => a.ringsAt - b.ringsAt)
+    .map((each) => ({ ...each, key: reminderKey(each.reminder), when: dateAndTime(t, each.ringsAt, today) }));
+  return [...unkept(t, settings, today), ...timed];
+}
 
-  // Selecting a count renders again only when one has rung, not every minute.
-  return all.slice(useClock(({ now }) => all.filter(({ ringsAt }) => ringsAt <= now).length));
+/** How many have rung under a wrong clock, and have their right time still ahead. */
+export function useRangAheadCount(): number {
+  const rung = useReminders((reminders) => reminders.rung);
+  return useClock(({ now }) => rung.filter((entry) => rangAhead(entry, now)).length);
 }
