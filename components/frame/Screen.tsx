@@ -13,11 +13,15 @@ import { ScrollingPage } from './ScrollingPage';
 /** Room for the floating tab bar, above the safe area. */
 export const TAB_CLEARANCE = 84;
 
-function StorageNotice(): ReactElement | null {
+function StorageNotice({ className }: { className?: string }): ReactElement | null {
   const t = useWords();
   const message = useStorageNotice();
   const action = { label: t.app.close, onPress: dismissStorageTrouble };
-  return message ? <Notice isProblem message={message} action={action} /> : null;
+  return message ? (
+    <View className={className}>
+      <Notice isProblem message={message} action={action} />
+    </View>
+  ) : null;
 }
 
 export type ScreenProps = {
@@ -62,6 +66,7 @@ export function Screen({ title, onBack, trailing, hasColumns, scrollsItself, chi
       </View>
       {scrollsItself ? (
         <View role="main" className={classNames(width, 'flex-1')} style={{ paddingBottom: bottom }}>
+          <StorageNotice className="px-4 pt-3" />
           {children}
         </View>
       ) : (

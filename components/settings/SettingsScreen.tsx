@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { PlaceSheet } from '@/components/day/PlaceChip';
 import { LanguageChoice } from '@/components/frame/LanguageChoice';
+import { openRoute } from '@/components/frame/navigation';
 import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -11,9 +12,12 @@ import { dateAndTime, ownName, placeName } from '@/lib/i18n';
 import { startOfMinute } from '@/lib/rules';
 import { refreshCalendar, useFeed } from '@/lib/store/calendar';
 import { useToday } from '@/lib/store/clock';
+import { FAMILY_ROUTE } from '@/lib/store/family';
 import { useLocation, useSettings } from '@/lib/store/settings';
 import { useWords } from '@/lib/store/words';
+import { AvoidedPeriods } from './AvoidedPeriods';
 import { ReminderSwitches } from './ReminderSwitches';
+import { TraditionCard } from './TraditionCard';
 import { UpcomingReminders } from './UpcomingReminders';
 
 function PlaceSetting({ onChange }: { onChange: () => void }): ReactElement {
@@ -79,6 +83,12 @@ export function SettingsScreen(): ReactElement {
           </View>
         </Card>
         <PlaceSetting onChange={() => setIsChoosingPlace(true)} />
+        <TraditionCard>
+          <AvoidedPeriods />
+        </TraditionCard>
+        <Card>
+          <LinkRow isFirst title={t.family.title} onPress={() => openRoute(FAMILY_ROUTE)} />
+        </Card>
         <ReminderSwitches />
         <UpcomingReminders />
         <CalendarRefresh />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { classNames } from '@/lib/theme/class-names';
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 type Props<Value> = {
@@ -9,12 +10,16 @@ type Props<Value> = {
   hidesLabel?: boolean;
   options: readonly Value[];
   nameOf: (value: Value) => string;
-  value: Value;
+  /** Null while nothing is chosen. */
+  value: Value | null;
+  error?: string;
+  /** Sets the options two to a row. */
+  inPairs?: boolean;
   onChange: (value: Value) => void;
 };
 
 export function Choices<Value extends string | number>(props: Props<Value>): ReactElement {
-  const { label, hidesLabel, options, nameOf, value, onChange } = props;
+  const { label, hidesLabel, options, nameOf, value, error, inPairs, onChange } = props;
   return (
     <View className="gap-1.5">
       {!hidesLabel && (
@@ -31,6 +36,7 @@ export function Choices<Value extends string | number>(props: Props<Value>): Rea
             onPress={() => onChange(option)}
             className={classNames(
               'min-h-11 min-w-11 max-w-full grow items-center justify-center rounded-lg border px-2 py-1 active:opacity-70',
+              inPairs && 'basis-[45%]',
               option === value ? 'border-brand bg-brand' : 'border-outline bg-card',
             )}
           >
@@ -40,6 +46,7 @@ export function Choices<Value extends string | number>(props: Props<Value>): Rea
           </Pressable>
         ))}
       </View>
+      <FieldError error={error} />
     </View>
   );
 }

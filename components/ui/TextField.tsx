@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { classNames } from '@/lib/theme/class-names';
 import { usePalette } from '@/lib/theme/use-palette';
+import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -43,11 +44,7 @@ export function TextField({ label, hidesLabel, icon, error, className, ...input 
           {...input}
         />
       </View>
-      {!!error && (
-        <Text role="alert" size="secondary" tone="ashubh">
-          {error}
-        </Text>
-      )}
+      <FieldError error={error} />
     </View>
   );
 }

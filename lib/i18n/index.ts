@@ -7,3 +7,4 @@ export * from './reminder-wording';
 export * from './period-wording';
 export * from './occasion-wording';
 export * from './family-wording';
+export * from './share-wording';

@@ -1,7 +1,5 @@
-import { type Day, istDateAt, istInstantOf } from '@/lib/engine';
-import type { Location } from '@/lib/places/locations';
+import { istDateAt, istInstantOf } from '@/lib/engine';
 import {
-  clearWindowsOf,
   type Eclipse,
   type Household,
   kindOfWindow,
@@ -11,8 +9,7 @@ import {
   type Verdict,
 } from '@/lib/rules';
 import type { Words } from './catalogue';
-import { duration, longDate, spokenDateOf, time, timeRange } from './date-time';
-import { keyTimingLines, placeName, tithiEnd, tithiName } from './panchang-wording';
+import { duration, spokenDateOf, time, timeRange } from './date-time';
 import { cautionNote, eclipseName, periodName } from './period-wording';
 
 /** "Amrit Choghadiya", "Venus hora" or "Rahukaal". */
@@ -84,16 +81,3 @@ export function hoursNote(t: Words, from: string, to: string): string | null {
   const hours = { start: istInstantOf(0, from), end: istInstantOf(1, to) };
   return t.muhurat.find.overnight(time(t, hours.start), time(t, hours.end), duration(t, hours));
 }
-
-/** The text that Share sends. */
-export const daySummary = (t: Words, day: Day, location: Location): string =>
-  [
-    `${placeName(t, location)} · ${longDate(t, day.date)}`,
-    `${tithiName(t, day.tithi.index)}, ${tithiEnd(t, day)}`,
-    ...keyTimingLines(t, day),
-    '',
-    `${t.app.share.clearWindows}:`,
-    ...clearWindowsOf(day).map((clear) => `• ${timeRange(t, clear, day.date)}`),
-    '',
-    t.app.disclaimer,
-  ].join('\n');

@@ -58,6 +58,9 @@ export const PALETTES = { light, dark };
 /** Translucent, and the same in light and dark. */
 export const VEILS = { scrim: 'rgba(0, 0, 0, 0.45)', 'hero-veil': 'rgba(255, 255, 255, 0.16)' };
 
+/** The lit Moon on the hero. */
+export const MOON = '#f6ecd0';
+
 export const SHADOWS = { card: '0 1px 2px rgba(0, 0, 0, 0.05)', floating: '0 6px 16px rgba(0, 0, 0, 0.12)' };
 
 export const HERO_GRADIENTS = {

@@ -10,6 +10,7 @@ export const app = {
   share: {
     action: 'Share',
     clearWindows: 'Clear windows',
+    noClearWindow: 'This day has no clear window.',
     copied: 'Copied. Paste it into a message.',
     failed: 'This could not be shared.',
   },

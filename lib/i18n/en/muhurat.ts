@@ -49,7 +49,6 @@ export const muhurat = {
   day: 'Day',
   night: 'Night',
   lastNight: (weekday: string, sunrise: string): string => `${weekday} night, until sunrise ${sunrise}`,
-  badPeriods: 'Rahukaal, Yamaganda, Gulika',
   how: {
     title: 'How this is worked out',
     eclipses: 'An eclipse that can be seen here, and its sutak, are always Ashubh.',

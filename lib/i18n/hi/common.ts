@@ -10,6 +10,7 @@ export const app: typeof en.app = {
   share: {
     action: 'साझा करें',
     clearWindows: 'शुभ समय',
+    noClearWindow: 'इस दिन कोई शुभ समय नहीं है।',
     copied: 'कॉपी हो गया। इसे किसी संदेश में पेस्ट करें।',
     failed: 'साझा नहीं किया जा सका।',
   },

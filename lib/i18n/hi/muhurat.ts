@@ -49,7 +49,6 @@ export const muhurat: typeof en.muhurat = {
   day: 'दिन',
   night: 'रात',
   lastNight: (weekday, sunrise) => `${weekday} की रात, सूर्योदय (${sunrise}) तक`,
-  badPeriods: 'राहुकाल, यमगंड, गुलिक',
   how: {
     title: 'यह कैसे तय होता है',
     eclipses: 'यहाँ दिखने वाला ग्रहण और उसका सूतक हमेशा अशुभ हैं।',

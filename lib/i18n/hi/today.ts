@@ -1,1 +1,14 @@
-export {};
+import type * as en from '../en/today';
+
+export const dayBar: typeof en.dayBar = {
+  shortNames: { rahukaal: 'राहु', yamaganda: 'यमगंड', gulika: 'गुलिक' },
+  beforeSunrise: 'अभी सूर्योदय नहीं हुआ है',
+  afterSunset: 'सूर्यास्त हो चुका है',
+};
+
+export const today: typeof en.today = {
+  samvat: (year) => `संवत् ${year}`,
+  also: (names, more) => `आज ही: ${names}${more > 0 ? ` और ${more} अन्य` : ''}`,
+  nakshatraNow: 'अभी का नक्षत्र',
+  nakshatraMeaning: 'तारों का वह समूह जिससे होकर चंद्रमा अभी गुज़र रहा है।',
+};

@@ -1,0 +1,93 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { openRoute } from '@/components/frame/navigation';
+import { drawingOf } from '@/components/observances/pictures';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { type Calendar, observancesOn } from '@/lib/calendar';
+import { addDays, type Day } from '@/lib/engine';
+import { keyTimeLine, observanceName } from '@/lib/i18n';
+import { DEFAULT_HOUSEHOLD, isFollowed, isMajor, keyTimesOf, type Occurrence } from '@/lib/rules';
+import { useCalendar } from '@/lib/store/calendar';
+import { useClock, useHasPassed } from '@/lib/store/clock';
+import { observanceRoute } from '@/lib/store/routes';
+import { useLocation } from '@/lib/store/settings';
+import { useWords } from '@/lib/store/words';
+
+/** More would push the answer off a small phone's first screenful. */
+const MOST_SHOWN = 2;
+const PICTURE = { width: 44, height: 44, borderRadius: 8 };
+const ROW = 'mx-4 min-h-11 flex-row items-center gap-3 border-t border-hero-veil py-1.5 active:opacity-70';
+
+function Row({ occurrence, today }: { occurrence: Occurrence; today: string }): ReactElement {
+  const t = useWords();
+  const [keyTime] = keyTimesOf(occurrence, useLocation());
+  return (
+    <Pressable role="button" onPress={() => openRoute(observanceRoute(occurrence))} className={ROW}>
+      {isMajor(occurrence) && (
+        <Image source={drawingOf(occurrence)} style={PICTURE} contentFit="cover" accessibilityLabel="" />
+      )}
+      <View className="flex-1">
+        <Text tone="on-hero" strong>
+          {observanceName(t, occurrence)}
+        </Text>
+        {keyTime && (
+          <Text size="secondary" tone="on-hero-quiet">
+            {keyTimeLine(t, keyTime, today)}
+          </Text>
+        )}
+      </View>
+      <Icon name="chevron-forward" color="on-hero-quiet" size={18} />
+    </Pressable>
+  );
+}
+
+/** It leaves out the monthly vrats that the household does not keep, but names every day of Navratri or Pitru Paksha. */
+const keptOn = (date: string, calendar: Calendar): Occurrence[] =>
+  observancesOn(date, calendar).filter(
+    (each) => each.run !== undefined || isFollowed(each, calendar.household ?? DEFAULT_HOUSEHOLD),
+  );
+
+/** A midnight puja or an eclipse runs past the change of date, and stays on Today until its time is over. */
+function useLastNights(day: Day, calendar: Calendar): Occurrence[] {
+  const isNight = !useHasPassed(day.sunrise);
+  const ends = (isNight ? keptOn(addDays(day.date, -1), calendar) : []).flatMap((occurrence) => {
+    const [keyTime] = keyTimesOf(occurrence, calendar.place);
+    return keyTime && keyTime.start < day.sunrise && !keyTime.fast
+      ? [{ occurrence, end: keyTime.end ?? keyTime.start }]
+      : [];
+  });
+  const lastEnded = useClock(({ now }) => Math.max(...ends.map(({ end }) => (end <= now ? end : -Infinity))));
+  return ends.filter(({ end }) => end > lastEnded).map(({ occurrence }) => occurrence);
+}
+
+/** What today is: each festival, vrat, family day or eclipse, with its one key time. */
+export function TodaysObservances({ day }: { day: Day }): ReactElement {
+  const t = useWords();
+  const calendar = useCalendar();
+  const all = [...useLastNights(day, calendar), ...keptOn(day.date, calendar)];
+  const shown = all.length > MOST_SHOWN ? all.slice(0, 1) : all;
+  const others = all.slice(shown.length);
+  return (
+    <>
+      {shown.map((occurrence) => (
+        <Row key={occurrence.id} occurrence={occurrence} today={day.date} />
+      ))}
+      {others.length > 0 && (
+        <Pressable role="button" onPress={() => openRoute('/panchang')} className={ROW}>
+          <Text size="secondary" tone="on-hero" className="flex-1">
+            {t.today.also(
+              others
+                .slice(0, MOST_SHOWN)
+                .map((each) => observanceName(t, each))
+                .join(', '),
+              Math.max(others.length - MOST_SHOWN, 0),
+            )}
+          </Text>
+          <Icon name="chevron-forward" color="on-hero-quiet" size={18} />
+        </Pressable>
+      )}
+    </>
+  );
+}

@@ -1,3 +1,0 @@
-export * from './observance-names';
-export * from './observance-accounts';
-export * from './pictures';
