@@ -1,6 +1,8 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
+import * as en from './lib/i18n/en/system';
+import * as hi from './lib/i18n/hi/system';
 import { FONTS, PALETTES } from './lib/theme/tokens';
 import { version } from './package.json';
 
@@ -12,7 +14,10 @@ const widget: WithAndroidWidgetsParams = {
   widgets: [
     {
       name: 'Panchang',
-      label: 'Panchang · पंचांग',
+      // The library takes one language, so each of these holds both.
+      label: `${en.system.widgetName} · ${hi.system.widgetName}`,
+      description: `${en.system.widgetDescription} · ${hi.system.widgetDescription}`,
+      previewImage: './assets/brand/widget-preview.png',
       minWidth: '110dp',
       minHeight: '90dp',
       targetCellWidth: 4,
@@ -33,17 +38,29 @@ const UNUSED_PERMISSIONS = [
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
 ];
 
+const localeOf = ({ appName, locationPrompt, motionPrompt }: typeof en.system): object => ({
+  android: { app_name: appName },
+  ios: {
+    CFBundleDisplayName: appName,
+    NSLocationWhenInUseUsageDescription: locationPrompt,
+    NSMotionUsageDescription: motionPrompt,
+  },
+});
+
 const config: ExpoConfig = {
-  name: 'Panchang Muhurat',
+  name: en.system.appName,
   slug: 'panchang-muhurat',
   version,
   scheme: 'panchangmuhurat',
   icon: './assets/brand/icon.png',
   userInterfaceStyle: 'automatic',
+  locales: { en: localeOf(en.system), hi: localeOf(hi.system) },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     infoPlist: { NSLocationDefaultAccuracyReduced: true, RCTAsyncStorageExcludeFromBackup: true },
+    // Without it, Sleep Focus would silence a Paran at dawn.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: APP_ID,
@@ -59,6 +76,8 @@ const config: ExpoConfig = {
     // Listed first, so that it runs last.
     './plugins/with-local-only.ts',
     ['expo-router', { sitemap: false }],
+    // An app built with the iOS 27 SDK stops at launch unless it has a scene manifest.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     'expo-image',
     ['expo-localization', { supportedLocales: ['en', 'hi'] }],
@@ -76,11 +95,11 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Sunrise and every Panchang time depend on where you are. Your location stays on this phone.',
+        locationWhenInUsePermission: en.system.locationPrompt,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links the motion API, and the App Store refuses an upload that has no text for it.
+        motionUsagePermission: en.system.motionPrompt,
       },
     ],
     ['react-native-android-widget', widget],

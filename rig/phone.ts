@@ -100,12 +100,17 @@ export class Phone {
     await this.wait();
   }
 
-  /** Runs the widget's background task, in a process with no screens unless the app is running. */
+  /** Starts the app's process with no screens, as Android does for a widget. */
+  async startInBackground(): Promise<void> {
+    await this.startProcess({});
+  }
+
+  /** Runs the widget's task, in a process of its own unless the app is running. */
   async updateWidget({ width, height }: WidgetSize): Promise<DrawnWidget | undefined> {
     const wasRunning = this.process !== null;
     this.device.widget = { width, height };
-    const app = this.process ?? (await this.startProcess({}));
-    app.startTask('RNWidgetBackgroundTask', { ...WIDGET, width, height, widgetAction: 'WIDGET_UPDATE' });
+    if (!wasRunning) await this.startInBackground();
+    this.app.startTask('RNWidgetBackgroundTask', { ...WIDGET, width, height, widgetAction: 'WIDGET_UPDATE' });
     await this.wait();
     if (!wasRunning) this.quit();
     return this.device.widget.drawn;

@@ -27,7 +27,7 @@ function syncSoon(): void {
     const t = currentWords();
     describePage(t.language, t.app.name.join(' '));
     void syncReminders();
-    void redrawWidgets(useSettings.getState(), useFeed.getState().remote);
+    void redrawWidgets(useSettings.getState(), currentCalendar());
   }, SYNC_DELAY);
 }
 

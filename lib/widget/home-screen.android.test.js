@@ -4,7 +4,8 @@ import { redrawWidgetAt } from '@/lib/device/widget-alarm';
 import { ist, istText, TROMSO } from '@/tests/support/examples';
 import { openApp, press, screen } from '@/tests/support/phone';
 import { savedSettings } from '@/tests/support/saved-settings';
-import { lastDrawn, runWidgetTask, SIZES, textsOf } from '@/tests/support/widget';
+import { lastDrawn, runWidgetTask, SIZES } from '@/tests/support/widget';
+import { textsOf } from '@/tests/support/widget-tree';
 
 jest.mock('@/lib/device/widget-alarm');
 
@@ -15,8 +16,8 @@ async function drawn(size, at, settings = {}) {
 }
 
 test.each([
-  ['small', ['Shukla Shashthi', 'Rahukaal', '1:49 – 3:08 PM']],
-  ['medium', ['Thu 14 Jan · New Delhi', 'Shukla Shashthi', 'Rahukaal 1:49 – 3:08 PM', 'Lohri']],
+  ['small', ['Shukla Shashthi', 'Rahukaal 1:49 – 3:08 PM']],
+  ['medium', ['Thu 14 Jan · New Delhi', 'Shukla Shashthi', 'Lohri', 'Rahukaal 1:49 – 3:08 PM']],
   [
     'large',
     [
@@ -25,8 +26,8 @@ test.each([
       expect.stringMatching(/^until /),
       'Lohri',
       'Rahukaal 1:49 – 3:08 PM',
-      'Next clear window',
-      '12:09 – 1:49 PM',
+      'Next clear window 12:09 – 1:49 PM',
+      'During Panchak',
       'Sunrise 7:15 AM · Sunset 5:45 PM',
     ],
   ],
@@ -40,8 +41,7 @@ test('two days after the app was last opened, it computes afresh and writes noth
   AsyncStorage.setItem.mockClear();
   expect(await drawn('small', '2027-01-08 07:00', null)).toEqual([
     'Shukla Pratipada',
-    'Rahukaal',
-    '11:10 AM – 12:28 PM',
+    'Rahukaal 11:10 AM – 12:28 PM',
     'Updated 7:00 AM, 8 Jan',
   ]);
   expect(AsyncStorage.setItem).not.toHaveBeenCalled();
@@ -49,7 +49,7 @@ test('two days after the app was last opened, it computes afresh and writes noth
 
 test('it speaks Hindi, and labels whose fast it is', async () => {
   const lines = await drawn('large', '2027-01-18 09:00', { language: 'hi' });
-  expect(lines).toContain('पुत्रदा एकादशी (गृहस्थ)');
+  expect(lines).toContain('पौष पुत्रदा एकादशी (स्मार्त)');
   expect(lines.join()).not.toMatch(/[a-z]/i);
 });
 

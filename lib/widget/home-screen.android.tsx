@@ -4,25 +4,29 @@ import {
   type WidgetInfo,
   type WidgetRepresentation,
 } from 'react-native-android-widget';
+import type { Calendar } from '@/lib/calendar';
 import { redrawWidgetAt } from '@/lib/device/widget-alarm';
-import type { FeedRecord } from '@/lib/feed';
+import { peekCalendar } from '@/lib/saved/calendar';
 import { peek } from '@/lib/saved/document';
-import { OBSERVANCES } from '@/lib/saved/observances';
 import { locationOf, SETTINGS, type Settings } from '@/lib/saved/settings';
 import { PALETTES } from '@/lib/theme/tokens';
-import { PanchangWidget } from './layouts';
+import { fitText } from './fit-text';
+import { layoutsOf } from './layouts';
+import { PanchangWidget, roomIn } from './PanchangWidget';
 import { widgetSnapshot } from './snapshot';
 
 /** As in app.config.ts. */
 const WIDGET_NAME = 'Panchang';
 
-function draw(box: WidgetInfo, settings: Settings, remote: FeedRecord[]): WidgetRepresentation {
+function draw(box: WidgetInfo, settings: Settings, calendar: Calendar): WidgetRepresentation {
   const location = settings.hasChosenPlace ? locationOf(settings) : null;
-  const snapshot = widgetSnapshot(Date.now(), { language: settings.language, location, remote });
+  const snapshot = widgetSnapshot(Date.now(), { language: settings.language, location, calendar });
   redrawWidgetAt(WIDGET_NAME, snapshot.redrawAt);
+  const room = roomIn(box);
+  const paragraphs = fitText(room, layoutsOf(snapshot, room));
   return {
-    light: <PanchangWidget snapshot={snapshot} box={box} palette={PALETTES.light} />,
-    dark: <PanchangWidget snapshot={snapshot} box={box} palette={PALETTES.dark} />,
+    light: <PanchangWidget paragraphs={paragraphs} palette={PALETTES.light} />,
+    dark: <PanchangWidget paragraphs={paragraphs} palette={PALETTES.dark} />,
   };
 }
 
@@ -30,13 +34,11 @@ function draw(box: WidgetInfo, settings: Settings, remote: FeedRecord[]): Widget
 export function registerWidget(): void {
   registerWidgetTaskHandler(async ({ widgetAction, widgetInfo, renderWidget }) => {
     if (widgetAction === 'WIDGET_DELETED') return;
-    const [settings, remote] = await Promise.all([peek(SETTINGS), peek(OBSERVANCES).catch(OBSERVANCES.empty)]);
-    renderWidget(draw(widgetInfo, settings, remote));
+    const settings = await peek(SETTINGS);
+    renderWidget(draw(widgetInfo, settings, await peekCalendar(settings)));
   });
 }
 
-export async function redrawWidgets(settings: Settings, remote: FeedRecord[]): Promise<void> {
-  const request = requestWidgetUpdate({ widgetName: WIDGET_NAME, renderWidget: (box) => draw(box, settings, remote) });
-  // It rejects in Expo Go, which has no widgets.
-  await request.catch(() => {});
+export function redrawWidgets(settings: Settings, calendar: Calendar): Promise<void> {
+  return requestWidgetUpdate({ widgetName: WIDGET_NAME, renderWidget: (box) => draw(box, settings, calendar) });
 }

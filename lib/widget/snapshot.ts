@@ -1,11 +1,12 @@
 // What the widget says. It is a picture that may be half an hour old, so it gives dates and times and never "now".
-import { observancesBetween } from '@/lib/calendar';
+import type { Calendar } from '@/lib/calendar';
 import { attempt, computeDay, istDayNumberAt, istMidnightOf } from '@/lib/engine';
-import type { FeedRecord } from '@/lib/feed';
 import {
+  cautionNote,
   dayAndMonth,
-  fastName,
+  keyTimeWords,
   keyTimings,
+  type Language,
   observanceName,
   placeName,
   shortDate,
@@ -18,26 +19,22 @@ import {
   type Words,
 } from '@/lib/i18n';
 import type { Location } from '@/lib/places/locations';
-import {
-  fastsOf,
-  isNearIndia,
-  middleOfMinute,
-  nearestMinute,
-  type Occurrence,
-  rahukaalOf,
-  todayAt,
-  verdictAt,
-} from '@/lib/rules';
+import { isNearIndia, middleOfMinute, nearestMinute, rahukaalOf, todayAt, verdictAt } from '@/lib/rules';
+import { dayHighlights } from './highlights';
 
 type Fact = [label: string, value: string];
 
 export type DaySnapshot = {
   date: string;
+  place: string;
   tithi: string;
   tithiEnd: string;
-  observances: string | null;
+  observances: string[];
+  keyTimes: Fact[];
   rahukaal: Fact;
   nextClear: Fact;
+  /** What falls inside the next clear window without spoiling it. */
+  caution: string | null;
   sunrise: Fact;
   sunset: Fact;
 };
@@ -45,44 +42,43 @@ export type DaySnapshot = {
 export type Snapshot = { updated: string; redrawAt: number } & ({ day: DaySnapshot } | { message: string });
 
 /** `location` is null before first run. */
-export type WidgetSources = { language: keyof typeof WORDS; location: Location | null; remote: FeedRecord[] };
-
-function nameOn(t: Words, occurrence: Occurrence, date: string): string {
-  const fast = occurrence.ekadashi && fastsOf(occurrence.ekadashi).find(({ ekadashiDate }) => ekadashiDate === date);
-  return fast ? fastName(t, occurrence, fast) : observanceName(t, occurrence);
-}
+export type WidgetSources = { language: Language; location: Location | null; calendar: Calendar };
 
 function daySnapshot(
   t: Words,
   now: number,
   place: Location,
-  remote: FeedRecord[],
+  calendar: Calendar,
 ): { day: DaySnapshot; changes: number[] } {
   const date = todayAt(now, place);
   const day = computeDay(date, place);
-  const { nextClear } = verdictAt(now, place);
+  const { nextClear } = verdictAt(now, place, calendar.household);
   const rahukaal = rahukaalOf(day);
-  const names = observancesBetween({ from: date, to: date }, { place, remote }).map((each) => nameOn(t, each, date));
+  const { observances, unnamed, keyTimes } = dayHighlights(day, now, calendar);
+  const names = observances.map((each) => observanceName(t, each));
   return {
     day: {
-      date: `${shortDate(t, date)} · ${placeName(t, place)}`,
+      date: shortDate(t, date),
+      place: placeName(t, place),
       tithi: tithiName(t, day.tithi.index),
       tithiEnd: tithiEnd(t, day),
-      observances: names.join(', ') || null,
+      observances: unnamed > 0 ? [...names, t.widget.more(unnamed)] : names,
+      keyTimes: keyTimes.map((keyTime) => keyTimeWords(t, keyTime, date)),
       nextClear: [t.muhurat.nextClear, timeRange(t, nextClear, date)],
+      caution: cautionNote(t, nextClear, date),
       ...keyTimings(t, day),
     },
     changes: [rahukaal.start, rahukaal.end, ...(isNearIndia(place) ? [] : [day.nextSunrise])].map(nearestMinute),
   };
 }
 
-export function widgetSnapshot(clock: number, { language, location, remote }: WidgetSources): Snapshot {
+export function widgetSnapshot(clock: number, { language, location, calendar }: WidgetSources): Snapshot {
   const t = WORDS[language];
   const now = middleOfMinute(clock);
   const updated = t.widget.updated(t.dates.dated(time(t, now), dayAndMonth(t, shownDateOf(now))));
   const midnight = istMidnightOf(istDayNumberAt(now) + 1);
   if (!location) return { updated, redrawAt: midnight, message: t.widget.setUp };
-  const { value, problem } = attempt(() => daySnapshot(t, now, location, remote));
+  const { value, problem } = attempt(() => daySnapshot(t, now, location, calendar));
   if (!value) return { updated, redrawAt: midnight, message: t.app.problems[problem] };
   return { updated, redrawAt: Math.min(midnight, ...value.changes.filter((instant) => instant > now)), day: value.day };
 }

@@ -7,7 +7,7 @@ import { moduleRegistry, type NativeSide } from './registry';
 const ABSENT = /Updates|DevMenu|DevLauncher|Observe|AppMetrics|^ExpoGo$/;
 const MANIFEST = { name: 'Panchang Muhurat', scheme: 'panchangmuhurat', extra: { router: { sitemap: false } } };
 /** The props of the gradient and the image that the rig draws. */
-const VIEW_PROPS = { colors: true, startPoint: true, endPoint: true, source: true };
+const VIEW_PROPS = { colors: true, startPoint: true, endPoint: true, borderRadii: true, source: true };
 
 const never = new Promise<never>(() => {});
 

@@ -16,11 +16,13 @@ type Canvas = { scene: Scene; pictures: Map<string, string> };
 let lastId = 0;
 
 function outlineOf({ x, y, width, height }: Rect, props: Box['view']['props'], inset = 0): string {
+  // Android's gradient takes its radii in a prop of its own.
+  const radius = props.borderRadius ?? props.borderRadii?.[0] ?? 0;
   const [a, b, c, d] = ['TopLeft', 'TopRight', 'BottomRight', 'BottomLeft'].map((corner) =>
-    Math.max(0, Math.min(props[`border${corner}Radius`] ?? props.borderRadius ?? 0, width / 2, height / 2) - inset),
+    Math.max(0, Math.min(props[`border${corner}Radius`] ?? radius, width / 2, height / 2) - inset),
   );
   const [left, top, right, bottom] = [x + inset, y + inset, x + width - inset, y + height - inset];
-  const arc = (radius: number, toX: number, toY: number): string => `A${radius} ${radius} 0 0 1 ${toX} ${toY}`;
+  const arc = (size: number, toX: number, toY: number): string => `A${size} ${size} 0 0 1 ${toX} ${toY}`;
   return [
     `M${left + a} ${top}H${right - b}${arc(b, right, top + b)}`,
     `V${bottom - c}${arc(c, right - c, bottom)}`,
@@ -113,7 +115,7 @@ function ownContent(box: Box, { scene, pictures }: Canvas): string {
 function paint(box: Box, canvas: Canvas): string {
   const { props } = box.view;
   let content = ownContent(box, canvas) + box.children.map((child) => paint(child, canvas)).join('');
-  if (props.overflow && props.overflow !== 'visible') {
+  if ((props.overflow ?? 'visible') !== 'visible' || pictureAddressOf(box)) {
     const id = `clip${++lastId}`;
     const clip = element('clipPath', { id }, element('path', { d: outlineOf(box, props) }));
     content = clip + element('g', { 'clip-path': `url(#${id})` }, content);

@@ -8,11 +8,6 @@ export const SIZES = {
   large: { width: 300, height: 260 },
 };
 
-export const textsOf = (tree) => [
-  ...(tree.props.text ? [tree.props.text] : []),
-  ...(tree.children ?? []).flatMap(textsOf),
-];
-
 export const lastDrawn = () => NativeModules.AndroidWidget.drawWidgetById.mock.lastCall?.[0];
 
 export async function runWidgetTask(size, widgetAction = 'WIDGET_UPDATE') {
