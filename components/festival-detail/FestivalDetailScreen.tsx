@@ -4,17 +4,30 @@ import { PlacePage } from '@/components/day/PlacePage';
 import { goBack, openRoute } from '@/components/frame/navigation';
 import { Notice } from '@/components/ui/Notice';
 import { observanceById } from '@/lib/calendar';
+import { observanceMessage } from '@/lib/i18n';
+import { type Occurrence, timesOf } from '@/lib/rules';
 import { useCalendar } from '@/lib/store/calendar';
-import { useWords } from '@/lib/store/words';
+import { currentLocation } from '@/lib/store/settings';
+import { shareMessage } from '@/lib/store/share';
+import { currentWords, useWords } from '@/lib/store/words';
 import { ObservanceDetail } from './ObservanceDetail';
+
+function share(occurrence: Occurrence): void {
+  const location = currentLocation();
+  void shareMessage(observanceMessage(currentWords(), occurrence, timesOf(occurrence, location), location));
+}
 
 export function FestivalDetailScreen(): ReactElement {
   const t = useWords();
   const calendar = useCalendar();
-  const id = String(useLocalSearchParams<{ id: string }>().id);
+  const id = String(useLocalSearchParams<{ id: string }>().id).trim();
   const occurrence = observanceById(id, calendar);
   return (
-    <PlacePage title={t.calendar.types[occurrence?.type ?? 'festival']} onBack={goBack}>
+    <PlacePage
+      title={t.calendar.types[occurrence?.type ?? 'festival']}
+      onBack={goBack}
+      onShare={occurrence && (() => share(occurrence))}
+    >
       {occurrence ? (
         <ObservanceDetail occurrence={occurrence} />
       ) : (

@@ -1,58 +1,82 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { openRoute } from '@/components/frame/navigation';
-import { TypeChip } from '@/components/observances/ObservanceList';
-import { ParanCard } from '@/components/observances/ParanCard';
+import { EclipseCard } from '@/components/observances/EclipseCard';
+import { EkadashiCard } from '@/components/observances/EkadashiCard';
+import { FamilyDetail } from '@/components/observances/FamilyDetail';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { RemindMe } from '@/components/reminders/RemindMe';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { hasEkadashi } from '@/lib/calendar';
-import { yearOf } from '@/lib/engine';
-import { longDate, observanceDates, observanceDescription, observanceName } from '@/lib/i18n';
-import type { Occurrence } from '@/lib/rules';
+import { chhathSeasonOf, hasEkadashi } from '@/lib/calendar';
+import { attempt, dayNumberOf, solarDayOf, yearOf } from '@/lib/engine';
+import { longDate, monthlyNote, observanceDescription, observanceName } from '@/lib/i18n';
+import { keyTimesOf, type Occurrence, timesOf } from '@/lib/rules';
 import { chhathRoute } from '@/lib/store/routes';
+import { useLocation } from '@/lib/store/settings';
 import { useWords } from '@/lib/store/words';
 import { CaptionedPicture } from './CaptionedPicture';
+import { DetailHero } from './DetailHero';
+import { RunDays } from './RunDays';
 import { Timings } from './Timings';
 
-export function ObservanceDetail({ occurrence }: { occurrence: Occurrence }): ReactElement {
+type Props = { occurrence: Occurrence };
+
+function Account({ occurrence }: Props): ReactElement {
   const t = useWords();
-  const name = observanceName(t, occurrence);
-  const otherDate = occurrence.feed?.otherDate;
+  const note = monthlyNote(t, occurrence);
+  return (
+    <Card>
+      <View className="gap-2 p-4">
+        <Text>{observanceDescription(t, occurrence)}</Text>
+        {note && (
+          <Text size="secondary" tone="quiet">
+            {note}
+          </Text>
+        )}
+      </View>
+      <RemindMe of="eve" occurrence={occurrence} subject={observanceName(t, occurrence)} />
+    </Card>
+  );
+}
+
+function OtherDate({ occurrence: { feed, keepsDate } }: Props): ReactElement | null {
+  const t = useWords();
+  if (!feed?.otherDate) return null;
+  return <Notice message={t.calendar[keepsDate ? 'feedDate' : 'calculatedDate'](longDate(t, feed.otherDate))} />;
+}
+
+function OtherDays({ occurrence }: Props): ReactElement | null {
+  const t = useWords();
+  const { run, date } = occurrence;
+  if (run !== 'chhath' && run !== 'chaiti-chhath') return run ? <RunDays occurrence={occurrence} run={run} /> : null;
+  const route = chhathRoute(yearOf(date), chhathSeasonOf(occurrence));
+  return <Button icon="sunny-outline" label={t.calendar.chhathHint} onPress={() => openRoute(route)} />;
+}
+
+export function ObservanceDetail({ occurrence }: Props): ReactElement {
+  const t = useWords();
+  const place = useLocation();
+  const { date, eclipse, family } = occurrence;
+  const day = attempt(() => solarDayOf(dayNumberOf(date), place)).value;
+  // An Ekadashi's card gives its Paran.
+  const times = hasEkadashi(occurrence) ? [] : timesOf(occurrence, place);
+  const keyCount = keyTimesOf(occurrence, place).length;
   return (
     <>
-      <Card>
-        <View className="items-start gap-1 p-4">
-          <TypeChip type={occurrence.type} />
-          <Text heading={2} size="headline" strong className="max-w-full">
-            {name}
-          </Text>
-          {observanceDates(t, occurrence, (date) => longDate(t, date)).map((line) => (
-            <Text key={line} tone="brand" strong>
-              {line}
-            </Text>
-          ))}
-          <Text className="max-w-full pt-1">{observanceDescription(t, occurrence)}</Text>
-        </View>
-        <RemindMe of="eve" occurrence={occurrence} subject={name} />
-      </Card>
+      <DetailHero occurrence={occurrence} keyTimes={times.slice(0, keyCount)} />
+      {!day && <Notice isProblem message={t.calendar.noTimes} />}
+      <OtherDate occurrence={occurrence} />
       <PermissionNotice />
-      {otherDate && (
-        <Notice message={t.calendar[occurrence.ekadashi ? 'feedDate' : 'calculatedDate'](longDate(t, otherDate))} />
-      )}
-      {hasEkadashi(occurrence) && <ParanCard title={t.ekadashi.paran} occurrence={occurrence} />}
-      <Timings occurrence={occurrence} />
-      {occurrence.type === 'chhath' && (
-        <Button
-          icon="sunny-outline"
-          label={t.calendar.chhathHint}
-          onPress={() => openRoute(chhathRoute(yearOf(occurrence.date)))}
-        />
-      )}
-      <CaptionedPicture occurrence={occurrence} />
+      {hasEkadashi(occurrence) && <EkadashiCard title={t.ekadashi.title} occurrence={occurrence} />}
+      {eclipse && <EclipseCard eclipse={eclipse} dateInView={date} />}
+      <Account occurrence={occurrence} />
+      {!eclipse && !family && <CaptionedPicture occurrence={occurrence} />}
+      {!eclipse && <Timings occurrence={occurrence} times={times.slice(keyCount)} day={day} />}
+      {family && <FamilyDetail familyDate={family} />}
+      <OtherDays occurrence={occurrence} />
     </>
   );
 }

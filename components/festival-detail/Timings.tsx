@@ -1,39 +1,38 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
-import { attempt, dayNumberOf, indexInCycle, solarDayOf, TITHIS } from '@/lib/engine';
-import { dateAndTime, keyTimeWords, placeName, time, tithiName, type Words } from '@/lib/i18n';
-import type { Location } from '@/lib/places/locations';
-import { keyTimeOf, type Occurrence } from '@/lib/rules';
+import { indexInCycle, type SolarDay, TITHIS } from '@/lib/engine';
+import { dateAndTime, placeName, time, tithiName, type Words } from '@/lib/i18n';
+import type { KeyTime, Occurrence } from '@/lib/rules';
 import { useLocation } from '@/lib/store/settings';
 import { useWords } from '@/lib/store/words';
+import { KeyTimeRow } from './KeyTimeRow';
 
-function factsOf(t: Words, occurrence: Occurrence, location: Location): [label: string, value: string][] {
-  const { tithi, sankranti, date } = occurrence;
-  const facts: [string, string][] = [];
-  const keyTime = keyTimeOf(occurrence, location);
-  if (keyTime) facts.push(keyTimeWords(t, keyTime, date));
-  if (sankranti) facts.push([t.calendar.sankranti, dateAndTime(t, sankranti)]);
-  if (tithi) {
-    const name = tithiName(t, indexInCycle(tithi.serial, TITHIS));
-    facts.push(
-      [t.calendar.begins(name), dateAndTime(t, tithi.start)],
-      [t.calendar.ends(name), dateAndTime(t, tithi.end)],
-    );
+/** The ends of the tithi; failing that, the day's sunrise and sunset. */
+function factsOf(t: Words, { tithi }: Occurrence, day: SolarDay | undefined): [label: string, value: string][] {
+  if (!tithi) {
+    return day ? (['sunrise', 'sunset'] as const).map((event) => [t.panchang[event], time(t, day[event], day.date)]) : [];
   }
-  if (facts.length > 0) return facts;
-  const day = attempt(() => solarDayOf(dayNumberOf(date), location)).value;
-  return day ? (['sunrise', 'sunset'] as const).map((event) => [t.panchang[event], time(t, day[event], date)]) : [];
+  const name = tithiName(t, indexInCycle(tithi.serial, TITHIS));
+  return [
+    [t.calendar.begins(name), dateAndTime(t, tithi.start)],
+    [t.calendar.ends(name), dateAndTime(t, tithi.end)],
+  ];
 }
 
-/** What the observance turns on; failing that, the day's sunrise and sunset. */
-export function Timings({ occurrence }: { occurrence: Occurrence }): ReactElement | null {
+type Props = { occurrence: Occurrence; times: KeyTime[]; day: SolarDay | undefined };
+
+/** The times that the head of the page has no room for. */
+export function Timings({ occurrence, times, day }: Props): ReactElement | null {
   const t = useWords();
   const location = useLocation();
-  const facts = factsOf(t, occurrence, location);
-  if (facts.length === 0) return null;
+  const facts = factsOf(t, occurrence, day);
+  if (times.length + facts.length === 0) return null;
   return (
     <Card title={t.calendar.timingsFor(placeName(t, location))}>
+      {times.map((keyTime) => (
+        <KeyTimeRow key={keyTime.moment} occurrence={occurrence} keyTime={keyTime} />
+      ))}
       {facts.map(([label, value]) => (
         <FactRow key={label} label={label} value={value} />
       ))}

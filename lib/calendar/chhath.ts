@@ -1,4 +1,4 @@
-import { makeDate, yearOf } from '@/lib/engine';
+import { addDays, makeDate, yearOf } from '@/lib/engine';
 import { type FestivalKey, keyTimesOf, type Occurrence } from '@/lib/rules';
 import { type Calendar, observancesBetween } from './calendar';
 
@@ -42,3 +42,15 @@ export function nextChhathYear(today: string, calendar: Calendar, season: Chhath
 }
 
 export const chhathSeasonOf = ({ run }: Occurrence): ChhathSeason => (run === 'chaiti-chhath' ? 'chaiti' : 'kartik');
+
+const DAYS_OF_PREPARING = 15;
+
+/** Most people mean Kartik's Chhath. Chaiti comes first only from a fortnight before it until it is over. */
+export function nearChhathSeason(today: string, calendar: Calendar): ChhathSeason {
+  const days = chhathIn(yearOf(today), calendar, 'chaiti');
+  return today >= addDays(days[0].date, -DAYS_OF_PREPARING) && today <= days[3].date ? 'chaiti' : 'kartik';
+}
+
+/** Sandhya Arghya until its sunset, then Usha Arghya until its sunrise. */
+export const nextArghya = (days: ChhathDay[], now: number): (ChhathDay & { keyTime: number }) | undefined =>
+  days.find((day): day is ChhathDay & { keyTime: number } => day.step > 2 && day.keyTime !== null && day.keyTime > now);

@@ -1,18 +1,23 @@
 // The words for an observance. Its dates and times are handed in, already worked out.
 import { dayNumberOf, indexInCycle, TITHIS, weekdayOf } from '@/lib/engine';
+import type { Location } from '@/lib/places/locations';
 import {
   type Ekadashi,
   type Fast,
+  isPlainMonthly,
   type KeyTime,
   type ObservanceKey,
   type Occurrence,
+  type Overlap,
   roundedInwards,
   shownParan,
   type Vrat,
 } from '@/lib/rules';
 import type { Words } from './catalogue';
-import { shortDate, time, timeRange } from './date-time';
+import { longDate, shortDate, time, timeRange } from './date-time';
 import { familyDateName } from './family-wording';
+import { placeName } from './panchang-wording';
+import { overlapText } from './period-wording';
 
 const PAUSH = 10;
 
@@ -72,12 +77,20 @@ export function runDayNote(t: Words, occurrence: Occurrence): string | null {
   return run?.endsWith('navratri') ? `${bareTithiName(t, tithi)}: ${t.navratriGoddesses[tithi - 1]}` : null;
 }
 
+/** What a day has to do with a monthly vrat, where its name does not say. */
+export function monthlyNote(t: Words, occurrence: Occurrence): string | null {
+  const { monthly, type } = occurrence;
+  if (!monthly || monthly === 'sankranti') return null;
+  if (!isPlainMonthly(occurrence)) return t.calendar.alsoTheDayOf(t.tradition.vrats[monthly]);
+  return type === 'vrat' ? null : t.calendar.forBathing;
+}
+
 const DEVANAGARI = /[\u0900-\u097f]/;
 
 export function observanceDescription(t: Words, occurrence: Occurrence): string {
   const { key, feed, month, family } = occurrence;
   if (feed?.description && DEVANAGARI.test(feed.description) === (t.language === 'hi')) return feed.description;
-  if (!key) return family ? '' : t.calendar.fromFeed;
+  if (!key) return family ? t.calendar.familyDay : t.calendar.fromFeed;
   if (key === 'putrada-ekadashi' && month) return t.putradaAccounts[month.index === PAUSH ? 'paush' : 'shravan'];
   const tithi = key === 'navratri-day' && tithiIndexOf(occurrence);
   return tithi ? `${t.navratriAccounts[tithi - 1]} ${t.observanceAccounts[key]}` : t.observanceAccounts[key];
@@ -137,10 +150,11 @@ export function keyTimeLine(t: Words, keyTime: KeyTime, dateInView: string): str
   return flaw ? `${line} (${t.calendar.flaws[flaw][0]})` : line;
 }
 
-/** A sentence on what is amiss in the window itself. */
-export function keyTimeNote(t: Words, keyTime: KeyTime): string | null {
+/** A sentence on each thing that is amiss in a window: in itself, and in what it overlaps. */
+export function keyTimeNotes(t: Words, keyTime: KeyTime, overlaps: Overlap[], dateInView: string): string[] {
   const flaw = flawOf(keyTime);
-  return flaw ? t.calendar.flaws[flaw][1] : null;
+  const taken = overlaps.map((overlap) => overlapText(t, overlap, dateInView)).join(' · ');
+  return [...(flaw ? [t.calendar.flaws[flaw][1]] : []), ...(taken ? [t.calendar.prescribed(taken)] : [])];
 }
 
 /** An observance's date, then its key times. Each of an Ekadashi's two dates is followed by its own Paran. */
@@ -154,6 +168,14 @@ export function observanceLines(
   const times = keyTimes.map((each) => keyTimeLine(t, { ...each, whose: undefined }, occurrence.date));
   return dates.length > 1 ? dates.flatMap((date, i) => [date, times[i]]) : [...dates, ...times];
 }
+
+/** The text of a festival's Share. */
+export const observanceMessage = (t: Words, occurrence: Occurrence, times: KeyTime[], location: Location): string =>
+  [
+    observanceName(t, occurrence),
+    ...observanceLines(t, occurrence, times, (date) => longDate(t, date)),
+    ...(times.length > 0 ? [t.calendar.sharedFor(placeName(t, location))] : []),
+  ].join('\n');
 
 /** @deprecated */
 export function fastLabel(t: Words, ekadashi: Ekadashi, fast: Vrat): string | null {

@@ -1,5 +1,5 @@
 import type { ChhathSeason } from '@/lib/calendar';
-import type { KeyMoment, OccurrenceType, Run } from '@/lib/rules';
+import type { KeyMoment, OccurrenceType } from '@/lib/rules';
 
 type Term = [name: string, meaning: string];
 
@@ -26,6 +26,8 @@ export const calendar = {
   feedDate: (date: string): string =>
     `The public calendar gives ${date}. The date here is calculated for your place and tradition.`,
   timingsFor: (place: string): string => `Timings for ${place}`,
+  sharedFor: (place: string): string => `${place} · times in IST`,
+  familyDay: 'One of your family’s days, kept each year by its tithi.',
   begins: (tithi: string): string => `${tithi} begins`,
   ends: (tithi: string): string => `${tithi} ends`,
   sankranti: 'Sankranti',
@@ -68,7 +70,7 @@ export const calendar = {
     inBhadra: ['in Bhadra', 'This lies in Bhadra, which does not end before the middle of the night.'],
   },
   prescribed: (overlaps: string): string => `${overlaps}. The window is prescribed, so it stands.`,
-  alsoTheDayOf: (vrat: string): string => `This is also the month’s ${vrat}.`,
+  alsoTheDayOf: (vrat: string): string => `The month’s ${vrat} vrat is kept on this day too.`,
   forBathing: 'This day is for bathing and giving. The Purnima fast is kept on another.',
   wholeYear: (vrat: string, year: number): string => `${vrat}: every date in ${year}`,
   runs: {
@@ -76,9 +78,7 @@ export const calendar = {
     'sharad-navratri': 'The days of Navratri',
     'pitru-paksha': 'The days of Pitru Paksha',
     diwali: 'The five days of Diwali',
-    chhath: 'The four days of Chhath',
-    'chaiti-chhath': 'The four days of Chaiti Chhath',
-  } satisfies Record<Run, string>,
+  },
   thisPage: 'This page',
   chhath: 'Chhath Puja',
   chhathHint: 'The four days, with arghya times',
@@ -90,17 +90,18 @@ export const chhath = {
   next: 'Show the next Chhath',
   steps: ['Nahay Khay', 'Kharna', 'Sandhya Arghya', 'Usha Arghya'],
   day: (step: number): string => `Day ${step}`,
-  nextArghya: 'Next arghya',
-  inTime: (name: string, duration: string): string => `${name} in ${duration}`,
-  fastBegins: 'The waterless fast begins after this evening’s prasad.',
-  fastGoesOn: 'The waterless fast lasts all day and night.',
-  fastEnds: 'The fast ends after this arghya.',
-  fast: 'The waterless fast',
-  from: 'Begins after the Kharna prasad',
-  to: 'Ends after Usha Arghya',
+  timeLeft: (duration: string): string => `${duration} to go`,
+  /** What the fast does at the time of a step. */
+  fastAt: {
+    2: 'Prasad follows, and then the waterless fast begins',
+    3: 'The fast goes on through the night',
+    4: 'The fast ends after this arghya',
+  } as Record<number, string | undefined>,
 };
 
 export const ekadashi = {
+  title: 'Fast and Paran',
+  meaning: 'The fast begins at this day’s sunrise. Paran is breaking it, within the window on the next day.',
   vrat: 'Vrat',
   paran: 'Paran',
   householders: 'Householders',
@@ -112,8 +113,6 @@ export const ekadashi = {
   tooShort: 'The strict window is under 15 minutes, so the commonly followed one is given too.',
   fasting: 'Fasting now',
   paranOpen: 'Paran is open',
-  twoDays: 'Traditions keep this Ekadashi on different days.',
   follow: 'I follow this',
-  followNamed: (tradition: string): string => `I follow this: ${tradition}`,
   followed: (tradition: string): string => `Following the ${tradition} day. You can change this in Settings.`,
 };

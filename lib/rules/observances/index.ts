@@ -2,7 +2,7 @@ export { byDate, type DateRange, rangeOfYear, serialsAround } from './date-range
 export { type Ekadashi, EKADASHI_KEYS, ekadashisIn, type Fast, fastsIn, fastsOf } from './ekadashi';
 export { LUNAR_FESTIVALS } from './festival-table';
 export { calculatedAround, festivalsIn, vratsIn } from './festivals';
-export { keyTimeOf, keyTimesOf, type PujaWindow, pujaWindowsOf, timesOf } from './key-times';
+export { keyTimeOf, keyTimesOf, paranTimeOf, type PujaWindow, pujaWindowsOf, timesOf } from './key-times';
 export { type FestivalKey, type KeyFilter, MAJOR_FESTIVALS, OBSERVANCE_KEYS, type ObservanceKey } from './keys';
 export { isFestival, isFollowed, isMajor, isPlainMonthly, isVrat, keysOfVrat, rankOf, switchesOf } from './kinds';
 export { RECURRING_VRATS } from './monthly-table';

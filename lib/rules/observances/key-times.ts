@@ -66,7 +66,7 @@ function timesByRule({ key, date, tithi, sankranti }: Subject, place: Place): Ti
   return { lead: work([rule.lead]), puja: work([rule.puja]), also: () => work(rule.also ?? []) };
 }
 
-const paranTimeOf = (fast: Fast, isOneOfTwo: boolean): KeyTime => ({
+export const paranTimeOf = (fast: Fast, isOneOfTwo: boolean = false): KeyTime => ({
   moment: 'paran',
   start: fast.windowStart,
   end: fast.windowEnd,
