@@ -45,7 +45,6 @@ export const calendar = {
     pradosh: ['Pradosh', 'The first fifth of the night, from sunset.'],
     vrishabha: ['Vrishabha lagna', 'The time when Vrishabha, a fixed sign, is rising in the east.'],
     nishita: ['Nishita', 'The muhurta in the middle of the night.'],
-    madhyahna: ['Madhyahna', 'The middle fifth of daytime.'],
     aparahna: ['Aparahna', 'The fourth fifth of daytime.'],
     abhijit: ['Abhijit', 'The muhurta at midday. It serves if the morning is missed.'],
     bhadra: ['Bhadra', 'The first half of Purnima, in which this rite is avoided.'],

@@ -41,6 +41,7 @@ import {
   ASHWIN,
   BHADRAPAD,
   CHAITRA,
+  inMadhyahna,
   inPradosh,
   JYESHTHA,
   KARTIK,
@@ -60,7 +61,6 @@ import {
 
 type Row = Partial<TithiRule>;
 
-const inMadhyahna = { on: coveringMost(madhyahna), puja: whole('madhyahna', madhyahna) };
 const inForenoon = clipped('puja', firstOfDaytime(2));
 const inEvening = whole('puja', firstTenthOfNight);
 const lampsAlso = [whole('pradosh', pradosh), vrishabha, whole('nishita', nishita)];
@@ -152,12 +152,7 @@ export const LUNAR_FESTIVALS = {
   },
 
   'hartalika-teej': { ...shukla(BHADRAPAD, 3), on: atLastSunrise, type: 'vrat' },
-  'ganesh-chaturthi': {
-    ...shukla(BHADRAPAD, 4),
-    on: coveringMost(madhyahna),
-    replaces: 'vinayaka-chaturthi',
-    puja: clipped('puja', madhyahna),
-  },
+  'ganesh-chaturthi': { ...shukla(BHADRAPAD, 4), ...inMadhyahna, replaces: 'vinayaka-chaturthi' },
   'rishi-panchami': { ...shukla(BHADRAPAD, 5), ...inMadhyahna, type: 'vrat' },
   'radha-ashtami': { ...shukla(BHADRAPAD, 8), ...inMadhyahna },
   'anant-chaturdashi': { ...shukla(BHADRAPAD, 14), on: atSunrise },

@@ -1,17 +1,11 @@
-import {
-  chhathIn,
-  isCovered,
-  nextChhathYear,
-  observanceById,
-  observancesBetween,
-  upcomingObservances,
-} from '@/lib/calendar';
-import { computeDay } from '@/lib/engine';
-import { clock, NEW_DELHI, PATNA, TROMSO } from '@/tests/support/examples';
-import { festivalsIn } from './festivals';
-import { keyTimeOf } from './key-times';
+import { NEW_DELHI, PATNA, problemOf, TROMSO } from '@/tests/support/examples';
+import { DEFAULT_HOUSEHOLD } from '../household';
+import { festivalsIn, vratsIn } from './festivals';
 
-const DELHI = { place: NEW_DELHI, remote: [] };
+const MIRZAPUR = { lat: 25.14, lon: 82.57 };
+const NEW_JERSEY = { lat: 40.52, lon: -74.41 };
+
+const datesOf = (key, occurrences) => occurrences.filter((each) => each.key === key).map(({ date }) => date);
 
 /** Each festival's dates in 2027 and 2028. */
 const DATES = {
@@ -70,88 +64,100 @@ const DATES = {
   'usha-arghya': ['11-05', '10-24'],
 };
 
+/** Dates that Drik Panchang gives for 2023. */
+const FURTHER = {
+  'ganga-saptami': '04-27',
+  'narasimha-jayanti': '05-04',
+  'vat-purnima': '06-03',
+  'sawan-shivaratri': '07-15',
+  varalakshmi: '08-25',
+  onam: '08-29',
+  'vishwakarma-puja': '09-17',
+  'kali-puja': '11-12',
+  'gita-jayanti': '12-22',
+};
+
 test.each([2027, 2028])('the festivals of %i', (year) => {
-  const expected = Object.entries(DATES).map(([key, dates]) => `${year}-${dates[year - 2027]} ${key}`);
-  expect(
-    festivalsIn(year)
-      .map(({ key, date }) => `${date} ${key}`)
-      .sort(),
-  ).toEqual(expected.sort());
+  const found = festivalsIn(year);
+  for (const [key, dates] of Object.entries(DATES)) {
+    expect([key, ...datesOf(key, found)]).toEqual([key, `${year}-${dates[year - 2027]}`]);
+  }
+});
+
+test.each(Object.entries(FURTHER))('%s was on %s in 2023', (key, date) => {
+  expect(datesOf(key, festivalsIn(2023))).toEqual([`2023-${date}`]);
 });
 
 test('every year of 1900–2100 has each festival once, through adhik and kshaya months', () => {
-  for (let year = 1900; year <= 2100; year += 1) {
-    expect([
-      year,
-      ...festivalsIn(year)
-        .map(({ key }) => key)
-        .sort(),
-    ]).toEqual([year, ...Object.keys(DATES).sort()]);
-  }
+  const keysIn = (year) => festivalsIn(year).map(({ key }) => key).sort();
+  const keys = keysIn(2027);
+  // The first release's 53, 34 more, and three more days of Chaiti Chhath.
+  expect(new Set(keys).size).toBe(90);
+  for (let year = 1900; year <= 2100; year += 1) expect([year, ...keysIn(year)]).toEqual([year, ...keys]);
 });
 
 test('Ganga Dussehra keeps to an adhik Jyeshtha', () => {
-  expect(festivalsIn(2026).find(({ key }) => key === 'ganga-dussehra').date).toMatch(/^2026-05-2/);
+  expect(datesOf('ganga-dussehra', festivalsIn(2026))[0]).toMatch(/^2026-05-2/);
 });
 
-test('Holika Dahan gives the end of Bhadra, which is that night’s Vishti karan', () => {
-  const { karan } = computeDay('2027-03-21', NEW_DELHI);
-  const vishti = karan.following.find(({ index }) => index === 29);
-  const keyTime = keyTimeOf(observanceById('2027-03-21_holika-dahan', DELHI), NEW_DELHI);
-  expect(keyTime).toEqual({ moment: 'bhadraEnd', start: expect.closeTo(vishti.endsAt, -3) });
+test('Smartas kept Janmashtami a day before Vaishnavas in 2025, as Drik Panchang gives', () => {
+  const on = (tradition) => datesOf('janmashtami', festivalsIn(2025, NEW_DELHI, tradition))[0];
+  expect(['smarta', 'vaishnava', 'iskcon'].map(on)).toEqual(['2025-08-15', '2025-08-16', '2025-08-16']);
 });
 
-test('a lunar month has each recurring vrat, an adhik one too', () => {
-  const vrats = observancesBetween({ from: '2026-05-17', to: '2026-06-15' }, DELHI).filter(
-    ({ type }) => type === 'vrat',
-  );
-  expect(vrats.map(({ key }) => key).join(' ')).toBe(
-    'padmini-ekadashi shukla-pradosh purnima sankashti parama-ekadashi krishna-pradosh masik-shivaratri amavasya',
-  );
+test('Gita Jayanti goes with the household’s fast', () => {
+  const on = (tradition) => datesOf('gita-jayanti', festivalsIn(2023, NEW_DELHI, tradition))[0];
+  expect([on(null), on('vaishnava')]).toEqual(['2023-12-22', '2023-12-23']);
 });
 
-test('a day at a time finds what a year at once does, and each by its id', () => {
-  const year = observancesBetween({ from: '2027-01-01', to: '2027-12-31' }, DELHI);
-  for (const occurrence of year) {
-    const { date, id } = occurrence;
-    expect(observancesBetween({ from: date, to: date }, DELHI)).toContainEqual(occurrence);
-    expect(observanceById(id, { place: PATNA, remote: [] }).key).toBe(occurrence.key);
-  }
-  expect(upcomingObservances('2027-01-01', DELHI, year.length)).toEqual(year);
+test('in India a festival keeps the national date, and abroad it is worked for the place under the same id', () => {
+  expect(datesOf('chhath', festivalsIn(2025, PATNA))).toEqual(['2025-10-27']);
+  expect(festivalsIn(2027, NEW_JERSEY).find(({ key }) => key === 'diwali')).toMatchObject({
+    id: '2027-10-29_diwali',
+    date: '2027-10-28',
+    keepsDate: true,
+  });
 });
 
-test('in the polar night festivals stay and vrats are left out', () => {
-  const found = observancesBetween({ from: '2027-01-01', to: '2027-01-14' }, { place: TROMSO, remote: [] });
-  expect(found.map(({ key }) => key)).toEqual(['lohri']);
+test('Tonga and Samoa keep the dates of Fiji’s side of 180°', () => {
+  const places = [{ lat: -18.14, lon: 178.44 }, { lat: -21.14, lon: -175.2 }, { lat: -13.83, lon: -171.77 }];
+  expect(places.flatMap((place) => datesOf('diwali', festivalsIn(2027, place)))).toEqual(Array(3).fill('2027-10-29'));
 });
 
-test('coverage is this year and the next, and rolls forward', () => {
-  const dates = ['2026-12-31', '2027-01-01', '2028-12-31', '2029-01-01'];
-  expect(dates.map((date) => isCovered(date, '2027-12-31'))).toEqual([false, true, true, false]);
-  expect(dates.map((date) => isCovered(date, '2028-01-01'))).toEqual([false, false, true, true]);
+test('where the Sun does not rise, a festival takes the national date', () => {
+  expect(datesOf('lohri', festivalsIn(2027, TROMSO))).toEqual(['2027-01-14']);
 });
 
-describe('Chhath', () => {
-  test('in Patna in 2027', () => {
-    const days = chhathIn(2027, { place: PATNA, remote: [] }).map(({ step, date, keyTime }) => [
-      step,
-      date,
-      keyTime && clock(keyTime),
-    ]);
-    expect(days).toEqual([
-      [1, '2027-11-02', null],
-      [2, '2027-11-03', null],
-      [3, '2027-11-04', '17:07'],
-      [4, '2027-11-05', '06:00'],
-    ]);
+describe('monthly vrats', () => {
+  test('coverage within a minute is a tie, so Mirzapur’s Pradosh is on the day that Drik Panchang gives', () => {
+    expect(datesOf('krishna-pradosh', vratsIn(2023, MIRZAPUR))).toContain('2023-07-14');
   });
 
-  test('has four days in every year', () => {
-    for (let year = 1900; year <= 2100; year += 1)
-      expect(new Set(chhathIn(year, DELHI).map(({ date }) => date)).size).toBe(4);
+  test('the Purnima fast parts from the day of bathing twice in 2027', () => {
+    const vrats = vratsIn(2027, NEW_DELHI);
+    const bathing = datesOf('purnima', vrats);
+    expect(datesOf('purnima-vrat', vrats).filter((date) => !bathing.includes(date))).toEqual(['2027-08-16', '2027-11-13']);
   });
 
-  test('moves on to next year once it is over', () => {
-    expect([nextChhathYear('2027-11-05', DELHI), nextChhathYear('2027-11-06', DELHI)]).toEqual([2027, 2028]);
+  test('there are twelve sankrantis, and one after sunset counts for the next day', () => {
+    const sankrantis = vratsIn(2027, NEW_DELHI).filter(({ monthly }) => monthly === 'sankranti');
+    expect(new Set(sankrantis.map(({ key }) => key)).size).toBe(12);
+    expect(datesOf('makar-sankranti', sankrantis)).toEqual(['2027-01-15']);
   });
+
+  test('Karka’s stays on its own day when it comes in the night', () => {
+    expect(datesOf('karka-sankranti', vratsIn(2023, NEW_DELHI))).toEqual(['2023-07-16']);
+  });
+
+  test('Sawan’s Mondays follow the month system', () => {
+    const mondays = (months) =>
+      datesOf('sawan-somvar', vratsIn(2027, NEW_DELHI, { ...DEFAULT_HOUSEHOLD, months })).map((date) => date.slice(5));
+    expect(mondays('purnimanta')).toEqual(['07-19', '07-26', '08-02', '08-09', '08-16']);
+    expect(mondays('amanta')).toEqual(['08-09', '08-16', '08-23', '08-30']);
+  });
+});
+
+test('a bad year or place is refused', () => {
+  const problems = [() => festivalsIn(1899), () => vratsIn(2101, NEW_DELHI), () => festivalsIn(2027, { lat: NaN, lon: 0 })];
+  expect(problems.map(problemOf)).toEqual(['date-out-of-range', 'date-out-of-range', 'invalid-place']);
 });

@@ -80,7 +80,7 @@ export function withSmartaDay(festival: Occurrence, reckoning: Reckoning): Occur
   const row = tithi && FESTIVALS[indexInCycle(tithi.serial, TITHIS) - 1].find((each) => each[0] === key);
   if (!row?.[1].isByTradition || !tithi) return [festival];
   const smartaId = `${id}-smarta`;
-  if (reckoning.tradition) return [reckoning.tradition === 'smarta' ? { ...festival, replaces: [smartaId] } : festival];
+  if (reckoning.tradition) return [{ ...festival, replaces: [smartaId] }];
   const smarta = festivalOf(row, tithi, { ...reckoning, tradition: 'smarta' });
   if (smarta.date === festival.date) return [{ ...festival, replaces: [smartaId] }];
   return [

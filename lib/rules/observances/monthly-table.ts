@@ -1,24 +1,11 @@
 // The vrats of every lunar month. Ekadashi, the sankrantis and Sawan's Mondays have files of their own.
-import { madhyahna, pradosh } from './day-parts';
-import { atSunrise, begunBy, coveringMost } from './selectors';
-import { clipped } from './time-rules';
-import { type RecurringKey, shivaratri, type TithiRule, untilMoonrise } from './tithi-rule';
+import { atSunrise, begunBy } from './selectors';
+import { inMadhyahna, inPradosh, type RecurringKey, shivaratri, type TithiRule, untilMoonrise } from './tithi-rule';
 
-const pradoshVrat = {
-  on: coveringMost(pradosh),
-  type: 'vrat',
-  monthly: 'pradosh',
-  puja: clipped('puja', pradosh),
-} as const;
+const pradoshVrat = { ...inPradosh, type: 'vrat', monthly: 'pradosh' } as const;
 
 export const RECURRING_VRATS: Record<RecurringKey, TithiRule> = {
-  'vinayaka-chaturthi': {
-    tithi: 4,
-    on: coveringMost(madhyahna),
-    type: 'vrat',
-    monthly: 'vinayaka-chaturthi',
-    puja: clipped('puja', madhyahna),
-  },
+  'vinayaka-chaturthi': { tithi: 4, ...inMadhyahna, type: 'vrat', monthly: 'vinayaka-chaturthi' },
   'shukla-pradosh': { tithi: 13, ...pradoshVrat },
   'purnima-vrat': { tithi: 15, on: begunBy(0.6), type: 'vrat', monthly: 'purnima' },
   // This is the day of bathing and giving. It is a vrat only when it joins the fast.

@@ -21,7 +21,6 @@ export type KeyMoment =
   | 'pradosh'
   | 'vrishabha'
   | 'nishita'
-  | 'madhyahna'
   | 'aparahna'
   | 'abhijit'
   | 'bhadra'

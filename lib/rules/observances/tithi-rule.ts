@@ -1,8 +1,8 @@
 // What a row of the lunar tables may say.
 import type { MonthlyVrat } from '../household';
-import { nishita, pradosh } from './day-parts';
+import { madhyahna, nishita, pradosh } from './day-parts';
 import { atMoonrise, coveringMost, type Selector } from './selectors';
-import { moonrise, type TimeRule, whole } from './time-rules';
+import { clipped, moonrise, type TimeRule, whole } from './time-rules';
 
 export type ObservanceType = 'vrat' | 'festival' | 'chhath';
 
@@ -66,6 +66,7 @@ type LunarDate = { month: number; tithi: number };
 export const shukla = (month: number, tithi: number): LunarDate => ({ month, tithi });
 export const krishna = (month: number, tithi: number): LunarDate => ({ month, tithi: tithi + 15 });
 
-export const inPradosh = { on: coveringMost(pradosh), puja: whole('pradosh', pradosh) };
+export const inPradosh = { on: coveringMost(pradosh), puja: clipped('puja', pradosh) };
+export const inMadhyahna = { on: coveringMost(madhyahna), puja: clipped('puja', madhyahna) };
 export const shivaratri = { on: coveringMost(nishita, 'later'), puja: whole('nishita', nishita) };
 export const untilMoonrise = { on: atMoonrise, lead: moonrise, type: 'vrat' } as const;
