@@ -12,6 +12,7 @@ import { type ChhathDay, nextArghya } from '@/lib/calendar';
 import { duration, longDate, observanceDescription, relativeDate, time } from '@/lib/i18n';
 import { useNow, useToday } from '@/lib/store/clock';
 import { useWords } from '@/lib/store/words';
+import { CaptionedPicture } from './CaptionedPicture';
 
 /** It draws again each minute, so it is mounted only during the four days. */
 function NextArghya({ days, today }: { days: ChhathDay[]; today: string }): ReactElement | null {
@@ -71,6 +72,7 @@ export function ChhathDays({ days }: { days: ChhathDay[] }): ReactElement {
         <ChhathCard key={day.step} day={day} isToday={day.date === today} />
       ))}
       <PermissionNotice />
+      <CaptionedPicture occurrence={days[2].occurrence} />
     </>
   );
 }

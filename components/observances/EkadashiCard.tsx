@@ -7,7 +7,7 @@ import { FactRow } from '@/components/ui/FactRow';
 import { Text } from '@/components/ui/Text';
 import type { EkadashiOccurrence } from '@/lib/calendar';
 import { observanceName, paranFacts, relativeDate } from '@/lib/i18n';
-import { type Fast, type Occurrence, paranClosesAt, paranTimeOf, shownParan, splitByFast, type Tradition } from '@/lib/rules';
+import { type Fast, type Occurrence, paranTimeOf, splitByFast, stageOfFast, type Tradition } from '@/lib/rules';
 import { useClock, useToday } from '@/lib/store/clock';
 import { setHousehold } from '@/lib/store/household';
 import { showToast } from '@/lib/store/toast';
@@ -45,15 +45,9 @@ function WhoseDay({ tradition }: { tradition: Tradition }): ReactElement {
   );
 }
 
-function stageOf(fast: Fast, now: number): 'fasting' | 'paranOpen' | null {
-  if (now < fast.startsAt || now >= paranClosesAt(fast)) return null;
-  const isOpen = (now >= shownParan(fast).start && now < fast.windowEnd) || now >= (fast.alternative?.start ?? Infinity);
-  return isOpen ? 'paranOpen' : 'fasting';
-}
-
 function StageChip({ fast }: { fast: Fast }): ReactElement | null {
   const t = useWords();
-  const stage = useClock(({ now }) => stageOf(fast, now));
+  const stage = useClock(({ now }) => stageOfFast(fast, now));
   return stage && <Chip label={t.ekadashi[stage]} tone={stage === 'fasting' ? 'active' : 'shubh'} />;
 }
 

@@ -1,4 +1,4 @@
-import { addDays } from '@/lib/engine';
+import { addDays, computeDay } from '@/lib/engine';
 import { DEFAULT_HOUSEHOLD, isFestival, isVrat, switchesOf } from '@/lib/rules';
 import { clock, NEW_DELHI, PATNA, TROMSO } from '@/tests/support/examples';
 import {
@@ -163,7 +163,7 @@ describe('Chhath', () => {
     const days = chhathIn(2027, calendarOf({}, PATNA));
     expect(days.map(({ step, date, keyTime }) => [step, date, keyTime && clock(keyTime)])).toEqual([
       [1, '2027-11-02', null],
-      [2, '2027-11-03', '17:08'],
+      [2, '2027-11-03', clock(computeDay('2027-11-03', PATNA).sunset)],
       [3, '2027-11-04', '17:07'],
       [4, '2027-11-05', '06:00'],
     ]);

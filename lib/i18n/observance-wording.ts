@@ -2,7 +2,6 @@
 import { dayNumberOf, indexInCycle, TITHIS, weekdayOf } from '@/lib/engine';
 import type { Location } from '@/lib/places/locations';
 import {
-  type Ekadashi,
   type Fast,
   isPlainMonthly,
   type KeyTime,
@@ -30,7 +29,7 @@ function withMonth(t: Words, { month }: Occurrence, name: string): string {
 }
 
 /** "Tritiya", without its paksh. */
-const bareTithiName = ({ panchang }: Words, index: number): string =>
+export const bareTithiName = ({ panchang }: Words, index: number): string =>
   index === 15 ? panchang.purnima : index === 30 ? panchang.amavasya : panchang.tithis[(index % 15) - 1];
 
 function nameByKey(t: Words, occurrence: Occurrence, key: ObservanceKey): string {
@@ -176,18 +175,3 @@ export const observanceMessage = (t: Words, occurrence: Occurrence, times: KeyTi
     ...observanceLines(t, occurrence, times, (date) => longDate(t, date)),
     ...(times.length > 0 ? [t.calendar.sharedFor(placeName(t, location))] : []),
   ].join('\n');
-
-/** @deprecated */
-export function fastLabel(t: Words, ekadashi: Ekadashi, fast: Vrat): string | null {
-  if (!ekadashi.householder) return null;
-  return fast === ekadashi.householder ? t.ekadashi.householders : t.ekadashi.vaishnavas;
-}
-
-/** @deprecated */
-export function fastName(t: Words, occurrence: Occurrence, fast: Vrat): string {
-  const label = occurrence.ekadashi && fastLabel(t, occurrence.ekadashi, fast);
-  return label ? `${observanceName(t, occurrence)} (${label})` : observanceName(t, occurrence);
-}
-
-/** @deprecated */
-export const paranWindow = (t: Words, fast: Vrat): Fact => paranFacts(t, fast)[0];

@@ -30,7 +30,6 @@ export const calendar = {
   familyDay: 'One of your family’s days, kept each year by its tithi.',
   begins: (tithi: string): string => `${tithi} begins`,
   ends: (tithi: string): string => `${tithi} ends`,
-  sankranti: 'Sankranti',
   moments: {
     puja: ['Puja', 'The part of the day that is prescribed for this puja.'],
     lakshmiPuja: ['Lakshmi puja', 'The part of pradosh that lies in Amavasya and, where it can, in Vrishabha lagna.'],
@@ -103,8 +102,6 @@ export const ekadashi = {
   meaning: 'The fast begins at this day’s sunrise. Paran is breaking it, within the window on the next day.',
   vrat: 'Vrat',
   paran: 'Paran',
-  householders: 'Householders',
-  vaishnavas: 'Vaishnavas',
   uncalculated: 'Paran window could not be calculated; consult local practice.',
   customary: 'Commonly followed',
   window: 'Paran window',

@@ -23,7 +23,6 @@ export const calendar: typeof en.calendar = {
   familyDay: 'आपके परिवार का यह दिन हर वर्ष तिथि के अनुसार आता है।',
   begins: (tithi) => `${tithi} आरंभ`,
   ends: (tithi) => `${tithi} समाप्त`,
-  sankranti: 'संक्रांति',
   moments: {
     puja: ['पूजा मुहूर्त', 'दिन का वह भाग जो इस पूजा के लिए विहित है।'],
     lakshmiPuja: ['लक्ष्मी पूजन', 'प्रदोष काल का वह भाग जिसमें अमावस्या हो और, संभव हो तो, वृषभ लग्न भी।'],
@@ -95,8 +94,6 @@ export const ekadashi: typeof en.ekadashi = {
   meaning: 'व्रत इस दिन के सूर्योदय से आरंभ होता है। अगले दिन नियत समय में व्रत खोलना पारण कहलाता है।',
   vrat: 'व्रत',
   paran: 'पारण',
-  householders: 'गृहस्थ',
-  vaishnavas: 'वैष्णव',
   uncalculated: 'पारण का समय निर्धारित नहीं हो सका; स्थानीय परंपरा का पालन करें।',
   customary: 'प्रचलित समय',
   window: 'पारण का समय',

@@ -2,7 +2,7 @@ import { checkPlace, indexInCycle, lunarMonthOf, type Place, TITHIS, yearOf } fr
 import type { Tradition } from '../household';
 import { rangeOfYear, serialsAround } from './date-range';
 import { fastDay } from './fast-days';
-import { paranAfter, type Vrat } from './paran';
+import { paranAfter, paranClosesAt, shownParan, type Vrat } from './paran';
 import { dayFrom, tithiOf } from './remembered-sky';
 import { atLastSunrise, daysOfTithi } from './selectors';
 
@@ -57,6 +57,13 @@ export function fastsOfEkadashi(tithiSerial: number, place: Place, tradition: Tr
   return vaishnava.ekadashiDate === first.ekadashiDate ? [first] : [first, vaishnava];
 }
 
+/** Where a fast stands at an instant. Null before its sunrise and after its Paran. */
+export function stageOfFast(fast: Fast, now: number): 'fasting' | 'paranOpen' | null {
+  if (now < fast.startsAt || now >= paranClosesAt(fast)) return null;
+  const inStrict = now >= shownParan(fast).start && now < fast.windowEnd;
+  return inStrict || now >= (fast.alternative?.start ?? Infinity) ? 'paranOpen' : 'fasting';
+}
+
 /** One view of each Ekadashi, for those whose date falls in a year. */
 function viewsIn<View extends Vrat>(
   year: number,
@@ -76,14 +83,10 @@ export const fastsIn = (year: number, place: Place, tradition: Tradition): (Fast
 /** Where householders fast a day before the plain rule's date, `householder` holds that day. */
 export type Ekadashi = Vrat & { householder: Vrat | null };
 
-export function plainView([first, second]: Fast[]): Ekadashi {
+function plainView([first, second]: Fast[]): Ekadashi {
   return second?.isSpecDay ? { ...second, householder: first } : { ...first, householder: null };
 }
 
 /** The fasts on the last day with Ekadashi at sunrise, each of which is the Smartas' or the Vaishnavas'. */
 export const ekadashisIn = (year: number, place: Place): (Ekadashi & { key: EkadashiKey })[] =>
   viewsIn(year, place, (serial) => plainView(fastsOfEkadashi(serial, place, null)));
-
-/** @deprecated Use an occurrence's `fasts`. */
-export const fastsOf = (ekadashi: Ekadashi): Vrat[] =>
-  ekadashi.householder ? [ekadashi.householder, ekadashi] : [ekadashi];

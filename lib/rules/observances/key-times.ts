@@ -114,7 +114,3 @@ export function pujaWindowsOf(key: ObservanceKey, date: string, place: Place): P
     return time.end === undefined ? [] : [{ ...time, end: time.end, kind }];
   });
 }
-
-/** @deprecated Use `keyTimesOf`. */
-export const keyTimeOf = (occurrence: Occurrence, place: Place): KeyTime | null =>
-  keyTimesOf(occurrence, place)[0] ?? null;

@@ -1,7 +1,7 @@
 // Turns the rules that follow a tithi into dates.
 import { addDays, attempt, indexInCycle, lunarMonthOf, type Place, SIGNS, type TithiSpan, TITHIS } from '@/lib/engine';
 import type { MonthSystem, Tradition } from '../household';
-import { ekadashiKeyOf, fastsOfEkadashi, isEkadashi, plainView } from './ekadashi';
+import { ekadashiKeyOf, fastsOfEkadashi, isEkadashi } from './ekadashi';
 import { LUNAR_FESTIVALS, RUN_DAYS } from './festival-table';
 import type { ObservanceKey } from './keys';
 import { RECURRING_VRATS } from './monthly-table';
@@ -123,7 +123,6 @@ function ekadashiOn(serial: number, { place, tradition, months, wants }: Reckoni
       tithi,
       month,
       fasts,
-      ekadashi: plainView(fasts),
       monthly: 'ekadashi',
       keepsDate: true,
     },

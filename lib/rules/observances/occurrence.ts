@@ -3,7 +3,7 @@ import type { FamilyDate } from '../family/family-dates';
 import type { MonthlyVrat, Tradition } from '../household';
 import type { Eclipse } from '../periods/eclipses';
 import type { DateRange } from './date-range';
-import type { Ekadashi, Fast } from './ekadashi';
+import type { Fast } from './ekadashi';
 import type { ObservanceKey } from './keys';
 import type { ObservanceType, Run } from './tithi-rule';
 
@@ -23,8 +23,6 @@ export type Occurrence = {
   month?: { index: number; adhik: boolean };
   /** An Ekadashi has the household's fast. Until a tradition is chosen, it has the Vaishnavas' too where that differs. */
   fasts?: Fast[];
-  /** @deprecated Use `fasts`. */
-  ekadashi?: Ekadashi;
   /** Whose day this is, where two are shown. */
   whose?: Tradition;
   /** A festival that counts as a vrat too. */
