@@ -63,7 +63,10 @@ function ChhathCard({ day, isToday }: { day: ChhathDay; isToday: boolean }): Rea
 export function ChhathDays({ days }: { days: ChhathDay[] }): ReactElement {
   const t = useWords();
   const today = useToday();
-  const past = Math.max(0, days.findIndex(({ date }) => date === today));
+  const past = Math.max(
+    0,
+    days.findIndex(({ date }) => date === today),
+  );
   return (
     <>
       {days[past].date === today && <NextArghya days={days} today={today} />}

@@ -55,7 +55,11 @@ export function ChhathScreen(): ReactElement {
       {hasData ? (
         <ChhathDays days={chhathIn(year, calendar, season)} />
       ) : (
-        <Notice isProblem={!!problem} message={problem ? t.app.problems[problem] : t.calendar.notCovered} action={reset} />
+        <Notice
+          isProblem={!!problem}
+          message={problem ? t.app.problems[problem] : t.calendar.notCovered}
+          action={reset}
+        />
       )}
     </PlacePage>
   );

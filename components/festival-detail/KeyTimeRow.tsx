@@ -17,7 +17,9 @@ export function KeyTimeRow({ occurrence, keyTime, isOnHero }: Props): ReactEleme
   const [label, times] = keyTimeWords(t, keyTime, occurrence.date);
   const tone = isOnHero ? 'on-hero' : 'text';
   return (
-    <View className={classNames('flex-row items-center border-t pr-1', isOnHero ? 'border-hero-veil' : 'border-border')}>
+    <View
+      className={classNames('flex-row items-center border-t pr-1', isOnHero ? 'border-hero-veil' : 'border-border')}
+    >
       <Pressable
         role="button"
         aria-expanded={isExplained}

@@ -12,7 +12,13 @@ import { observanceRoute } from '@/lib/store/routes';
 import { useWords } from '@/lib/store/words';
 
 /** Every day of Diwali, Navratri or Pitru Paksha. Another day takes this page's place, so one Back leaves them all. */
-export function RunDays({ occurrence, run }: { occurrence: Occurrence; run: Exclude<Run, 'chhath' | 'chaiti-chhath'> }): ReactElement {
+export function RunDays({
+  occurrence,
+  run,
+}: {
+  occurrence: Occurrence;
+  run: Exclude<Run, 'chhath' | 'chaiti-chhath'>;
+}): ReactElement {
   const t = useWords();
   const today = useToday();
   const calendar = useCalendar();

@@ -11,7 +11,9 @@ import { KeyTimeRow } from './KeyTimeRow';
 /** The ends of the tithi; failing that, the day's sunrise and sunset. */
 function factsOf(t: Words, { tithi }: Occurrence, day: SolarDay | undefined): [label: string, value: string][] {
   if (!tithi) {
-    return day ? (['sunrise', 'sunset'] as const).map((event) => [t.panchang[event], time(t, day[event], day.date)]) : [];
+    return day
+      ? (['sunrise', 'sunset'] as const).map((event) => [t.panchang[event], time(t, day[event], day.date)])
+      : [];
   }
   const name = tithiName(t, indexInCycle(tithi.serial, TITHIS));
   return [

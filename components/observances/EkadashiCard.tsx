@@ -95,7 +95,12 @@ function FastRows({ occurrence, fast, day }: { occurrence: Occurrence; fast: Fas
       {day.whose && <WhoseDay tradition={day.whose} />}
       <Paran fast={fast} />
       <FactRow label={t.ekadashi.vrat} value={relativeDate(t, fast.ekadashiDate, today)} meaning={t.ekadashi.meaning} />
-      <RemindMe of="paran" occurrence={occurrence} fast={fast} subject={`${t.ekadashi.paran}, ${observanceName(t, day)}`} />
+      <RemindMe
+        of="paran"
+        occurrence={occurrence}
+        fast={fast}
+        subject={`${t.ekadashi.paran}, ${observanceName(t, day)}`}
+      />
     </>
   );
 }

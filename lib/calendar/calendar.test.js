@@ -2,11 +2,26 @@ import { addDays, computeDay } from '@/lib/engine';
 import { DEFAULT_HOUSEHOLD, isFestival, isVrat, switchesOf } from '@/lib/rules';
 import { clock, NEW_DELHI, PATNA, TROMSO } from '@/tests/support/examples';
 import {
-  chhathIn, comingUp, ekadashiNear, isCovered, monthlyVratIn, nearChhathSeason, nextChhathYear, nextOfEach, observanceById,
-  observancesBetween, observancesOn, runOf, upcomingObservances,
+  chhathIn,
+  comingUp,
+  ekadashiNear,
+  isCovered,
+  monthlyVratIn,
+  nearChhathSeason,
+  nextChhathYear,
+  nextOfEach,
+  observanceById,
+  observancesBetween,
+  observancesOn,
+  runOf,
+  upcomingObservances,
 } from '.';
 
-const calendarOf = (change = {}, place = NEW_DELHI) => ({ place, remote: [], household: { ...DEFAULT_HOUSEHOLD, ...change } });
+const calendarOf = (change = {}, place = NEW_DELHI) => ({
+  place,
+  remote: [],
+  household: { ...DEFAULT_HOUSEHOLD, ...change },
+});
 const DELHI = calendarOf();
 const NEW_JERSEY = calendarOf({}, { lat: 40.52, lon: -74.41 });
 const YEAR = { from: '2027-01-01', to: '2027-12-31' };
@@ -40,7 +55,11 @@ test.each([
 
 describe('one fast has one row', () => {
   test('a named day replaces the monthly vrat, whose id leads to it', () => {
-    expect([keysOn('2027-01-25'), keysOn('2027-03-06'), keysOn('2027-02-06')]).toEqual(['sakat-chauth', 'maha-shivaratri', 'mauni-amavasya']);
+    expect([keysOn('2027-01-25'), keysOn('2027-03-06'), keysOn('2027-02-06')]).toEqual([
+      'sakat-chauth',
+      'maha-shivaratri',
+      'mauni-amavasya',
+    ]);
     expect(byId('2027-01-25_sankashti').key).toBe('sakat-chauth');
   });
 
@@ -55,23 +74,34 @@ describe('one fast has one row', () => {
     ]);
   });
 
-  test.each(['2027-08-25_janmashtami', '2027-03-06_maha-shivaratri', '2027-11-04_chhath', '2027-04-15_ram-navami', '2027-09-30_sharad-navratri'])(
-    '%s counts under both filters and both switches',
-    (id) => {
-      const household = { ...DEFAULT_HOUSEHOLD, vratsKept: [] };
-      expect([isVrat(byId(id)), isFestival(byId(id)), switchesOf(byId(id), household)]).toEqual([true, true, ['vrat', 'festival']]);
-    },
-  );
+  test.each([
+    '2027-08-25_janmashtami',
+    '2027-03-06_maha-shivaratri',
+    '2027-11-04_chhath',
+    '2027-04-15_ram-navami',
+    '2027-09-30_sharad-navratri',
+  ])('%s counts under both filters and both switches', (id) => {
+    const household = { ...DEFAULT_HOUSEHOLD, vratsKept: [] };
+    expect([isVrat(byId(id)), isFestival(byId(id)), switchesOf(byId(id), household)]).toEqual([
+      true,
+      true,
+      ['vrat', 'festival'],
+    ]);
+  });
 
   test('a named day takes over the reminder of a vrat only for those who keep it', () => {
-    const switches = (vratsKept) => switchesOf(byId('2027-09-04_ganesh-chaturthi'), { ...DEFAULT_HOUSEHOLD, vratsKept });
+    const switches = (vratsKept) =>
+      switchesOf(byId('2027-09-04_ganesh-chaturthi'), { ...DEFAULT_HOUSEHOLD, vratsKept });
     expect([switches([]), switches(['vinayaka-chaturthi'])]).toEqual([['festival'], ['vrat', 'festival']]);
   });
 
   test('a year list has each month once, under its own name where it has one', () => {
     const purnimas = monthlyVratIn('purnima', 2027, DELHI);
     expect(purnimas).toHaveLength(12);
-    expect(purnimas.slice(6, 8).map(({ key, date }) => `${date} ${key}`)).toEqual(['2027-07-18 guru-purnima', '2027-08-16 purnima-vrat']);
+    expect(purnimas.slice(6, 8).map(({ key, date }) => `${date} ${key}`)).toEqual([
+      '2027-07-18 guru-purnima',
+      '2027-08-16 purnima-vrat',
+    ]);
     expect(monthlyVratIn('sankranti', 2027, DELHI)).toHaveLength(12);
   });
 });
@@ -91,19 +121,31 @@ describe('traditions', () => {
     const within = { from: '2025-08-14', to: '2025-08-17' };
     const both = observancesBetween(within, DELHI).filter(({ key }) => key === 'janmashtami');
     expect(both.map(({ date, whose }) => `${date} ${whose}`)).toEqual(['2025-08-15 smarta', '2025-08-16 vaishnava']);
-    expect(both.map(({ id }) => byId(id, calendarOf({ tradition: 'smarta' })).date)).toEqual(['2025-08-15', '2025-08-15']);
-    expect(both.map(({ id }) => byId(id, calendarOf({ tradition: 'iskcon' }))?.date)).toEqual(['2025-08-16', '2025-08-16']);
+    expect(both.map(({ id }) => byId(id, calendarOf({ tradition: 'smarta' })).date)).toEqual([
+      '2025-08-15',
+      '2025-08-15',
+    ]);
+    expect(both.map(({ id }) => byId(id, calendarOf({ tradition: 'iskcon' }))?.date)).toEqual([
+      '2025-08-16',
+      '2025-08-16',
+    ]);
   });
 
   test('an Ekadashi is near from three days after tomorrow, counted from the earlier fast', () => {
     const near = (today) => ekadashiNear(today, DELHI)?.key;
-    expect(['2027-01-13', '2027-01-14', '2027-01-20'].map(near)).toEqual([undefined, 'putrada-ekadashi', 'putrada-ekadashi']);
+    expect(['2027-01-13', '2027-01-14', '2027-01-20'].map(near)).toEqual([
+      undefined,
+      'putrada-ekadashi',
+      'putrada-ekadashi',
+    ]);
   });
 });
 
 describe('runs of days', () => {
   test('Diwali has five', () => {
-    expect(keysOf(runOf(byId('2027-10-31_bhai-dooj'), DELHI))).toBe('dhanteras narak-chaturdashi diwali govardhan-puja bhai-dooj');
+    expect(keysOf(runOf(byId('2027-10-31_bhai-dooj'), DELHI))).toBe(
+      'dhanteras narak-chaturdashi diwali govardhan-puja bhai-dooj',
+    );
   });
 
   test('in forty years Pitru Paksha always has sixteen, and no Navratri misses a day or a tithi', () => {
@@ -121,7 +163,9 @@ describe('runs of days', () => {
 
   test('their lesser days stay out of Coming up and the switches', () => {
     expect(keysOf(comingUp('2027-10-01', DELHI, 3))).toBe('durga-ashtami maha-navami dussehra');
-    expect(observancesOn('2027-10-02', DELHI).map((each) => [each.key, switchesOf(each, DEFAULT_HOUSEHOLD)])).toEqual([['navratri-day', []]]);
+    expect(observancesOn('2027-10-02', DELHI).map((each) => [each.key, switchesOf(each, DEFAULT_HOUSEHOLD)])).toEqual([
+      ['navratri-day', []],
+    ]);
   });
 });
 
@@ -149,7 +193,9 @@ test('in the polar night festivals stay and vrats are left out', () => {
 });
 
 test('an id that names nothing, or no date, finds nothing', () => {
-  expect(['2027-01-25_nothing', '2027-02-30_diwali', 'diwali', ''].map((id) => byId(id))).toEqual(Array(4).fill(undefined));
+  expect(['2027-01-25_nothing', '2027-02-30_diwali', 'diwali', ''].map((id) => byId(id))).toEqual(
+    Array(4).fill(undefined),
+  );
 });
 
 test('coverage is this year and the next, and rolls forward', () => {
@@ -183,7 +229,9 @@ describe('Chhath', () => {
   });
 
   test('opens on Chaiti only around its own days', () => {
-    const seasons = ['2027-01-06', '2027-04-01', '2027-04-13', '2027-04-14'].map((today) => nearChhathSeason(today, DELHI));
+    const seasons = ['2027-01-06', '2027-04-01', '2027-04-13', '2027-04-14'].map((today) =>
+      nearChhathSeason(today, DELHI),
+    );
     expect(seasons).toEqual(['kartik', 'chaiti', 'chaiti', 'kartik']);
   });
 });

@@ -1,5 +1,14 @@
 export { type Calendar, coverageOn, isCovered, observanceById, observancesBetween, observancesOn } from './calendar';
-export { CHHATH_SEASONS, type ChhathDay, chhathIn, type ChhathSeason, chhathSeasonOf, nearChhathSeason, nextArghya, nextChhathYear } from './chhath';
+export {
+  CHHATH_SEASONS,
+  type ChhathDay,
+  chhathIn,
+  type ChhathSeason,
+  chhathSeasonOf,
+  nearChhathSeason,
+  nextArghya,
+  nextChhathYear,
+} from './chhath';
 export { ekadashiNear, type EkadashiOccurrence, hasEkadashi } from './ekadashi';
 export { monthStart, rangeOfMonth, weeksOfMonth } from './months';
 export { runOf } from './runs';

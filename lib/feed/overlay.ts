@@ -21,7 +21,7 @@ function withFeed(ours: Occurrence, entries: FeedRecord[]): Occurrence {
   const type = ours.type === 'festival' ? entry.type : ours.type;
   if (agreeing) return { ...ours, type, feed: feedFields(entry, null) };
   // An Ekadashi's Paran is worked from its date in this city, so the two cannot part.
-  if (ours.ekadashi) return { ...ours, feed: feedFields(entry, entry.date) };
+  if (ours.keepsDate) return { ...ours, feed: feedFields(entry, entry.date) };
   return { ...ours, type, date: entry.date, feed: feedFields(entry, ours.date) };
 }
 

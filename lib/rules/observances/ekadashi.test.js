@@ -101,7 +101,10 @@ test.each([
   ['2027-07-29', '2027-07-30'],
   ['2027-10-25', '2027-10-26'],
 ])('in Jaipur, Smartas fast on %s and Vaishnavas on %s, as Drik Panchang gives', (smarta, vaishnava) => {
-  expect(['smarta', 'vaishnava'].map((tradition) => fastNear(smarta, JAIPUR, tradition).ekadashiDate)).toEqual([smarta, vaishnava]);
+  expect(['smarta', 'vaishnava'].map((tradition) => fastNear(smarta, JAIPUR, tradition).ekadashiDate)).toEqual([
+    smarta,
+    vaishnava,
+  ]);
 });
 
 test('the three traditions part on five Ekadashis of 2027 in New Delhi', () => {
@@ -123,7 +126,9 @@ test.each([
 ])('ISKCON’s Paran %s, within three minutes of its program GCal', (_, date, opens, closes) => {
   const fast = fastNear(date, NEW_DELHI, 'iskcon');
   expect(fast).toMatchObject({ ekadashiDate: date, customary: false });
-  expect(Math.max(Math.abs(fast.windowStart - ist(opens)), Math.abs(fast.windowEnd - ist(closes)))).toBeLessThan(180_000);
+  expect(Math.max(Math.abs(fast.windowStart - ist(opens)), Math.abs(fast.windowEnd - ist(closes)))).toBeLessThan(
+    180_000,
+  );
 });
 
 test('a window of under a second opens no earlier than it should, and has the afternoon beside it', () => {
@@ -143,6 +148,8 @@ test('a window that Dwadashi’s end cuts short has the morning beside it', () =
     .filter(({ fast, day }) => fast.windowEnd - day.sunrise < 15 * 60_000);
   expect(short.length).toBeGreaterThan(0);
   for (const { fast, day } of short) {
-    expect(clockRange(fast.alternative)).toBe(clockRange({ start: day.sunrise, end: day.sunrise + (day.sunset - day.sunrise) / 5 }));
+    expect(clockRange(fast.alternative)).toBe(
+      clockRange({ start: day.sunrise, end: day.sunrise + (day.sunset - day.sunrise) / 5 }),
+    );
   }
 });

@@ -89,7 +89,10 @@ test.each(Object.entries(FURTHER))('%s was on %s in 2023', (key, date) => {
 });
 
 test('every year of 1900–2100 has each festival once, through adhik and kshaya months', () => {
-  const keysIn = (year) => festivalsIn(year).map(({ key }) => key).sort();
+  const keysIn = (year) =>
+    festivalsIn(year)
+      .map(({ key }) => key)
+      .sort();
   const keys = keysIn(2027);
   // The first release's 53, 34 more, and three more days of Chaiti Chhath.
   expect(new Set(keys).size).toBe(90);
@@ -120,7 +123,11 @@ test('in India a festival keeps the national date, and abroad it is worked for t
 });
 
 test('Tonga and Samoa keep the dates of Fiji’s side of 180°', () => {
-  const places = [{ lat: -18.14, lon: 178.44 }, { lat: -21.14, lon: -175.2 }, { lat: -13.83, lon: -171.77 }];
+  const places = [
+    { lat: -18.14, lon: 178.44 },
+    { lat: -21.14, lon: -175.2 },
+    { lat: -13.83, lon: -171.77 },
+  ];
   expect(places.flatMap((place) => datesOf('diwali', festivalsIn(2027, place)))).toEqual(Array(3).fill('2027-10-29'));
 });
 
@@ -136,7 +143,10 @@ describe('monthly vrats', () => {
   test('the Purnima fast parts from the day of bathing twice in 2027', () => {
     const vrats = vratsIn(2027, NEW_DELHI);
     const bathing = datesOf('purnima', vrats);
-    expect(datesOf('purnima-vrat', vrats).filter((date) => !bathing.includes(date))).toEqual(['2027-08-16', '2027-11-13']);
+    expect(datesOf('purnima-vrat', vrats).filter((date) => !bathing.includes(date))).toEqual([
+      '2027-08-16',
+      '2027-11-13',
+    ]);
   });
 
   test('there are twelve sankrantis, and one after sunset counts for the next day', () => {
@@ -158,6 +168,10 @@ describe('monthly vrats', () => {
 });
 
 test('a bad year or place is refused', () => {
-  const problems = [() => festivalsIn(1899), () => vratsIn(2101, NEW_DELHI), () => festivalsIn(2027, { lat: NaN, lon: 0 })];
+  const problems = [
+    () => festivalsIn(1899),
+    () => vratsIn(2101, NEW_DELHI),
+    () => festivalsIn(2027, { lat: NaN, lon: 0 }),
+  ];
   expect(problems.map(problemOf)).toEqual(['date-out-of-range', 'date-out-of-range', 'invalid-place']);
 });

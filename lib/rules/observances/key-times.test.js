@@ -25,10 +25,13 @@ test.each([
   ['dussehra', 'puja', '2024-10-12', '2024-10-12 14:03', '2024-10-12 14:49'],
   ['durga-ashtami', 'sandhi', '2020-10-24', '2020-10-24 06:34', '2020-10-24 07:22'],
   ['holika-dahan', 'puja', '2024-03-24', '2024-03-24 23:13', '2024-03-25 00:27'],
-])('%s’s %s on %s is within two minutes of Drik Panchang’s, as newspapers quoted it', (key, kind, date, opens, closes) => {
-  const { start, end } = windowOf(key, date, kind);
-  expect(Math.max(Math.abs(start - ist(opens)), Math.abs(end - ist(closes)))).toBeLessThan(125_000);
-});
+])(
+  '%s’s %s on %s is within two minutes of Drik Panchang’s, as newspapers quoted it',
+  (key, kind, date, opens, closes) => {
+    const { start, end } = windowOf(key, date, kind);
+    expect(Math.max(Math.abs(start - ist(opens)), Math.abs(end - ist(closes)))).toBeLessThan(125_000);
+  },
+);
 
 test('Vrishabha lagna is within a second of Swiss Ephemeris', () => {
   for (const { date, lat, lon, span } of lagnas) {
@@ -57,7 +60,10 @@ test('Holika Dahan takes Bhadra’s tail when Bhadra outlasts mid-night and the 
 test('the rakhi waits for Bhadra, even past pradosh', () => {
   const { start, end } = windowOf('raksha-bandhan', '2023-08-30');
   const { sunset, nextSunrise } = computeDay('2023-08-30', NEW_DELHI);
-  expect([start, clock(end)]).toEqual([windowOf('raksha-bandhan', '2023-08-30', 'bhadra').end, clock((sunset + nextSunrise) / 2)]);
+  expect([start, clock(end)]).toEqual([
+    windowOf('raksha-bandhan', '2023-08-30', 'bhadra').end,
+    clock((sunset + nextSunrise) / 2),
+  ]);
 });
 
 test('Maha Shivaratri’s four prahars fill the night', () => {
@@ -91,6 +97,14 @@ test('a window keeps its times in Rahukaal, and reports the overlap', () => {
 test('with no sunrise there are no times, and bad input is refused', () => {
   expect(keyTimesOf(festival('sakat-chauth', 2028), { ...TROMSO, lat: 78.22 })).toEqual([]);
   expect(pujaWindowsOf('no-such-day', '2027-10-29', NEW_DELHI)).toEqual([]);
-  const asks = [['2027-02-30', NEW_DELHI], ['2027-10-29', { lat: 91, lon: 0 }], ['2027-12-21', TROMSO]];
-  expect(asks.map((ask) => problemOf(() => pujaWindowsOf('diwali', ...ask)))).toEqual(['invalid-date', 'invalid-place', 'no-sunrise']);
+  const asks = [
+    ['2027-02-30', NEW_DELHI],
+    ['2027-10-29', { lat: 91, lon: 0 }],
+    ['2027-12-21', TROMSO],
+  ];
+  expect(asks.map((ask) => problemOf(() => pujaWindowsOf('diwali', ...ask)))).toEqual([
+    'invalid-date',
+    'invalid-place',
+    'no-sunrise',
+  ]);
 });
