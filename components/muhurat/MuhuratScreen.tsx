@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 import { DayBar } from '@/components/day/DayBar';
 import { PlacePage } from '@/components/day/PlacePage';
 import { RouteDay } from '@/components/day/RouteDay';
 import { useRouteDay } from '@/components/day/use-route-day';
+import { usePageScroll } from '@/components/frame/ScrollingPage';
+import { DayBells } from '@/components/reminders/DayBells';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -33,6 +35,10 @@ function DayMuhurat({ day }: { day: Day }): ReactElement {
   const avoided = useAvoided(day);
   const pickedAt = usePickedInstant(day);
   const [eclipse] = eclipsesDuring(wholeDayOf(day), location);
+  const lastNight = live?.date === day.date ? undefined : live;
+  const scroll = usePageScroll();
+  // The rows of the Choghadiyas that the day bar draws.
+  const barRows = useRef<View>(null);
   return (
     <View className="gap-3 md:flex-row md:items-start">
       <View className="gap-3 md:flex-1">
@@ -40,14 +46,21 @@ function DayMuhurat({ day }: { day: Day }): ReactElement {
         {eclipse && <Notice message={eclipseLine(t, eclipse, day.date)} />}
         <Finders date={day.date} />
         <Card>
-          <DayBar day={live ?? day} isNight={isNight} />
+          <DayBar day={live ?? day} isNight={isNight} onPress={() => scroll.reveal(barRows.current)} />
         </Card>
+        <DayBells date={day.date} />
         <PermissionNotice />
       </View>
       <View className="gap-3 md:flex-1">
-        {live && live.date !== day.date && <LastNight day={live} />}
+        {lastNight && (
+          <View ref={barRows}>
+            <LastNight day={lastNight} />
+          </View>
+        )}
         <MainWindows day={day} avoided={avoided} />
-        <WindowTabs day={day} avoided={avoided} pickedAt={pickedAt} />
+        <View ref={lastNight ? undefined : barRows}>
+          <WindowTabs day={day} avoided={avoided} pickedAt={pickedAt} />
+        </View>
         <BellLead />
       </View>
     </View>

@@ -14,6 +14,7 @@ import {
   type Occasion,
   overlaps,
   periodsOf,
+  type Quality,
   ruleOf,
   wholeDayOf,
   whyEmpty,
@@ -78,7 +79,7 @@ export function foundDayLines(t: Words, { date, day, spans }: FoundDay): string[
   return [...spans.map((span) => t.occasions.span(timeRange(t, span, date))), limbs.join(' · ')];
 }
 
-export type DayNote = { label: string; value: string; meaning: string };
+export type DayNote = { name: string; detail: string; meaning: string; quality: Quality };
 
 /** What else is worth knowing of a found day: an eclipse, a season or a Siddhi yog. */
 export function foundDayNotes(t: Words, { date, day, spans, seasons }: FoundDay, place: Location): DayNote[] {
@@ -86,20 +87,23 @@ export function foundDayNotes(t: Words, { date, day, spans, seasons }: FoundDay,
     spans.some((span) => overlaps(span, yog)),
   );
   return [
-    ...eclipsesDuring(wholeDayOf(day), place).map((eclipse) => ({
-      label: eclipseName(t, eclipse),
-      value: timeRange(t, eclipse, date),
+    ...eclipsesDuring(wholeDayOf(day), place).map((eclipse): DayNote => ({
+      name: eclipseName(t, eclipse),
+      detail: timeRange(t, eclipse, date),
       meaning: periodMeaning(t, eclipse.body === 'sun' ? 'solar-eclipse' : 'lunar-eclipse'),
+      quality: 'ashubh',
     })),
-    ...seasons.map((season) => ({
-      label: seasonUntil(t, season),
-      value: t.occasions.manyAvoid,
+    ...seasons.map((season): DayNote => ({
+      name: seasonUntil(t, season),
+      detail: t.occasions.manyAvoid,
       meaning: t.seasons[season.kind][1],
+      quality: 'ashubh',
     })),
     ...yogs.map((yog) => ({
-      label: periodName(t, yog.kind),
-      value: timeRange(t, yog, date),
+      name: periodName(t, yog.kind),
+      detail: timeRange(t, yog, date),
       meaning: periodMeaning(t, yog.kind),
+      quality: yog.quality,
     })),
   ];
 }
@@ -111,7 +115,7 @@ function sharedDayLines(t: Words, found: FoundDay, place: Location): string[] {
   return [
     longDate(t, found.date),
     ...foundDayLines(t, found),
-    ...foundDayNotes(t, found, place).map(({ label, value }) => `${label}: ${value}`),
+    ...foundDayNotes(t, found, place).map(({ name, detail }) => `${name} · ${detail}`),
     `${t.occasions.clearWindows}:`,
     ...windows,
     '',

@@ -55,7 +55,7 @@ export function FindDayScreen(): ReactElement {
         <>
           <Notice isProblem message={t.occasions.unknownOccasion} />
           <Card>
-            <OccasionChoice />
+            <OccasionChoice occasion={null} />
           </Card>
         </>
       )}

@@ -17,15 +17,17 @@ import { WhyNot } from './WhyNot';
 
 export const showMonth = (date: string): void => router.setParams({ month: monthParam(date) });
 
-export function OccasionChoice({ occasion }: { occasion?: Occasion }): ReactElement {
+export function OccasionChoice({ occasion }: { occasion: Occasion | null }): ReactElement {
   const t = useWords();
   return (
     <View className="p-3">
-      <Choices<Occasion | ''>
+      <Choices
+        inPairs
+        hidesLabel
         label={t.occasions.occasion}
         options={OCCASIONS}
-        nameOf={(each) => t.occasions.names[each as Occasion][0]}
-        value={occasion ?? ''}
+        nameOf={(each) => t.occasions.names[each][0]}
+        value={occasion}
         onChange={(chosen) => router.setParams({ occasion: chosen })}
       />
     </View>

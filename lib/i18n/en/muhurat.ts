@@ -69,6 +69,7 @@ export const muhurat = {
     about: 'No time is recommended in the periods that are on. Rahukaal, sutak and an eclipse are always avoided.',
     avoid: (name: string): string => `Avoid ${name}`,
     chal: 'Count Chal as good',
+    chalIsGood: 'Chal counts as good',
     chalHint: 'Clear windows then include the Chal Choghadiya.',
   },
   find: {

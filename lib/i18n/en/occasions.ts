@@ -16,7 +16,7 @@ export const occasions = {
   thisMonth: 'Go to this month',
   span: (times: string): string => `Muhurat ${times}`,
   clearWindows: 'Clear windows',
-  atNight: 'After sunset',
+  atNight: 'Clear windows after sunset',
   showNight: (count: number): string => `${count} more after sunset`,
   manyAvoid: 'Many families avoid it',
   empty: {

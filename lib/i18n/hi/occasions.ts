@@ -16,7 +16,7 @@ export const occasions: typeof en.occasions = {
   thisMonth: 'इस महीने पर जाएँ',
   span: (times) => `मुहूर्त ${times}`,
   clearWindows: 'शुभ समय',
-  atNight: 'सूर्यास्त के बाद',
+  atNight: 'सूर्यास्त के बाद के शुभ समय',
   showNight: (count) => `सूर्यास्त के बाद ${count} और`,
   manyAvoid: 'कई परिवार इसे टालते हैं',
   empty: {

@@ -1,5 +1,15 @@
 // Find a day: the days of an occasion that are still ahead, each with the verdict's clear windows inside its spans.
-import { attempt, checkDate, checkPlace, dayNumberOf, dayOf, type Place, type SolarDay, weekdayOf } from '@/lib/engine';
+import {
+  attempt,
+  checkDate,
+  checkPlace,
+  dayNumberOf,
+  dayOf,
+  type Place,
+  type SolarDay,
+  type Span,
+  weekdayOf,
+} from '@/lib/engine';
 import type { Household } from '../household';
 import { clearWindowsWithin } from '../muhurat/clear-windows';
 import { type Stretch, stretchesWithin } from '../muhurat/stretches';
@@ -19,11 +29,11 @@ export type DaySearch = {
   now: number;
 };
 
-/** Its spans are those that have not ended. Its windows are cut to them and to now, and daytime's come first. */
+/** Its spans are cut at now. Its windows are cut to those, and are in time order, so daytime's come first. */
 export type FoundDay = OccasionDay & { windows: Stretch[] };
 
 /** A sliver shorter than this is no time to begin anything in. */
-export const SHORTEST_WINDOW_MINUTES = 15;
+const SHORTEST_WINDOW_MINUTES = 15;
 
 export const WEEKEND = [6, 0];
 
@@ -32,21 +42,25 @@ const isLeftOut = (date: string, { isWeekendsOnly }: DaySearch): boolean =>
 
 export const isOver = (day: SolarDay, now: number): boolean => day.nextSunrise <= now;
 
-/** The spans lie between the day's two sunrises, so the days on either side need not be judged. */
-function windowsOf({ day, spans }: OccasionDay, { place, household, now }: DaySearch): Stretch[] {
-  const stretches = stretchesWithin(day, place, household);
+const spansAhead = (spans: Span[], now: number): Span[] =>
+  spans
+    .map(({ start, end }) => ({ start: Math.max(start, startOfMinute(now)), end }))
+    .filter((span) => lastsAsShown(span, 1));
+
+/** Spans lie between their day's two sunrises, so the days on either side need not be judged. */
+function windowsIn(spans: Span[], day: SolarDay, { place, household }: DaySearch): Stretch[] {
+  const stretches = spans.length > 0 ? stretchesWithin(day, place, household) : [];
   return spans
-    .flatMap(({ start, end }) => clearWindowsWithin(stretches, { start: Math.max(start, startOfMinute(now)), end }))
+    .flatMap((span) => clearWindowsWithin(stretches, span))
     .filter((window) => lastsAsShown(window, SHORTEST_WINDOW_MINUTES));
 }
 
 export function foundDayOn(date: string, search: DaySearch, seasons: Season[]): FoundDay | null {
   const allowed = !isLeftOut(date, search) && occasionDayOn(ruleOf(search.occasion), date, search.place, seasons);
   if (!allowed) return null;
-  const windows = windowsOf(allowed, search);
-  return windows.length > 0
-    ? { ...allowed, spans: allowed.spans.filter(({ end }) => end > search.now), windows }
-    : null;
+  const spans = spansAhead(allowed.spans, search.now);
+  const windows = windowsIn(spans, allowed.day, search);
+  return windows.length > 0 ? { ...allowed, spans, windows } : null;
 }
 
 export function findDays(range: DateRange, search: DaySearch): FoundDay[] {
@@ -69,8 +83,8 @@ export function whyNot(date: string, search: DaySearch): Obstacle[] {
   if (isOver(day, now)) return [{ kind: 'past' }, ...obstacles];
 
   const allowed = occasionDayOn(ruleOf(occasion), date, place, seasonsBetween({ from: date, to: date }, place));
-  if (allowed && windowsOf(allowed, search).length === 0) {
-    const hadWindows = windowsOf(allowed, { ...search, now: -Infinity }).length > 0;
+  if (allowed && windowsIn(spansAhead(allowed.spans, now), day, search).length === 0) {
+    const hadWindows = windowsIn(allowed.spans, day, search).length > 0;
     obstacles.push({ kind: hadWindows ? 'past' : 'no-clear-window' });
   }
   return obstacles;

@@ -1,5 +1,5 @@
 export { type EmptyRange, nextFoundDay, whyEmpty } from './empty-range';
-export { type DaySearch, findDays, type FoundDay, SHORTEST_WINDOW_MINUTES, whyNot } from './find-days';
+export { type DaySearch, findDays, type FoundDay, whyNot } from './find-days';
 export { findTimes, type FoundTime, type Hours, openingOf } from './find-times';
 export type { Obstacle, PlainObstacle } from './obstacles';
 export { occasionDays } from './occasion-days';

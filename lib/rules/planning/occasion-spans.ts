@@ -1,20 +1,14 @@
 // The hours of one day in which its nakshatra, tithi, yog and karan all suit an occasion.
 import {
-  DAY,
   type Day,
   type DayElement,
   dayNumberOf,
   type Element,
   HOUR,
-  IST_OFFSET,
   istInstantOf,
-  type LunarMonth,
-  lunarMonthOf,
   MINUTE,
   type Place,
   type Span,
-  TITHIS,
-  tithiSerialAt,
 } from '@/lib/engine';
 import { lengthOf, overlaps, shared } from '../spans';
 import { isNearIndia } from '../today';
@@ -47,18 +41,8 @@ export const indicesDuring = (day: Day, atSunrise: DayElement, spans: Span[]): n
       ),
     );
 
-const suitsMonth = (rule: OccasionRule, { amanta, adhik }: LunarMonth): boolean =>
-  allows(rule.amantaMonth, amanta) && !(adhik && rule.barredSeasons?.includes('adhik'));
-
-/** The next sunrise, unless a month that does not suit begins before it. */
-function closingOf(rule: OccasionRule, day: Day): number {
-  const newMoon = elementsOf(day.tithi).find(({ index }) => index === TITHIS)?.endsAt ?? Infinity;
-  const isCutShort = newMoon < day.nextSunrise && !suitsMonth(rule, lunarMonthOf(tithiSerialAt(newMoon + MINUTE)));
-  return isCutShort ? newMoon : day.nextSunrise;
-}
-
 function hourLongSpans(rule: OccasionRule, day: Day): Span[] {
-  let spans: Span[] = [{ start: day.sunrise, end: closingOf(rule, day) }];
+  let spans: Span[] = [{ start: day.sunrise, end: day.nextSunrise }];
   for (const limb of LIMBS) {
     if (!rule[limb] || spans.length === 0) continue;
     const parts = partsWhere(day, day[limb], (index) => allows(rule[limb], index));
@@ -70,9 +54,9 @@ function hourLongSpans(rule: OccasionRule, day: Day): Span[] {
 /** Far from India an IST hour says nothing of the evening, so the place's solar time stands in for it. */
 function latestOpening({ opensBefore }: OccasionRule, day: Day, place: Place): number {
   if (!opensBefore) return Infinity;
-  const inIst = istInstantOf(dayNumberOf(day.date), opensBefore);
-  const noonInIst = (dayNumberOf(day.date) + 0.5) * DAY - IST_OFFSET;
-  return isNearIndia(place) ? inIst : inIst - noonInIst + (day.sunrise + day.sunset) / 2;
+  const dayNumber = dayNumberOf(day.date);
+  const noon = isNearIndia(place) ? istInstantOf(dayNumber, '12:00') : (day.sunrise + day.sunset) / 2;
+  return noon + istInstantOf(dayNumber, opensBefore) - istInstantOf(dayNumber, '12:00');
 }
 
 export function spansOf(rule: OccasionRule, day: Day, place: Place): Span[] {
