@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -22,6 +22,20 @@ function StorageNotice({ className }: { className?: string }): ReactElement | nu
       <Notice isProblem message={message} action={action} />
     </View>
   ) : null;
+}
+
+/** It is smaller on a narrow phone, to leave room for the city and Share beside it. */
+function Wordmark(): ReactElement {
+  const [first, second] = useWords().app.name;
+  const size = useWindowDimensions().width < 400 ? 'body' : 'title';
+  return (
+    <Text heading={1} size={size} strong className="max-w-full">
+      <Text size={size} tone="brand" strong>
+        {first}
+      </Text>
+      {` ${second}`}
+    </Text>
+  );
 }
 
 export type ScreenProps = {
@@ -50,16 +64,13 @@ export function Screen({ title, onBack, trailing, hasColumns, scrollsItself, chi
         <View className={classNames(width, 'min-h-16 flex-row items-center px-4 py-2', onBack && 'pl-1')}>
           {onBack && <IconButton icon="arrow-back" label={t.app.back} onPress={onBack} />}
           <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text heading={1} size="title" strong className="max-w-full">
-              {title ?? (
-                <>
-                  <Text size="title" tone="brand" strong>
-                    {t.app.name[0]}
-                  </Text>{' '}
-                  {t.app.name[1]}
-                </>
-              )}
-            </Text>
+            {title === undefined ? (
+              <Wordmark />
+            ) : (
+              <Text heading={1} size="title" strong className="max-w-full">
+                {title}
+              </Text>
+            )}
             {trailing}
           </View>
         </View>

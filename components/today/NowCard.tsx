@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
 import { DayBar } from '@/components/day/DayBar';
 import { QualityChip } from '@/components/day/QualityChip';
 import { openRoute } from '@/components/frame/navigation';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
-import { LinkRow } from '@/components/ui/LinkRow';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import type { Day } from '@/lib/engine';
 import {
   answer,
@@ -25,15 +27,29 @@ function ShortAnswer(): ReactElement | null {
   const t = useWords();
   const { value: verdict } = useVerdict();
   if (!verdict) return null;
-  const details = [runningPeriod(t, verdict), answerNote(t, verdict)];
+  const note = answerNote(t, verdict);
   return (
-    <LinkRow
-      isFirst
-      title={answer(t, verdict)}
-      details={details.filter((detail) => detail !== null)}
-      badge={<QualityChip quality={verdict.quality} />}
+    <Pressable
+      role="button"
       onPress={() => openRoute('/muhurat')}
-    />
+      className="flex-row items-center gap-2 py-2 pl-4 pr-3 active:bg-inset"
+    >
+      <View className="flex-1 gap-0.5">
+        <Text strong>{answer(t, verdict)}</Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <QualityChip quality={verdict.quality} />
+          <Text size="secondary" tone="quiet" className="max-w-full">
+            {runningPeriod(t, verdict)}
+          </Text>
+        </View>
+        {note !== null && (
+          <Text size="secondary" tone="quiet">
+            {note}
+          </Text>
+        )}
+      </View>
+      <Icon name="chevron-forward" color="quiet" size={18} />
+    </Pressable>
   );
 }
 

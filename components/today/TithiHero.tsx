@@ -4,6 +4,7 @@ import { openRoute } from '@/components/frame/navigation';
 import { Hero } from '@/components/ui/Hero';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { withNumbersUnbroken } from '@/components/ui/unbroken';
 import type { Day } from '@/lib/engine';
 import { longDate, monthName, pakshName, time, tithiEnd, tithiName } from '@/lib/i18n';
 import { runningElement } from '@/lib/rules';
@@ -36,7 +37,7 @@ function RunningTithi({ day }: { day: Day }): ReactElement | null {
   if (running.index === day.tithi.index) return null;
   return (
     <Text size="secondary" tone="on-hero" strong className="my-1 rounded-lg bg-hero-veil px-2 py-1">
-      {t.panchang.running(tithiName(t, running.index), time(t, running.endsAt, day.date))}
+      {withNumbersUnbroken(t.panchang.running(tithiName(t, running.index), time(t, running.endsAt, day.date)))}
     </Text>
   );
 }

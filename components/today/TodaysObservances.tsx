@@ -5,6 +5,7 @@ import { openRoute } from '@/components/frame/navigation';
 import { drawingOf } from '@/components/observances/pictures';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { withNumbersUnbroken } from '@/components/ui/unbroken';
 import { type Calendar, observancesOn } from '@/lib/calendar';
 import { addDays, type Day } from '@/lib/engine';
 import { keyTimeLine, observanceName } from '@/lib/i18n';
@@ -34,7 +35,7 @@ function Row({ occurrence, today }: { occurrence: Occurrence; today: string }): 
         </Text>
         {keyTime && (
           <Text size="secondary" tone="on-hero-quiet">
-            {keyTimeLine(t, keyTime, today)}
+            {withNumbersUnbroken(keyTimeLine(t, keyTime, today))}
           </Text>
         )}
       </View>
@@ -66,7 +67,9 @@ function useLastNights(day: Day, calendar: Calendar): Occurrence[] {
 export function TodaysObservances({ day }: { day: Day }): ReactElement {
   const t = useWords();
   const calendar = useCalendar();
-  const all = [...useLastNights(day, calendar), ...keptOn(day.date, calendar)];
+  const kept = [...useLastNights(day, calendar), ...keptOn(day.date, calendar)];
+  // The headline already says Purnima or Amavasya, so beside a festival that row would add nothing.
+  const all = kept.filter(({ key }, rank) => rank === 0 || (key !== 'purnima' && key !== 'amavasya'));
   const shown = all.length > MOST_SHOWN ? all.slice(0, 1) : all;
   const others = all.slice(shown.length);
   return (

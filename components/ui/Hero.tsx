@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { HERO_GRADIENTS } from '@/lib/theme/tokens';
 import { Text } from './Text';
+import { withNumbersUnbroken } from './unbroken';
 
 const TOP_LEFT = { x: 0, y: 0 };
 const BOTTOM_RIGHT = { x: 1, y: 1 };
@@ -31,8 +32,7 @@ export function HeroFact({ kicker, badge, headline, details }: HeroFactProps): R
         {badge}
       </View>
       <Text size="headline" tone="on-hero" strong>
-        {/* A line never breaks between a time and its AM or PM. */}
-        {headline.replace(/ (?=[AP]M)/g, '\u00a0')}
+        {withNumbersUnbroken(headline)}
       </Text>
       {details.map((detail, i) => (
         <Text key={i} size="secondary" tone="on-hero-quiet">

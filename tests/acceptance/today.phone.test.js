@@ -58,6 +58,58 @@ describe('Today', () => {
   });
 });
 
+describe('Today’s hero', () => {
+  const row = (name) => screen.getByRole('button', { name });
+
+  test.each([
+    ['2027-10-29 09:00', /^Diwali/, /6:35 – 7:07\sPM/],
+    ['2027-10-18 19:00', /^Karwa Chauth/, /Moonrise 7:30\sPM/],
+    ['2027-08-02 10:00', /^Solar eclipse/, /3:54 – 5:03\sPM/],
+  ])('at %s names %s with its key time, and opens it', async (at, name, keyTime) => {
+    const app = await openApp('/', at);
+    expect(row(name)).toHaveTextContent(keyTime);
+    await press('button', name);
+    expect(app.getPathname()).toMatch(/^\/festival\//);
+  });
+
+  test('keeps a midnight puja until it is over', async () => {
+    await openApp('/', '2027-03-07 00:20');
+    expect(row(/^Maha Shivaratri/)).toHaveTextContent(/12:08 – 12:57\sAM/);
+    await waitUntil('2027-03-07 00:59');
+    doesNotSee('Maha Shivaratri');
+  });
+
+  test('folds a crowded day into one line', async () => {
+    const birthday = (name) => ({ name, kind: 'birthday', month: 12, tithi: 6 });
+    await openApp('/', '2027-03-14 09:00', { family: ['Asha', 'Bela', 'Charu', 'Deep'].map(birthday) });
+    sees(/^Also today: .* and \d more$/);
+  });
+
+  test('names the month as the place does', async () => {
+    await openApp('/', '2027-01-07 09:00', { settings: { locationId: 'mumbai' } });
+    sees(/^Margashirsh · Krishna Paksh/);
+  });
+});
+
+describe('Today’s day bar', () => {
+  test('names its boxes, stands above today’s Rahukaal, and leads on', async () => {
+    const app = await openApp('/', '2027-01-07 09:00');
+    ['Rahu', 'Yama', 'Gulika', 'Amrit', 'Choghadiya:', '1:45 – 3:03 PM'].forEach(sees);
+    doesNotSee(/sunset now|sunrise now/);
+    await press('button', /^Rahukaal 1:45 – 3:03 PM; /);
+    expect(app.getPathname()).toBe('/panchang');
+  });
+
+  test.each([
+    ['2027-01-07 05:00', 'It is before sunrise now'],
+    ['2027-01-07 20:00', 'It is past sunset now'],
+    ['2027-08-02 10:00', 'Sutak, Solar eclipse'],
+  ])('at %s says %j', async (at, text) => {
+    await openApp('/', at);
+    sees(text);
+  });
+});
+
 describe('Panchang', () => {
   test('opens once from a double tap on Today, and steps and picks dates in IST', async () => {
     const app = await openApp('/', '2027-01-07 09:00');
