@@ -1,89 +1,82 @@
-import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { weeksOfMonth } from '@/lib/calendar';
-import { dayOfMonth } from '@/lib/engine';
-import { longDate, observanceName } from '@/lib/i18n';
-import { fallsIn, type Occurrence } from '@/lib/rules';
+import { groupByDate, type WallDay } from '@/lib/calendar/wall-month';
+import { longDate, observanceName, tithiName } from '@/lib/i18n';
+import { cellTithi } from '@/lib/i18n/month-wording';
+import type { Occurrence } from '@/lib/rules';
 import { useToday } from '@/lib/store/clock';
 import { useWords } from '@/lib/store/words';
-import { classNames } from '@/lib/theme/class-names';
+import { DayCell } from './DayCell';
+import { GridKey } from './Marks';
 
-/** A ring is a vrat and a solid dot a festival, so that they differ by more than colour. */
-export function Dot({ isVrat }: { isVrat: boolean }): ReactElement {
-  return <View className={classNames('h-2 w-2 rounded-full', isVrat ? 'border-2 border-brand' : 'bg-active')} />;
-}
+const WIDEST_GRID = 608;
+/** The width in points that a square needs for a festival's short name. */
+const ROOM_FOR_NAME = 50;
+/** The weekdays' band is taller than this only when the user's text is enlarged, which a browser does not report. */
+const USUAL_BAND_HEIGHT = 33;
+const LARGE_TEXT = 1.25;
 
-type CellProps = {
-  date: string;
-  label: string;
-  hasVrat: boolean;
-  hasFestival: boolean;
-  isToday: boolean;
-  isSelected: boolean;
-  onSelect: (date: string) => void;
-};
+const NONE: Occurrence[] = [];
 
-function Cell({ date, label, hasVrat, hasFestival, isToday, isSelected, onSelect }: CellProps): ReactElement {
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={() => onSelect(date)}
-      className={classNames(
-        'min-h-14 flex-1 items-center border-2 pb-1 pt-1.5 active:opacity-60',
-        isToday ? 'bg-active-fill' : 'bg-card',
-        isSelected ? 'border-brand' : 'border-transparent',
-      )}
-    >
-      <Text strong={isToday} tone={isToday ? 'active' : 'text'}>
-        {dayOfMonth(date)}
-      </Text>
-      {(hasVrat || hasFestival) && (
-        <View className="flex-row gap-1">
-          {hasVrat && <Dot isVrat />}
-          {hasFestival && <Dot isVrat={false} />}
-        </View>
-      )}
-    </Pressable>
-  );
-}
+type Props = { days: WallDay[]; occurrences: Occurrence[]; selected: string | null; onSelect: (date: string) => void };
 
-type Props = { month: string; occurrences: Occurrence[]; selected: string | null; onSelect: (date: string) => void };
-
-export function MonthGrid({ month, occurrences, selected, onSelect }: Props): ReactElement {
+export function MonthGrid({ days, occurrences, selected, onSelect }: Props): ReactElement {
   const t = useWords();
   const today = useToday();
-  const cellOf = (date: string | null, column: number): ReactElement => {
-    if (!date) return <View key={column} className="flex-1 border-2 border-transparent bg-inset" />;
-    const here = occurrences.filter((occurrence) => fallsIn(occurrence, { from: date, to: date }));
+  const { width, fontScale } = useWindowDimensions();
+  const [isTextLarge, setIsTextLarge] = useState(fontScale > 1);
+  const room = Math.min(width, WIDEST_GRID) / 7 / (isTextLarge ? LARGE_TEXT : 1);
+  const hasShortTithis = room < t.monthView.roomForTithi;
+  const onDate = groupByDate(occurrences);
+
+  function cellOf(day: WallDay | null, column: number): ReactElement {
+    if (!day) return <View key={column} className="flex-1 bg-inset" />;
+    const { date, tithi, moon } = day;
+    const here = onDate[date] ?? NONE;
+    const said = [longDate(t, date), tithi && tithiName(t, tithi), ...here.map((each) => observanceName(t, each))];
+    const name = here.map(({ key }) => key && t.monthView.shortNames[key]).find(Boolean);
     return (
-      <Cell
+      <DayCell
         key={column}
         date={date}
-        label={[longDate(t, date), ...here.map((occurrence) => observanceName(t, occurrence))].join('. ')}
+        moon={moon}
+        label={said.filter(Boolean).join('. ')}
+        tithi={tithi ? cellTithi(t, tithi, hasShortTithis) : ' '}
+        name={(room >= ROOM_FOR_NAME && name) || undefined}
         hasVrat={here.some(({ type }) => type === 'vrat')}
-        hasFestival={here.some(({ type }) => type !== 'vrat')}
+        hasFestival={here.some(({ type }) => type !== 'vrat' && type !== 'family')}
+        hasFamily={here.some(({ type }) => type === 'family')}
         isToday={date === today}
         isSelected={date === selected}
         onSelect={onSelect}
       />
     );
-  };
+  }
+
   return (
-    <View className="-mx-4 gap-px border-y border-border bg-border md:mx-0 md:border-x">
-      <View aria-hidden className="flex-row bg-brand-fill py-2">
-        {t.dates.shortWeekdays.map((name) => (
-          <Text key={name} size="compact" tone="brand" strong className="flex-1 text-center">
-            {name}
-          </Text>
+    <>
+      <View className="-mx-4 gap-px border-y border-border bg-border md:mx-0 md:border-x">
+        <View
+          aria-hidden
+          onLayout={({ nativeEvent }) => setIsTextLarge(nativeEvent.layout.height > USUAL_BAND_HEIGHT)}
+          className="flex-row bg-brand-fill py-1.5"
+        >
+          {t.dates.shortWeekdays.map((name) => (
+            <Text key={name} size="compact" tone="brand" strong className="flex-1 text-center">
+              {name}
+            </Text>
+          ))}
+        </View>
+        {/* Cells are keyed by position, so that a step to another month reuses their views. */}
+        {weeksOfMonth(days).map((week, row) => (
+          <View key={row} testID="week" className="flex-row gap-px">
+            {week.map(cellOf)}
+          </View>
         ))}
       </View>
-      {weeksOfMonth(month).map((week, row) => (
-        <View key={row} testID="week" className="flex-row gap-px">
-          {week.map(cellOf)}
-        </View>
-      ))}
-    </View>
+      <GridKey hasFamily={occurrences.some(({ family }) => family)} hasShortTithis={hasShortTithis} />
+    </>
   );
 }

@@ -1,5 +1,5 @@
 // A civil month is named by any date in it.
-import { addDays, dateOf, dayNumberOf, makeDate, monthOf, weekdayOf, yearOf } from '@/lib/engine';
+import { addDays, dayNumberOf, makeDate, monthOf, weekdayOf, yearOf } from '@/lib/engine';
 import type { DateRange } from '@/lib/rules';
 
 /** The first of the month that lies `months` on. */
@@ -13,14 +13,10 @@ export const rangeOfMonth = (date: string): DateRange => ({
   to: addDays(monthStart(date, 1), -1),
 });
 
-/** Rows of seven from Sunday, with null where a day belongs to another month. */
-export function weeksOfMonth(date: string): (string | null)[][] {
-  const first = dayNumberOf(monthStart(date));
-  const end = dayNumberOf(monthStart(date, 1));
-  const sunday = first - weekdayOf(first);
-  return Array.from({ length: Math.ceil((end - sunday) / 7) }, (_, row) =>
-    Array.from({ length: 7 }, (_, column) => sunday + row * 7 + column).map((day) =>
-      day >= first && day < end ? dateOf(day) : null,
-    ),
+/** A month's days in rows of seven from Sunday, with null where a day belongs to another month. */
+export function weeksOfMonth<Day extends { date: string }>(days: Day[]): (Day | null)[][] {
+  const blanks = weekdayOf(dayNumberOf(days[0].date));
+  return Array.from({ length: Math.ceil((blanks + days.length) / 7) }, (_, row) =>
+    Array.from({ length: 7 }, (_, column) => days[row * 7 + column - blanks] ?? null),
   );
 }

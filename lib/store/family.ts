@@ -8,10 +8,10 @@ export const useFamily = create<{ days: FamilyDay[] }>(() => ({ days: [] }));
 
 export const useFamilyDays = (): FamilyDay[] => useFamily(({ days }) => days);
 
-export const FAMILY_ROUTE = '/family' as Route;
+export const FAMILY_ROUTE: Route = '/family';
 
 /** The form for a family day, or for a new one if there is no id. */
-export const familyFormRoute = (id?: string): Route => (id ? `/family-day?id=${id}` : '/family-day') as Route;
+export const familyFormRoute = (id?: string): Route => (id ? `/family-day?id=${id}` : '/family-day');
 
 /** Adds an entry, or replaces the one with its id. Returns false, and changes nothing, if the list is full. */
 export function saveFamilyDay(day: FamilyDay): boolean {

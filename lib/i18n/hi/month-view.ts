@@ -1,1 +1,48 @@
-export {};
+import type * as en from '../en/month-view';
+
+export const monthView: typeof en.monthView = {
+  shortPakshas: { Shukla: 'शु', Krishna: 'कृ' },
+  roomForTithi: 50,
+  shortNames: {
+    'makar-sankranti': 'मकर संक्रांति',
+    'vasant-panchami': 'वसंत पंचमी',
+    'maha-shivaratri': 'महा शिवरात्रि',
+    'holika-dahan': 'होलिका दहन',
+    holi: 'होली',
+    'chaitra-navratri': 'नवरात्रि',
+    'ram-navami': 'राम नवमी',
+    'raksha-bandhan': 'रक्षा बंधन',
+    janmashtami: 'जन्माष्टमी',
+    'ganesh-chaturthi': 'गणेश चतुर्थी',
+    'sharad-navratri': 'नवरात्रि',
+    dussehra: 'दशहरा',
+    'karwa-chauth': 'करवा चौथ',
+    dhanteras: 'धनतेरस',
+    diwali: 'दीपावली',
+    chhath: 'छठ',
+    'solar-eclipse': 'सूर्य ग्रहण',
+    'lunar-eclipse': 'चंद्र ग्रहण',
+  },
+  tithiKey: 'शु और कृ: शुक्ल या कृष्ण पक्ष में सूर्योदय की तिथि',
+  earlier: 'इस महीने के बीते व्रत और पर्व',
+  nothingOnDay: 'इस दिन कोई व्रत या पर्व नहीं है।',
+  nothingOfKind: 'इस दिन इस प्रकार का कुछ नहीं है। बाक़ी देखने के लिए “सभी” चुनें।',
+  familyCount: (count) => `परिवार की ${count} तिथियाँ`,
+  nothingInMonth: 'इस महीने इस प्रकार का कुछ नहीं है। “सभी” या कोई और महीना चुनें।',
+  yearLists: 'साल भर के व्रत',
+  yearListsHint: 'एकादशी, प्रदोष, पूर्णिमा आदि की सभी तारीख़ें',
+  otherVrats: 'मासिक व्रत',
+  vratYear: (vrat, year) => `${year} में ${vrat}`,
+  allDates: 'साल भर की तारीख़ें',
+  allDatesWithParan: 'साल भर की तारीख़ें, पारण के समय के साथ',
+  next: 'अगला व्रत',
+  unknownVrat: 'इस नाम का कोई मासिक व्रत नहीं है। नीचे से चुनें।',
+  thisYear: 'इस साल की सूची देखें',
+};
+
+export const festivalSearch: typeof en.festivalSearch = {
+  title: 'खोजें',
+  label: 'पर्व या व्रत खोजें',
+  noMatch: 'कुछ नहीं मिला। हिन्दी या अंग्रेज़ी में शुरू के कुछ अक्षर लिखें, जैसे “करवा” या “diwali”।',
+  noneUntil: (year) => `${year} के अंत तक यहाँ नहीं है`,
+};

@@ -5,22 +5,20 @@ import {
   checkPlace,
   dayNumberOf,
   indexInCycle,
-  istDateAt,
   istMidnightOf,
   LAST_DATE,
-  lunarMonthOf,
   type Place,
-  SIGNS,
   type SolarDay,
   type Span,
   TITHIS,
   type TithiSpan,
-  tithiSpanOf,
 } from '@/lib/engine';
 import { byDate, type DateRange, rangeOfYear, serialsAround } from '../observances/date-range';
 import { aparahna } from '../observances/day-parts';
-import { occurrenceId } from '../observances/occurrence';
-import { atSunrise, daysOfTithi, forShraddh, type TithiDays } from '../observances/selectors';
+import { isItsMonth } from '../observances/lunar-dates';
+import { recurringId } from '../observances/occurrence';
+import { tithiOf } from '../observances/remembered-sky';
+import { shraddhDayOf, sunriseDayOf } from '../observances/selectors';
 import { overlaps, shared } from '../spans';
 import type { FamilyDay, FamilyKind, FamilyTithi, LunarDate } from './family-day';
 
@@ -40,20 +38,14 @@ export type FamilyDate = {
 const BHADRAPAD = 6;
 const PURNIMA = 15;
 
-const dayKept = (kind: FamilyKind, choice: TithiDays): SolarDay =>
-  (kind === 'shraddh' ? forShraddh : atSunrise)(choice);
-
-function isItsMonth({ month, adhik: prefersAdhik }: LunarDate, serial: number): boolean {
-  const { amanta, adhik, kshaya } = lunarMonthOf(serial);
-  if (month !== amanta) return kshaya && month === (amanta % SIGNS) + 1;
-  return prefersAdhik ? !lunarMonthOf(serial - TITHIS).adhik : !adhik;
-}
+const dayKept = (kind: FamilyKind, serial: number, place: Place): SolarDay =>
+  (kind === 'shraddh' ? shraddhDayOf : sunriseDayOf)(serial, place);
 
 /** Those of a run of tithi serials on which a lunar date falls. */
-function serialsOf(lunar: LunarDate, run: number[]): number[] {
+function serialsOf({ month, adhik, tithi }: LunarDate, run: number[]): number[] {
   const found: number[] = [];
-  for (let i = indexInCycle(lunar.tithi - 1 - run[0], TITHIS) - 1; i < run.length; i += TITHIS) {
-    if (isItsMonth(lunar, run[i])) found.push(run[i]);
+  for (let i = indexInCycle(tithi - 1 - run[0], TITHIS) - 1; i < run.length; i += TITHIS) {
+    if (isItsMonth({ month, prefersAdhik: adhik || undefined }, run[i])) found.push(run[i]);
   }
   return found;
 }
@@ -71,7 +63,7 @@ export function familyDatesIn(year: number, entry: FamilyTithi, place: Place): s
   checkPlace(place);
   const range = rangeOfYear(year);
   return serialsOf(entry, serialsAround(range))
-    .map((serial) => dayKept(entry.kind, daysOfTithi(tithiSpanOf(serial), place)).date)
+    .map((serial) => dayKept(entry.kind, serial, place).date)
     .filter((date) => isWithin(date, range));
 }
 
@@ -90,19 +82,14 @@ const comesAfterOrigin = ({ origin }: FamilyDay, tithi: Span): boolean =>
 export function familyDatesBetween(range: DateRange, days: FamilyDay[], place: Place): FamilyDate[] {
   if (days.length === 0) return [];
   const run = serialsAround(range);
-  // Many entries share a tithi, above all in Pitru Paksha, so the sky is worked once for each.
-  const choices = new Map<number, TithiDays | undefined>();
   const found: FamilyDate[] = [];
 
   function add(day: FamilyDay, serial: number, isPitruPaksha: boolean): void {
-    if (!choices.has(serial)) choices.set(serial, attempt(() => daysOfTithi(tithiSpanOf(serial), place)).value);
-    const choice = choices.get(serial);
-    if (!choice || !comesAfterOrigin(day, choice.tithi)) return;
-    const { tithi } = choice;
-    const kept = dayKept(day.kind, choice);
-    if (!isWithin(kept.date, range)) return;
+    const tithi = tithiOf(serial);
+    const kept = comesAfterOrigin(day, tithi) && attempt(() => dayKept(day.kind, serial, place)).value;
+    if (!kept || !isWithin(kept.date, range)) return;
     found.push({
-      id: occurrenceId(istDateAt(tithi.start), `family-${day.id}`),
+      id: recurringId(tithi, `family-${day.id}`),
       date: kept.date,
       tithi,
       day,
@@ -123,18 +110,20 @@ export function familyDatesBetween(range: DateRange, days: FamilyDay[], place: P
 /** A lunar year with an adhik month has 385 days, and an entry that follows adhik months can wait a month more. */
 const LONGEST_WAIT_DAYS = 420;
 
-/** Each entry's dates for a little over a year from today, which is sure to hold its next one. */
+/** The dates from one onwards that are sure to hold every lunar date. */
+export function lunarYearFrom(from: string): DateRange {
+  const to = addDays(from, LONGEST_WAIT_DAYS);
+  return { from, to: to < LAST_DATE ? to : LAST_DATE };
+}
+
+/** Each entry's dates for a little over a year from today, or from its origin if that is still to come. */
 export function comingFamilyDates(today: string, days: FamilyDay[], place: Place): FamilyDate[] {
-  const yearFrom = (from: string): DateRange => {
-    const to = addDays(from, LONGEST_WAIT_DAYS);
-    return { from, to: to < LAST_DATE ? to : LAST_DATE };
-  };
   const startOf = ({ origin }: FamilyDay): string => (origin && origin.date > today ? origin.date : today);
   const begun = days.filter((day) => startOf(day) === today);
   const ahead = days.filter((day) => startOf(day) !== today);
   return [
-    ...familyDatesBetween(yearFrom(today), begun, place),
-    ...ahead.flatMap((day) => familyDatesBetween(yearFrom(startOf(day)), [day], place)),
+    ...familyDatesBetween(lunarYearFrom(today), begun, place),
+    ...ahead.flatMap((day) => familyDatesBetween(lunarYearFrom(startOf(day)), [day], place)),
   ].sort(byDate);
 }
 

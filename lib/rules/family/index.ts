@@ -3,6 +3,7 @@ export {
   type FamilyDate,
   familyDatesBetween,
   familyDatesIn,
+  lunarYearFrom,
   type NextFamilyDate,
   nextFamilyDates,
 } from './family-dates';

@@ -1,0 +1,2 @@
+export { FamilyFormScreen as default } from '@/components/family/FamilyFormScreen';
+export { ErrorBoundary } from '@/components/shell/DeadEnds';

@@ -1,0 +1,2 @@
+export { SearchScreen as default } from '@/components/festivals/SearchScreen';
+export { ErrorBoundary } from '@/components/shell/DeadEnds';

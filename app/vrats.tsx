@@ -1,0 +1,2 @@
+export { VratYearScreen as default } from '@/components/festivals/VratYearScreen';
+export { ErrorBoundary } from '@/components/shell/DeadEnds';

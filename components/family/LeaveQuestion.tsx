@@ -1,0 +1,37 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Sheet } from '@/components/frame/Sheet';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { askBeforeUnload } from '@/lib/device/unload';
+import { useWords } from '@/lib/store/words';
+
+/** Asks before Back, a swipe or a link takes away a screen that holds unsaved changes. */
+export function LeaveQuestion({ hasChanges }: { hasChanges: boolean }): ReactElement {
+  const t = useWords();
+  const navigation = useNavigation();
+  const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasChanges, ({ data }) => {
+    Keyboard.dismiss();
+    setHeldBack(data.action);
+  });
+  useEffect(() => (hasChanges ? askBeforeUnload() : undefined), [hasChanges]);
+
+  const stay = (): void => setHeldBack(null);
+  const leave = (): void => {
+    setHeldBack(null);
+    if (heldBack) navigation.dispatch(heldBack);
+  };
+  return (
+    <Sheet title={t.familyForm.leaveTitle} isOpen={heldBack !== null} onClose={stay}>
+      <View className="gap-3 p-4">
+        <Text>{t.familyForm.leaveWarning}</Text>
+        <Button look="primary" label={t.familyForm.stay} onPress={stay} />
+        <Button label={t.familyForm.leave} onPress={leave} />
+      </View>
+    </Sheet>
+  );
+}

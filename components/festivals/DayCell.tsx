@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import type { WallDay } from '@/lib/calendar/wall-month';
+import { dayOfMonth } from '@/lib/engine';
+import { Dot, Moon } from './Marks';
+
+/** Only plain values, so that a cell is drawn again only when what it shows changes. */
+type Props = Pick<WallDay, 'date' | 'moon'> & {
+  label: string;
+  tithi: string;
+  name?: string;
+  hasVrat: boolean;
+  hasFestival: boolean;
+  hasFamily: boolean;
+  isToday: boolean;
+  isSelected: boolean;
+  onSelect: (date: string) => void;
+};
+
+const CELL = 'min-h-16 flex-1 items-center pb-1 active:opacity-60';
+const NAME = 'text-center text-[length:0.625rem] leading-[0.875rem] web:text-[length:min(0.625rem,12.5px)]';
+
+export function DayCell(props: Props): ReactElement {
+  const { date, moon, label, tithi, name, hasVrat, hasFestival, hasFamily, isToday, isSelected, onSelect } = props;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-expanded={isSelected}
+      onPress={() => onSelect(date)}
+      className={`${CELL} ${isToday ? 'bg-active-fill' : 'bg-card'}`}
+    >
+      <Text size="compact" tone="quiet" numberOfLines={1}>
+        {tithi}
+      </Text>
+      <Text
+        strong
+        maxFontSizeMultiplier={1.75}
+        tone={isToday ? 'active' : 'text'}
+        className={isToday ? '-mt-0.5 underline' : '-mt-0.5'}
+      >
+        {dayOfMonth(date)}
+      </Text>
+      {(moon || hasVrat || hasFestival || hasFamily) && (
+        <View className="h-3 flex-row items-center gap-0.5">
+          {moon && <Moon phase={moon} />}
+          {hasVrat && <Dot kind="vrat" />}
+          {hasFestival && <Dot kind="festival" />}
+          {hasFamily && <Dot kind="family" />}
+        </View>
+      )}
+      {name && (
+        <Text size="compact" tone="active" numberOfLines={2} className={NAME}>
+          {name}
+        </Text>
+      )}
+      {isSelected && <View className="absolute inset-0 border-2 border-brand" />}
+    </Pressable>
+  );
+}
