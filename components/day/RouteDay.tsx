@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { OpensAtTop } from '@/components/frame/OpensAtTop';
 import { Notice } from '@/components/ui/Notice';
@@ -11,10 +11,11 @@ import { useRouteDay } from './use-route-day';
 /** Draws the route's day under a stepper, or says why there is none. */
 export function RouteDay({ children }: { children: (day: Day) => ReactNode }): ReactElement {
   const t = useWords();
+  const navigation = useNavigation<{ replaceParams(params: { date?: string }): void }>();
   const today = useToday();
   const { date, isAsked, day, problem } = useRouteDay();
-  // Today has no date in its link, so that it rolls over at midnight. `at` names a moment of the day being left.
-  const show = (next: string): void => router.setParams({ date: next === today ? undefined : next, at: undefined });
+  // Today has no date in its link, so that it rolls over at midnight.
+  const show = (next: string): void => navigation.replaceParams(next === today ? {} : { date: next });
   return (
     <>
       <OpensAtTop />
