@@ -18,7 +18,7 @@ export async function openDocument<T>(format: Format<T>): Promise<SavedDocument<
   if (text === undefined) return { value: format.empty(), trouble: 'unreadable' };
 
   const { value, trouble } = decode(format, text);
-  if (trouble === 'damaged') {
+  if (trouble && trouble !== 'newer') {
     try {
       await writeText(format.name + DAMAGED + new Date().toISOString(), text ?? '');
       await write(format, value);

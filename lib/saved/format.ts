@@ -1,11 +1,15 @@
+import { Allow, parse as parsePartial } from 'partial-json';
 import * as v from 'valibot';
 import { attempt, checkDate } from '@/lib/engine';
 
 export type Schema<T> = v.GenericSchema<unknown, T>;
 
+/** A loss that has a message of its own is named, and any other is damage. */
+export type Loss = 'damaged' | 'unknown-tradition';
+
 /** Keeps what is sound, so that one bad field or record costs no other. */
 export type Salvage = {
-  field<T>(schema: Schema<T>, value: unknown, fallback: T): T;
+  field<T>(schema: Schema<T>, value: unknown, fallback: T, loss?: Loss): T;
   fields(value: unknown): Record<string, unknown>;
   records<T>(schema: Schema<T>, value: unknown): T[];
 };
@@ -17,11 +21,13 @@ export type Format<T> = {
   name: string;
   /** The first leads from version 1 to 2, and so on. Add one with any change to the stored shape. */
   migrations?: Migration[];
+  /** Each of its lists is one choice, so a list that was cut short is lost rather than kept in part. */
+  hasOnlyWholeLists?: boolean;
   empty(): T;
   read(data: unknown, salvage: Salvage): T;
 };
 
-export type Decoded<T> = { value: T; trouble: 'damaged' | 'newer' | null };
+export type Decoded<T> = { value: T; trouble: Loss | 'newer' | null };
 
 export const dateSchema = v.pipe(
   v.string(),
@@ -39,9 +45,11 @@ export const versionOf = ({ migrations = [] }: Format<unknown>): number => migra
 
 export const encode = <T>(format: Format<T>, data: T): string => JSON.stringify({ version: versionOf(format), data });
 
-function envelopeOf(text: string): v.InferOutput<typeof envelopeSchema> | undefined {
+type Envelope = v.InferOutput<typeof envelopeSchema>;
+
+function envelopeOf(parse: () => unknown): Envelope | undefined {
   try {
-    return v.parse(envelopeSchema, JSON.parse(text));
+    return v.parse(envelopeSchema, parse());
   } catch {
     return undefined;
   }
@@ -49,13 +57,16 @@ function envelopeOf(text: string): v.InferOutput<typeof envelopeSchema> | undefi
 
 export function decode<T>(format: Format<T>, text: string | null): Decoded<T> {
   if (text === null) return { value: format.empty(), trouble: null };
-  const envelope = envelopeOf(text);
+  const whole = envelopeOf(() => JSON.parse(text));
+  // Of a text cut short, no half-written string or number is kept: 25.5 would pass for a latitude of 25.59.
+  const allowed = format.hasOnlyWholeLists ? Allow.OBJ : Allow.COLLECTION;
+  const envelope = whole ?? envelopeOf(() => parsePartial(text, allowed));
   if (!envelope) return { value: format.empty(), trouble: 'damaged' };
 
-  let isDamaged = false;
-  const field: Salvage['field'] = (schema, value, fallback) => {
+  const losses = new Set<Loss>(whole ? [] : ['damaged']);
+  const field: Salvage['field'] = (schema, value, fallback, loss = 'damaged') => {
     const result = v.safeParse(schema, value);
-    isDamaged ||= !result.success;
+    if (!result.success) losses.add(loss);
     return result.success ? result.output : fallback;
   };
   const salvage: Salvage = {
@@ -67,5 +78,6 @@ export function decode<T>(format: Format<T>, text: string | null): Decoded<T> {
   const migrations = format.migrations?.slice(envelope.version - 1) ?? [];
   const current = migrations.reduce((data, migrate) => migrate(data, salvage), envelope.data);
   const value = format.read(current, salvage);
-  return { value, trouble: envelope.version > versionOf(format) ? 'newer' : isDamaged ? 'damaged' : null };
+  if (envelope.version > versionOf(format)) return { value, trouble: 'newer' };
+  return { value, trouble: losses.has('damaged') ? 'damaged' : ([...losses][0] ?? null) };
 }

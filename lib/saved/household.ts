@@ -30,7 +30,7 @@ export function readHouseholdChoices(data: unknown, { field, fields, records }: 
   const listOf = <Item extends string>(known: readonly Item[], list: unknown, fallback: Item[]): Item[] =>
     records(v.picklist(known), field<unknown[]>(v.array(v.unknown()), list, fallback));
   return {
-    tradition: field(v.nullable(v.picklist(TRADITIONS)), stored.tradition, null),
+    tradition: field(v.nullable(v.picklist(TRADITIONS)), stored.tradition, null, 'unknown-tradition'),
     months: field(v.nullable(v.picklist(MONTH_SYSTEMS)), stored.months, null),
     vratsKept: listOf(MONTHLY_VRATS, stored.vratsKept, DEFAULT_CHOICES.vratsKept),
     avoids: listOf(AVOIDABLE_PERIODS, stored.avoids, DEFAULT_CHOICES.avoids),

@@ -61,6 +61,7 @@ const phoneLanguage = (): Language => (prefersHindi() ? 'hi' : 'en');
 
 export const SETTINGS: Format<Settings> = {
   name: 'settings',
+  hasOnlyWholeLists: true,
   migrations: [(data, { fields }) => ({ ...fields(data), household: DEFAULT_CHOICES })],
   empty: () => ({ ...DEFAULT_SETTINGS, language: phoneLanguage() }),
 
@@ -79,7 +80,7 @@ export const SETTINGS: Format<Settings> = {
       locationId: locationId ?? DEFAULT_SETTINGS.locationId,
       gpsLocation,
       // A lost place is asked for again, as another city's times would look right and be wrong.
-      hasChosenPlace: field(v.boolean(), stored.hasChosenPlace, false) && locationId !== null,
+      hasChosenPlace: field(v.boolean(), stored.hasChosenPlace, locationId !== DEFAULT_CITY.id) && locationId !== null,
       reminderPrefs: prefsFrom((type) => field(prefSchema, prefs[type], DEFAULT_SETTINGS.reminderPrefs[type])),
       bellLeadMinutes: field(v.picklist(LEAD_MINUTES), stored.bellLeadMinutes, DEFAULT_SETTINGS.bellLeadMinutes),
       lastCalendarRefresh: field(v.nullable(instantSchema), stored.lastCalendarRefresh, null),

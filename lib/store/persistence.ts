@@ -6,16 +6,15 @@ import { useWords } from './words';
 type StorageStatus = {
   /** What the notice on screen is about, by document, until it is closed. */
   untold: Record<string, StorageTrouble>;
-  trouble: StorageTrouble | null;
   isReadOnly: boolean;
 };
 
-export const useStorageStatus = create<StorageStatus>(() => ({ untold: {}, trouble: null, isReadOnly: false }));
+export const useStorageStatus = create<StorageStatus>(() => ({ untold: {}, isReadOnly: false }));
 
-export const dismissStorageTrouble = (): void => useStorageStatus.setState({ untold: {}, trouble: null });
+export const dismissStorageTrouble = (): void => useStorageStatus.setState({ untold: {} });
 
 function tell({ name }: Format<unknown>, trouble: StorageTrouble | null): void {
-  if (trouble) useStorageStatus.setState(({ untold }) => ({ trouble, untold: { ...untold, [name]: trouble } }));
+  if (trouble) useStorageStatus.setState(({ untold }) => ({ untold: { ...untold, [name]: trouble } }));
 }
 
 /** What to tell the user about stored data, or an empty string. */
