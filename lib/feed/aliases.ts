@@ -1,5 +1,7 @@
+import type { ObservanceKey } from '@/lib/rules';
+
 /** Other names by which feeds and people know an observance, beside its key's own words. */
-const ALIASES: Partial<Record<string, string[]>> = {
+const ALIASES: Partial<Record<ObservanceKey, string[]>> = {
   'chaitra-navratri': ['vasant navratri', 'chaitra navaratri'],
   'gudi-padwa': ['gudhi padwa', 'ugadi'],
   gangaur: ['gauri tritiya'],
@@ -57,17 +59,17 @@ const ALIASES: Partial<Record<string, string[]>> = {
   'sawan-shivaratri': ['sawan shivratri', 'shravana shivaratri'],
   'hariyali-amavasya': ['hariyali amavas'],
   'tulsidas-jayanti': ['goswami tulsidas jayanti'],
-  'varalakshmi': ['varamahalakshmi', 'varalaxmi'],
+  varalakshmi: ['varamahalakshmi', 'varalaxmi'],
   'hal-shashthi': ['hala shashthi', 'hal chhath', 'lalahi chhath'],
   'rishi-panchami': ['rushi panchami'],
   'radha-ashtami': ['radhashtami'],
-  'onam': ['thiruvonam', 'thiru onam'],
+  onam: ['thiruvonam', 'thiru onam'],
   'valmiki-jayanti': ['maharishi valmiki jayanti'],
   'govatsa-dwadashi': ['vasu baras', 'vagh baras'],
   'kali-puja': ['shyama puja'],
   'gujarati-new-year': ['bestu varas', 'nutan varsh'],
   'labh-panchami': ['labh pancham', 'saubhagya panchami'],
-  'gopashtami': ['gopa ashtami'],
+  gopashtami: ['gopa ashtami'],
   'akshaya-navami': ['akshay navami', 'amla navami'],
   'tulsi-vivah': ['tulasi vivah'],
   'kaal-bhairav-jayanti': ['kalabhairav jayanti', 'kal bhairav jayanti', 'bhairava ashtami'],
@@ -81,7 +83,7 @@ const ALIASES: Partial<Record<string, string[]>> = {
   'phulera-dooj': ['phulera duj'],
   'rang-panchami': ['ranga panchami'],
   'sheetala-ashtami': ['shitala ashtami', 'basoda'],
-  'pongal': ['thai pongal'],
+  pongal: ['thai pongal'],
   'vishwakarma-puja': ['vishwakarma jayanti'],
   'mesh-sankranti': ['mesha sankranti'],
   'vrishabh-sankranti': ['vrishabha sankranti'],
@@ -98,4 +100,4 @@ const ALIASES: Partial<Record<string, string[]>> = {
   'lunar-eclipse': ['chandra grahan'],
 };
 
-export const aliasesOf = (key: string): string[] => ALIASES[key] ?? [];
+export const aliasesOf = (key: ObservanceKey): string[] => ALIASES[key] ?? [];

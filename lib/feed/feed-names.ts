@@ -1,87 +1,97 @@
 // Which of our observances a feed's name means. Only a whole name matches: Holi is not Holika.
-import { EKADASHI_KEYS, LUNAR_FESTIVALS, type ObservanceKey, RECURRING_VRATS, SOLAR_FESTIVALS } from '@/lib/rules';
+import { EKADASHI_KEYS, OBSERVANCE_KEYS, type ObservanceKey } from '@/lib/rules';
 import { foldText } from '@/lib/text';
+import { aliasesOf } from './aliases';
 
-/** Other names, beside each key's own words. */
-const ALIASES: Partial<Record<ObservanceKey, string[]>> = {
-  'chaitra-navratri': ['vasant navratri', 'chaitra navaratri'],
-  'gudi-padwa': ['gudhi padwa', 'ugadi'],
-  gangaur: ['gauri tritiya'],
-  'ram-navami': ['rama navami', 'sri rama navami', 'shri ram navami'],
-  'mahavir-jayanti': ['mahavir swami jayanti', 'mahavira jayanti'],
-  'hanuman-jayanti': ['hanuman janmotsav'],
-  'parashuram-jayanti': ['parashurama jayanti', 'parshuram jayanti'],
-  'akshaya-tritiya': ['akshay tritiya', 'akha teej'],
-  'buddha-purnima': ['buddha jayanti', 'vesak'],
-  'rath-yatra': ['jagannath rath yatra', 'ratha yatra'],
-  'nag-panchami': ['naga panchami'],
-  'raksha-bandhan': ['rakhi', 'रक्षाबंधन'],
-  'kajari-teej': ['kajri teej'],
-  janmashtami: ['krishna janmashtami', 'shri krishna janmashtami', 'gokulashtami', 'जन्माष्टमी'],
-  'ganesh-chaturthi': ['ganesha chaturthi', 'vinayaka chaturthi'],
-  'anant-chaturdashi': ['ananta chaturdashi'],
-  'pitru-paksha': ['pitru paksha begins', 'pratipada shraddha'],
-  jitiya: ['jivitputrika'],
-  'sarva-pitru-amavasya': ['mahalaya', 'mahalaya amavasya'],
-  'sharad-navratri': ['navratri', 'navratri begins', 'shardiya navratri', 'first day of sharad navratri'],
-  'durga-ashtami': ['maha ashtami', 'durgashtami'],
-  dussehra: ['dasara', 'dashahara', 'vijaya dashami', 'दशहरा'],
-  'sharad-purnima': ['kojagari purnima'],
-  'karwa-chauth': ['karva chauth', 'karaka chaturthi'],
-  dhanteras: ['dhantrayodashi'],
-  'narak-chaturdashi': ['naraka chaturdashi', 'naraka chaturdasi', 'chhoti diwali'],
-  diwali: ['deepavali', 'deepawali', 'dipavali', 'दीपावली', 'दिवाली'],
-  'govardhan-puja': ['annakut'],
-  'bhai-dooj': ['bhaiya dooj', 'bhai duj'],
-  chhath: ['chhat', 'chhath sandhya arghya', 'sandhya arghya', 'pratihar sashthi', 'surya sashthi', 'छठ पूजा'],
-  'dev-diwali': ['dev deepawali'],
-  'kartik-purnima': ['kartika purnima'],
-  'guru-nanak-jayanti': ['gurpurab', 'guru nanaks birthday'],
-  'vasant-panchami': ['basant panchami'],
-  'maha-shivaratri': ['maha shivratri'],
-  'holika-dahan': ['chhoti holi', 'holika dahana'],
-  holi: ['dhulandi', 'rangwali holi', 'होली'],
-  'makar-sankranti': ['makara sankranti'],
-  baisakhi: ['vaisakhi'],
-  sankashti: ['sankashti chaturthi'],
-  'masik-shivaratri': ['masik shivratri'],
-  'devutthana-ekadashi': ['dev uthani ekadashi', 'prabodhini ekadashi'],
-  'putrada-ekadashi': ['pausha putrada ekadashi', 'shravana putrada ekadashi'],
-  'parivartini-ekadashi': ['parsva ekadashi'],
+export type Meaning = {
+  /** The observances that the name may stand for. */
+  keys: ObservanceKey[];
+  /** The same for every spelling of one name, so that "Rakhi" is "Raksha Bandhan". */
+  identity: string;
+  /** It names something that comes many times a year, and whose dates are worked for the place. */
+  recurs: boolean;
 };
 
-/** Names that stand for any of several keys. */
-const GENERIC: Record<string, ObservanceKey[]> = {
-  ekadashi: EKADASHI_KEYS,
-  pradosh: ['shukla-pradosh', 'krishna-pradosh'],
+const PRADOSH: ObservanceKey[] = ['shukla-pradosh', 'krishna-pradosh'];
+const PURNIMA: ObservanceKey[] = ['purnima', 'purnima-vrat'];
+
+const RECURRING = new Set<ObservanceKey>([
+  ...EKADASHI_KEYS,
+  ...PRADOSH,
+  ...PURNIMA,
+  'amavasya',
+  'sankashti',
+  'vinayaka-chaturthi',
+  'masik-shivaratri',
+  'sawan-somvar',
+  'shraddh',
+  'navratri-day',
+  'solar-eclipse',
+  'lunar-eclipse',
+]);
+
+const MONTH_OR_WEEKDAY =
+  '(adhika?)?(chaitra|vaishakha?|jyeshtha|ashadha?|shravana?|sawan|bhadrapada?|ashwina?|kartika?|margashirsha?|pausha?|magha?|phalguna?|somvati|shani|darsha)?';
+
+/** Names that stand for any of several observances, or for a monthly vrat under a fuller name. */
+const FAMILIES: [name: RegExp, keys: ObservanceKey[]][] = [
+  [/(ekadashi|ekadasi|एकादशी)$/, EKADASHI_KEYS],
+  [/(pradosha?|pradosham|प्रदोष)$/, PRADOSH],
+  [/sankashti(chaturthi)?$/, ['sankashti']],
+  [/shraddha?$/, ['shraddh', 'pitru-paksha', 'sarva-pitru-amavasya']],
+  [/(sawan|shravana?)som[vw]ar$/, ['sawan-somvar']],
+  [new RegExp(`^${MONTH_OR_WEEKDAY}purnima$`), PURNIMA],
+  [new RegExp(`^${MONTH_OR_WEEKDAY}amavasya$`), ['amavasya']],
+];
+
+/** Names that the spring shares with the autumn, by the autumn's key. */
+const SPRING_NAMESAKES: Partial<Record<ObservanceKey, ObservanceKey>> = {
+  'sharad-navratri': 'chaitra-navratri',
+  'durga-ashtami': 'chaitra-durga-ashtami',
+  'nahay-khay': 'chaiti-nahay-khay',
+  kharna: 'chaiti-kharna',
+  chhath: 'chaiti-chhath',
+  'usha-arghya': 'chaiti-usha-arghya',
 };
 
 /** Spacing and a closing "vrat" or "puja" make no difference. */
-export const normalizedName = (name: string): string =>
+const normalized = (name: string): string =>
   foldText(name)
-    .replace(/ (vrat|puja|pooja)$/, '')
+    .replace(/ (vrat|vratam|puja|pooja|व्रत|पूजा)$/, '')
     .replace(/ /g, '') || name.trim().toLowerCase();
 
 let keysByName: Map<string, ObservanceKey[]> | undefined;
 
 function indexNames(): Map<string, ObservanceKey[]> {
-  const tables = { ...LUNAR_FESTIVALS, ...SOLAR_FESTIVALS, ...RECURRING_VRATS };
-  const keys = [...(Object.keys(tables) as ObservanceKey[]), ...EKADASHI_KEYS];
-  const named = keys.flatMap((key) => [key, ...(ALIASES[key] ?? [])].map((name) => [normalizedName(name), [key]]));
-  return new Map([...(named as [string, ObservanceKey[]][]), ...Object.entries(GENERIC)]);
+  const index = new Map<string, ObservanceKey[]>();
+  for (const key of OBSERVANCE_KEYS) {
+    for (const name of [key, ...aliasesOf(key)].map(normalized)) index.set(name, [...(index.get(name) ?? []), key]);
+  }
+  return index;
 }
 
-/** The keys that a name may mean. "Diwali/Deepavali" and "Karaka Chaturthi (Karva Chauth)" give two names each. */
-export function keysOfName(name: string): ObservanceKey[] {
+function readName(name: string): Meaning {
   const index = (keysByName ??= indexNames());
-  const spellings = name.split(/[/()]/).map(normalizedName);
-  return spellings.map((spelling) => index.get(spelling)).find(Boolean) ?? [];
+  // "Diwali/Deepavali" and "Karaka Chaturthi (Karva Chauth)" give two names each.
+  const spellings = name.split(/[/()]/).map(normalized);
+  const named =
+    spellings.map((spelling) => index.get(spelling)).find(Boolean) ??
+    FAMILIES.find(([pattern]) => spellings.some((spelling) => pattern.test(spelling)))?.[1] ??
+    [];
+  return {
+    keys: named.flatMap((key) => [key, SPRING_NAMESAKES[key] ?? []].flat()),
+    identity: named.length === 1 ? named[0] : spellings.join(''),
+    recurs: named.some((key) => RECURRING.has(key)),
+  };
 }
 
-/** Null where the name means none of ours, or could mean several. */
-export function soleKeyOf(name: string): ObservanceKey | null {
-  const keys = keysOfName(name);
-  return keys.length === 1 ? keys[0] : null;
+/** Every view of the calendar asks about the same few names, so each is read once. */
+const meanings = new Map<string, Meaning>();
+
+export function meaningOf(name: string): Meaning {
+  const meaning = meanings.get(name) ?? readName(name);
+  meanings.set(name, meaning);
+  return meaning;
 }
 
 /** The feed files these beside Hindu, Sikh, Jain and Buddhist days. */

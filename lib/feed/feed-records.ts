@@ -1,17 +1,17 @@
 // From a feed's entries to the observances that we keep.
 import { dayNumberOf } from '@/lib/engine';
-import { byDate, type ObservanceType, occurrenceId } from '@/lib/rules';
-import { readDate } from '@/lib/text';
+import { occurrenceId } from '@/lib/rules';
+import { readDate, withNarrowLetters } from '@/lib/text';
 import { FeedError } from './feed-error';
-import { isOfAnotherTradition, keysOfName, normalizedName, soleKeyOf } from './feed-names';
-import { type FeedEntry, MOST_FEED_ENTRIES } from './feed-shapes';
+import { isOfAnotherTradition, meaningOf } from './feed-names';
+import type { FeedEntry } from './feed-shapes';
 
 export type FeedRecord = {
   id: string;
   nameEn: string;
   nameHi: string | null;
   date: string;
-  type: ObservanceType;
+  type: 'vrat' | 'festival' | 'chhath';
   description: string;
   imageRef: string | null;
   source: 'bundled' | 'remote';
@@ -21,8 +21,8 @@ export type FeedRecord = {
 /** `skipped` counts bad entries; `ambiguous` counts those of them whose date could be read two ways. */
 export type FeedReading = { observances: FeedRecord[]; skipped: number; ambiguous: number };
 
-/** Calendars differ by a day or two. Within this, one name is one festival. */
-export const SAME_FESTIVAL_DAYS = 2;
+/** Calendars differ by a few days. Within this, one name is one festival. */
+export const SAME_FESTIVAL_DAYS = 3;
 const LONGEST_NAME = 120;
 const LONGEST_DESCRIPTION = 1000;
 
@@ -30,16 +30,30 @@ const RELIGIOUS_TYPE = /^$|religio|festival|hindu|vrat|fast|chhath|व्रत|
 const VRAT_TYPE = /vrat|\bfast|व्रत/;
 /** As in "Rama Navami *Smarta". */
 const FOOTNOTE = / \*\w+$/;
-/** "Kartika, Krishna Amavasya" or "day before Makara Sankranti" says when, not what. */
-const BARE_DATE_RULE =
-  /^(\S+,? (shukla|krishna) \S+$|fixed day|first day of|based on|day (before|after)|(observed )?on \S+ sankranti|sun in )/i;
+const DATE_RULES = [
+  '(adhika? )?\\S+,? (shukla|krishna) (paksha? )?\\S+',
+  '(fixed day in|first day of|based on) \\S+ calendar',
+  '((observed )?on|(the )?day (before|after)) \\S+( \\S+){0,2}',
+  'sun in \\S+( (&|and) .*nakshatra)?',
+  '\\S+day (before|after) \\S+( \\S+){0,2}',
+];
+const BARE_DATE_RULE = new RegExp(`^(${DATE_RULES.join('|')})\\.?$`, 'i');
 
-const tidy = (value: unknown): string => (typeof value === 'string' ? value.replace(/\s+/g, ' ').trim() : '');
+/** Half of a surrogate pair is no character, and cannot be put in a link or a notification. */
+const CONTROLS_AND_LONE_SURROGATES = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\ud800-\udfff]/gu;
+
+export const wellFormed = (text: string): string => text.replace(CONTROLS_AND_LONE_SURROGATES, '');
+
+/** A cut may fall inside a surrogate pair, so the text is mended after it. */
+const tidy = (value: unknown, longest?: number): string =>
+  typeof value === 'string'
+    ? wellFormed(withNarrowLetters(value).trim().slice(0, longest)).replace(/\s+/g, ' ').trim()
+    : '';
+
+/** "Kartika, Krishna Amavasya" or "on Makara Sankranti day" says when, not what. */
+export const withoutBareRule = (description: string): string => (BARE_DATE_RULE.test(description) ? '' : description);
 
 export const daysApart = (a: string, b: string): number => Math.abs(dayNumberOf(a) - dayNumberOf(b));
-
-/** Our key where the name means exactly one, so that "Rakhi" and "Raksha Bandhan" are the same. */
-export const identityOf = (name: string): string => soleKeyOf(name) ?? normalizedName(name);
 
 function readEntry(entry: FeedEntry, updatedAt: string): FeedRecord | 'bad' | 'ambiguous' | 'not-ours' {
   const name = tidy(entry.name).replace(FOOTNOTE, '');
@@ -47,16 +61,15 @@ function readEntry(entry: FeedEntry, updatedAt: string): FeedRecord | 'bad' | 'a
   if (date === 'ambiguous') return date;
   if (!date || !name || name.length > LONGEST_NAME) return 'bad';
   const type = tidy(entry.type).toLowerCase();
-  const isOurs = keysOfName(name).length > 0;
-  if (!isOurs && (!RELIGIOUS_TYPE.test(type) || isOfAnotherTradition(name))) return 'not-ours';
-  const description = tidy(entry.description).slice(0, LONGEST_DESCRIPTION);
+  const { keys, identity } = meaningOf(name);
+  if (keys.length === 0 && (!RELIGIOUS_TYPE.test(type) || isOfAnotherTradition(name))) return 'not-ours';
   return {
-    id: occurrenceId(date, identityOf(name)),
+    id: occurrenceId(date, identity),
     nameEn: name,
-    nameHi: tidy(entry.nameHi).slice(0, LONGEST_NAME) || null,
+    nameHi: tidy(entry.nameHi, LONGEST_NAME) || null,
     date,
     type: VRAT_TYPE.test(type) ? 'vrat' : 'festival',
-    description: isOurs && BARE_DATE_RULE.test(description) ? '' : description,
+    description: withoutBareRule(tidy(entry.description, LONGEST_DESCRIPTION)),
     imageRef: null,
     source: 'remote',
     updatedAt,
@@ -70,17 +83,4 @@ export function readFeed(entries: FeedEntry[], updatedAt: string): FeedReading {
   const ambiguous = results.filter((result) => result === 'ambiguous').length;
   const bad = results.filter((result) => result === 'bad').length;
   return { observances: [...byId.values()], skipped: bad + ambiguous, ambiguous };
-}
-
-/** Fresh entries win, over the same festival on a neighbouring date too. Saved ones that the feed now lacks stay. */
-export function mergeRemote(saved: FeedRecord[], fresh: FeedRecord[]): FeedRecord[] {
-  const slotOf = ({ id, date }: FeedRecord, shift: number): string => `${dayNumberOf(date) + shift}${id.slice(10)}`;
-  const taken = new Set<string>();
-  for (const observance of fresh) {
-    for (let shift = -SAME_FESTIVAL_DAYS; shift <= SAME_FESTIVAL_DAYS; shift += 1) taken.add(slotOf(observance, shift));
-  }
-  const kept = saved.filter((observance) => !taken.has(slotOf(observance, 0))).sort(byDate);
-  // Storage is finite, so the oldest give way first.
-  const room = MOST_FEED_ENTRIES - fresh.length;
-  return [...kept.slice(Math.max(kept.length - room, 0)), ...fresh].sort(byDate);
 }

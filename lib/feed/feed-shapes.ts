@@ -3,7 +3,7 @@ import { FeedError } from './feed-error';
 /** As the feed gives it: nothing is checked yet. */
 export type FeedEntry = { date?: unknown; name?: unknown; nameHi?: unknown; type?: unknown; description?: unknown };
 
-export const MOST_FEED_ENTRIES = 5000;
+const MOST_FEED_ENTRIES = 5000;
 
 const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);

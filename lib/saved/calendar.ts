@@ -12,6 +12,5 @@ export async function peekCalendar(settings: Settings): Promise<Calendar> {
     peek(OBSERVANCES).catch((): FeedRecord[] => []),
     peek(FAMILY).catch((): FamilyDay[] => []),
   ]);
-  const calendar = { place: locationOf(settings), household: householdOf(settings), remote, familyDays };
-  return calendar;
+  return { place: locationOf(settings), household: householdOf(settings), remote, familyDays };
 }

@@ -1,14 +1,16 @@
 import * as v from 'valibot';
-import type { FeedRecord } from '@/lib/feed';
+import { type FeedRecord, wellFormed, withoutBareRule } from '@/lib/feed';
 import { dateSchema, type Format, instantSchema } from './format';
 
+const text = v.pipe(v.string(), v.transform(wellFormed));
+
 const observanceSchema = v.object({
-  id: v.string(),
-  nameEn: v.string(),
-  nameHi: v.nullable(v.string()),
+  id: text,
+  nameEn: text,
+  nameHi: v.nullable(text),
   date: dateSchema,
   type: v.picklist(['vrat', 'festival', 'chhath']),
-  description: v.string(),
+  description: v.pipe(text, v.transform(withoutBareRule)),
   imageRef: v.nullable(v.string()),
   source: v.picklist(['bundled', 'remote']),
   updatedAt: instantSchema,

@@ -18,6 +18,7 @@ export const refresh = {
     'too-large': 'The reply was over 1 MB. Showing saved calendar.',
     'too-many': 'The reply had over 5,000 entries. Showing saved calendar.',
   } satisfies Record<FeedProblem, string>,
+  timeNotSaved: 'The new entries were saved, but the time of this refresh was not.',
   notSaved: 'The new calendar could not be saved on this phone. Showing saved calendar.',
 };
 

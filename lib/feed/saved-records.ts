@@ -1,0 +1,71 @@
+// How a fresh reply changes the entries that are saved.
+import { monthOf, yearOf } from '@/lib/engine';
+import { anchorDateOf, byDate } from '@/lib/rules';
+import { meaningOf } from './feed-names';
+import { daysApart, type FeedRecord, SAME_FESTIVAL_DAYS } from './feed-records';
+import { groupBy } from './group-by';
+
+/** Half of what Android can read back as one value. */
+export const MOST_SAVED_BYTES = 1_000_000;
+
+/** A feed speaks for a whole year, so a name on another date of that year is a correction, unless it recurs. */
+const corrects = (fresh: FeedRecord, saved: FeedRecord): boolean =>
+  daysApart(fresh.date, saved.date) <= SAME_FESTIVAL_DAYS ||
+  (yearOf(fresh.date) === yearOf(saved.date) && !meaningOf(fresh.nameEn).recurs);
+
+const byIdentity = (records: FeedRecord[]): Map<string, FeedRecord[]> =>
+  groupBy(records, ({ nameEn }) => meaningOf(nameEn).identity);
+
+/** An entry that matched one of ours may share its id, which must not follow the entry to a far date. */
+const mayTakeIdOf = (entry: FeedRecord, old: FeedRecord): boolean =>
+  meaningOf(entry.nameEn).keys.length === 0 || daysApart(entry.date, anchorDateOf(old.id)) <= SAME_FESTIVAL_DAYS;
+
+/** An entry takes the id of the nearest one that it corrects, since reminders and links name it by that id. */
+function withLastingIds(fresh: FeedRecord[], corrected: FeedRecord[]): FeedRecord[] {
+  const freshIds = new Set(fresh.map(({ id }) => id));
+  const correctedIds = new Set(corrected.map(({ id }) => id));
+  const heirs = new Set(fresh.filter(({ id }) => !correctedIds.has(id)));
+  const lastingIds = new Map<FeedRecord, string>();
+  for (const old of corrected.filter(({ id }) => !freshIds.has(id))) {
+    const [heir] = [...heirs]
+      .filter((entry) => corrects(entry, old) && mayTakeIdOf(entry, old))
+      .sort((a, b) => daysApart(a.date, old.date) - daysApart(b.date, old.date));
+    if (heirs.delete(heir)) lastingIds.set(heir, old.id);
+  }
+  return fresh.map((entry) => ({ ...entry, id: lastingIds.get(entry) ?? entry.id }));
+}
+
+/** Descriptions give way before entries do, and those first in the list before later ones. */
+function withinLimit(records: FeedRecord[]): FeedRecord[] {
+  const encoder = new TextEncoder();
+  const bytesOf = (value: unknown): number => encoder.encode(JSON.stringify(value)).length;
+  let excess = bytesOf(records) - MOST_SAVED_BYTES;
+  const shortened = records.map((record) => {
+    if (excess <= 0) return record;
+    excess -= bytesOf(record.description) - bytesOf('');
+    return { ...record, description: '' };
+  });
+  let dropped = 0;
+  for (; excess > 0; dropped += 1) excess -= bytesOf(shortened[dropped]);
+  return shortened.slice(dropped);
+}
+
+/** Fresh entries replace the saved ones that they correct. Saved ones that the feed now lacks stay. */
+export function mergeRemote(saved: FeedRecord[], fresh: FeedRecord[]): FeedRecord[] {
+  const savedByIdentity = byIdentity(saved);
+  const replaced = new Set<FeedRecord>();
+  const added = [...byIdentity(fresh)].flatMap(([identity, entries]) => {
+    const namesakes = savedByIdentity.get(identity) ?? [];
+    const corrected = namesakes.filter((old) => entries.some((entry) => entry.id === old.id || corrects(entry, old)));
+    corrected.forEach((old) => replaced.add(old));
+    return withLastingIds(entries, corrected);
+  });
+  const kept = saved.filter((old) => !replaced.has(old));
+  return withinLimit([...kept.sort(byDate), ...added.sort(byDate)]).sort(byDate);
+}
+
+/** This year, or in December the coming one, once this year's entries are saved. */
+export function yearToFetch(today: string, saved: FeedRecord[]): number {
+  const year = yearOf(today);
+  return monthOf(today) === 12 && saved.some(({ date }) => yearOf(date) === year) ? year + 1 : year;
+}
