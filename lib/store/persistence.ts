@@ -6,10 +6,9 @@ import { useWords } from './words';
 type StorageStatus = {
   /** What the notice on screen is about, by document, until it is closed. */
   untold: Record<string, StorageTrouble>;
-  isReadOnly: boolean;
 };
 
-export const useStorageStatus = create<StorageStatus>(() => ({ untold: {}, isReadOnly: false }));
+const useStorageStatus = create<StorageStatus>(() => ({ untold: {} }));
 
 export const dismissStorageTrouble = (): void => useStorageStatus.setState({ untold: {} });
 
@@ -71,7 +70,6 @@ export async function persist<State, Saved>(
   documents.set(format.name, { trouble });
   store.setState(stateOf(value));
   tell(format, trouble);
-  if (isReadOnly(format)) useStorageStatus.setState({ isReadOnly: true });
 
   return store.subscribe((state, previous) => {
     const part = savedPartOf(state);
