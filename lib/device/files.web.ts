@@ -1,10 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { PickedText, TextFile } from './text-file';
+import { FILE_TYPES, type PickedText, type TextFile } from './text-file';
 
 /** A browser downloads the file. */
-export async function sendFile({ name, text, mimeType }: TextFile): Promise<'shared' | 'downloaded'> {
+export async function sendFile({ name, type, text }: TextFile): Promise<'shared' | 'downloaded'> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob([text], { type: FILE_TYPES[type].mimeType }));
   link.download = name;
   link.click();
   return 'downloaded';

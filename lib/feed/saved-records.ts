@@ -35,10 +35,14 @@ function withLastingIds(fresh: FeedRecord[], corrected: FeedRecord[]): FeedRecor
   return fresh.map((entry) => ({ ...entry, id: lastingIds.get(entry) ?? entry.id }));
 }
 
+/** The most that a value can take in UTF-8, where a letter beyond ASCII takes up to three bytes. */
+function bytesOf(value: unknown): number {
+  const json = JSON.stringify(value);
+  return json.length + 2 * json.replace(/[\0-\x7f]+/g, '').length;
+}
+
 /** Descriptions give way before entries do, and those first in the list before later ones. */
 function withinLimit(records: FeedRecord[]): FeedRecord[] {
-  const encoder = new TextEncoder();
-  const bytesOf = (value: unknown): number => encoder.encode(JSON.stringify(value)).length;
   let excess = bytesOf(records) - MOST_SAVED_BYTES;
   const shortened = records.map((record) => {
     if (excess <= 0) return record;

@@ -8,7 +8,7 @@ const DAYS = daysOf(
   { name: 'पिताजी', origin: { date: '2019-03-12', time: '14:05' } },
   { name: 'Ma; "Amma", \\ <b>🪔</b>\ufffd', kind: 'birthday', month: 3, adhik: true, tithi: 30 },
 );
-const { text: COPY } = familyCopyOf(DAYS, '2027-01-06');
+const COPY = familyCopyOf(DAYS);
 const edited = (change) => JSON.stringify({ ...JSON.parse(COPY), ...change });
 const escaped = (letter) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`;
 
@@ -20,7 +20,10 @@ test.each([
   ['with tabs and blank lines', `\n\n${COPY.replace(/^ +/gm, '\t')}\n\n`],
   ['on one line', COPY.replace(/\n */g, '')],
   ['with its letters escaped', COPY.replace(/[^\0-\x7f]/g, escaped)],
-  ['with its keys sorted', JSON.stringify(JSON.parse(COPY), [...new Set(COPY.match(/\w+(?=":)/g))].sort()).replace(/\ufffd/, escaped)],
+  [
+    'with its keys sorted',
+    JSON.stringify(JSON.parse(COPY), [...new Set(COPY.match(/\w+(?=":)/g))].sort()).replace(/\ufffd/, escaped),
+  ],
 ])('a copy %s reads the same', (_, text) => {
   expect(readFamilyCopy(text)).toEqual(DAYS);
 });
@@ -34,7 +37,7 @@ test.each([
   ['of another app', '{"version":1,"data":[]}', 'other-kind'],
   ['that is a calendar', 'BEGIN:VCALENDAR\r\nEND:VCALENDAR', 'other-kind'],
   ['in UTF-16', Buffer.from(`\ufeff${COPY}`, 'utf16le').toString(), 'encoding'],
-  ['in Windows-1252', Buffer.from(familyCopyOf(daysOf({ name: 'Zoë' })).text, 'latin1').toString(), 'encoding'],
+  ['in Windows-1252', Buffer.from(familyCopyOf(daysOf({ name: 'Zoë' })), 'latin1').toString(), 'encoding'],
 ])('a file %s is refused', (_, text, problem) => {
   expect(readFamilyCopy(text)).toBe(problem);
 });
@@ -55,7 +58,7 @@ test('restoring into an empty phone gives back every entry, and restoring again 
   const entry = fc.record({ name: fc.constantFrom('Ma', 'दादी'), tithi: fc.integer({ min: 1, max: 3 }) });
   const property = fc.property(fc.array(entry), fc.nat(5), (entries, keptCount) => {
     const days = daysOf(...entries);
-    const copy = readFamilyCopy(familyCopyOf(days, '2027-01-06').text);
+    const copy = readFamilyCopy(familyCopyOf(days));
     expect(missingDays([], copy)).toEqual(days);
     const kept = days.slice(0, keptCount);
     expect(missingDays([...kept, ...missingDays(kept, copy)], copy)).toEqual([]);

@@ -1,5 +1,4 @@
 // The file that carries family days to another phone.
-import type { TextFile } from '@/lib/device/text-file';
 import { type FamilyDay, isSameFamilyDay } from '@/lib/rules';
 import { FAMILY } from '@/lib/saved/family';
 import { decode, versionOf } from '@/lib/saved/format';
@@ -9,11 +8,10 @@ export const MOST_COPY_BYTES = 1024 * 1024;
 const KIND = 'panchang-muhurat-family-days';
 
 /** It is the stored document with its kind named, so the same checks and migrations read both. */
-export function familyCopyOf(days: FamilyDay[], today: string): TextFile {
+export function familyCopyOf(days: FamilyDay[]): string {
   const json = JSON.stringify({ kind: KIND, version: versionOf(FAMILY), data: days }, null, 2);
   // A replacement character in a name is escaped, or it would look like a misread file.
-  const text = `${json.replace(/\ufffd/g, '\\ufffd')}\n`;
-  return { name: `family-days-${today}.json`, text, mimeType: 'application/json', uti: 'public.json' };
+  return `${json.replace(/\ufffd/g, '\\ufffd')}\n`;
 }
 
 export type CopyProblem = 'damaged' | 'newer' | 'other-kind' | 'encoding';

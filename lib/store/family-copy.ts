@@ -12,9 +12,10 @@ export type Outcome = { message: string; isProblem: boolean } | null;
 
 export async function saveFamilyCopy(): Promise<Outcome> {
   const { files } = currentWords();
-  const file = familyCopyOf(useFamily.getState().days, istDateAt(Date.now()));
+  const name = `family-days-${istDateAt(Date.now())}.json`;
   try {
-    return (await sendFile(file)) === 'downloaded' ? { message: files.downloaded(file.name), isProblem: false } : null;
+    const result = await sendFile({ name, type: 'json', text: familyCopyOf(useFamily.getState().days) });
+    return result === 'downloaded' ? { message: files.downloaded(name), isProblem: false } : null;
   } catch {
     return { message: files.notSent, isProblem: true };
   }
