@@ -1,14 +1,7 @@
-// Hidden screens stay on the page, so they must be out of reach, and right when they are shown.
 import { expect } from '@playwright/test';
 import { press, sees, shown, test } from './app';
 
-async function openAndSettle({ page, open }, route) {
-  await open(route, '2027-01-06 09:00');
-  await page.getByRole('main').waitFor();
-  await page.clock.runFor(5000);
-  await expect(page.getByText('City or location')).toBeAttached();
-  await expect(page.getByText('The five limbs')).toBeAttached();
-}
+const AT = '2027-01-06 09:00';
 
 /** The names of what Tab reaches, once round the page. */
 async function tabStops(page) {
@@ -26,13 +19,14 @@ async function tabStops(page) {
 }
 
 test('the keyboard reaches and works only the screen in view', async ({ page, open }) => {
-  await openAndSettle({ page, open }, '/');
+  await open('/', AT);
+  await sees(page, 'Krishna Chaturdashi');
   const onToday = await tabStops(page);
   expect(onToday).toContain('tab');
   expect(onToday).not.toContain('hidden');
 
   await page.getByRole('button', { name: 'Krishna Chaturdashi' }).press('Enter');
-  await sees(page, 'The five limbs');
+  await sees(page, 'Nakshatra');
   await expect(page).toHaveURL(/\/panchang$/);
   const onPanchang = await tabStops(page);
   expect(onPanchang).toContain('Next day');
@@ -45,17 +39,22 @@ test('the keyboard reaches and works only the screen in view', async ({ page, op
   await expect(page).toHaveURL(/\d\/$/);
 });
 
-test('a tab keeps its place in the page', async ({ page, open }) => {
-  await openAndSettle({ page, open }, '/muhurat');
-  await shown(page, 'Find a time').scrollIntoViewIfNeeded();
-  await press(page, 'tab', 'Settings');
-  await sees(page, 'City or location');
-  await press(page, 'tab', 'Muhurat');
-  await expect(shown(page, 'Find a time')).toBeInViewport();
+test('Muhurat opens at its top, from its tab and from Today’s answer', async ({ page, open }) => {
+  await open('/muhurat', AT);
+  for (const [role, name] of [
+    ['tab', 'Muhurat'],
+    ['button', /^(Good|Best to wait|Neutral) until/],
+  ]) {
+    await shown(page, /confirm important timings/).scrollIntoViewIfNeeded();
+    await expect(shown(page, 'Today · Wed 6 Jan')).not.toBeInViewport();
+    await press(page, 'tab', 'Today');
+    await press(page, role, name);
+    await expect(shown(page, 'Today · Wed 6 Jan')).toBeInViewport();
+  }
 });
 
 test('the browser’s Back closes the sheet of the screen that it leaves', async ({ page, open }) => {
-  await openAndSettle({ page, open }, '/');
+  await open('/', AT);
   await press(page, 'tab', 'Muhurat');
   await press(page, 'button', 'Find a time');
   await sees(page, 'How long do you need?');
@@ -64,8 +63,8 @@ test('the browser’s Back closes the sheet of the screen that it leaves', async
   await sees(page, 'Krishna Chaturdashi');
 });
 
-test('the browser’s Back and Forward walk through readied screens', async ({ page, open }) => {
-  await openAndSettle({ page, open }, '/festivals');
+test('the browser’s Back and Forward walk through screens', async ({ page, open }) => {
+  await open('/festivals', AT);
   await press(page, 'button', /^Lohri/);
   await expect(page.getByRole('heading', { name: 'Lohri' })).toBeVisible();
   await page.goBack();
@@ -76,18 +75,46 @@ test('the browser’s Back and Forward walk through readied screens', async ({ p
   await expect(page).toHaveURL(/lohri$/);
 });
 
-test('Panchang leads to that day’s Muhurat, with the tabs back in view', async ({ page, open }) => {
-  await openAndSettle({ page, open }, '/');
-  await press(page, 'button', 'Krishna Chaturdashi');
-  await press(page, 'button', 'Next day');
+test('Back from a day’s Muhurat returns to its Panchang', async ({ page, open }) => {
+  await open('/panchang?date=2028-11-23', AT);
   await press(page, 'button', 'Muhurat for this day');
-  await expect(page).toHaveURL(/muhurat\?date=2027-01-07$/);
-  await expect(page.getByRole('tab', { name: 'Muhurat', selected: true })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Back', exact: true })).toHaveCount(0);
+  await expect(page).toHaveURL(/muhurat\?date=2028-11-23$/);
+  await page.goBack();
+  await expect(page).toHaveURL(/panchang\?date=2028-11-23$/);
+  await sees(page, 'Nakshatra');
+});
+
+test('a date typed outside 1900–2100 gets the message that a link gets', async ({ page, open }) => {
+  await open('/panchang', AT);
+  await page.getByLabel('Choose a date').fill('2101-01-01');
+  await sees(page, 'Only dates from 1900 to 2100 are supported.', 'Today · Wed 6 Jan');
+});
+
+test('a double tap chooses no city but the one that it began on', async ({ page, open }) => {
+  await open('/panchang?date=2027-01-19', AT, { settings: null });
+  await page.getByRole('button', { name: 'Continue' }).dblclick({ delay: 60 });
+  await press(page, 'button', 'Go on with Bhopal');
+  await sees(page, 'Tue 19 Jan');
+  await press(page, 'button', 'Change city');
+  await page.getByRole('button', { name: /^Chennai/ }).dblclick({ delay: 60 });
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await sees(page, 'Chennai');
+});
+
+test('typing in a scrolled city list brings the best match into view', async ({ page, open }) => {
+  await open('/settings', AT);
+  await press(page, 'button', 'New Delhi');
+  await page.getByRole('button', { name: /^Mumbai/ }).hover();
+  await page.mouse.wheel(0, 900);
+  await expect(shown(page, 'Mumbai')).not.toBeInViewport();
+  await page.getByRole('searchbox').fill('pa');
+  await expect(shown(page, 'Patna')).toBeInViewport();
+  await page.getByRole('searchbox').fill('xyz');
+  await sees(page, /^No city matches/);
 });
 
 test('a tap beside a sheet closes it, and one inside does not', async ({ page, open }) => {
-  await openAndSettle({ page, open }, '/muhurat');
+  await open('/muhurat', AT);
   await press(page, 'button', 'Find a time');
   await shown(page, 'How long do you need?').click();
   await page.clock.runFor(1000);
@@ -97,7 +124,7 @@ test('a tap beside a sheet closes it, and one inside does not', async ({ page, o
 });
 
 test('the Muhurat tab opens on today, whatever date it was left on', async ({ page, open }) => {
-  await openAndSettle({ page, open }, '/');
+  await open('/', AT);
   await press(page, 'tab', 'Muhurat');
   await press(page, 'button', 'Next day');
   await expect(page).toHaveURL(/date=2027-01-07$/);

@@ -1,7 +1,7 @@
 // The numbered acceptance checks that a browser can show: all but the widget's.
 import { expect } from '@playwright/test';
 import { ist } from '../tests/support/examples';
-import { FEED_URL, jumpTo, press, sees, shown, test, watchNotifications } from './app';
+import { FEED_URL, jumpTo, press, sees, test, watchNotifications } from './app';
 
 const AT = '2027-01-06 09:00';
 const stored = (page, name) => page.evaluate((key) => JSON.parse(localStorage[`panchang/${key}`]).data, name);
@@ -39,7 +39,7 @@ test('3. Choghadiya labels', async ({ page, open }) => {
 test('4. Paran reminder', async ({ page, open }) => {
   const rung = await watchNotifications(page);
   await open('/', '2027-01-17 10:00');
-  await press(page, 'switch', 'Paran, Putrada Ekadashi (Vaishnavas)');
+  await press(page, 'switch', 'Paran, Paush Putrada Ekadashi (Vaishnava)');
   await sees(page, 'Reminder set for 7:15 AM, Wed 20 Jan.');
   expect((await stored(page, 'reminders')).records).toMatchObject([
     { status: 'scheduled', fireAt: '2027-01-20T01:45:00.000Z' },
@@ -48,7 +48,7 @@ test('4. Paran reminder', async ({ page, open }) => {
   expect(await rung()).toEqual([]);
   await page.clock.runFor(31_000);
   expect(await rung()).toEqual([
-    { title: 'Paran: Putrada Ekadashi (Vaishnavas)', at: expect.closeTo(ist('2027-01-20 07:15'), -3.3) },
+    { title: 'Paran: Paush Putrada Ekadashi (Vaishnava)', at: expect.closeTo(ist('2027-01-20 07:15'), -3.3) },
   ]);
 });
 
@@ -65,7 +65,10 @@ async function refreshAndList(page, toast) {
   const { lastCalendarRefresh } = await stored(page, 'settings');
   await press(page, 'tab', 'Festivals');
   await sees(page, 'Lohri');
-  const names = page.getByText(/Lohri|Pongal|Sankranti/).filter({ visible: true });
+  const names = page
+    .getByRole('button', { name: /^(Lohri|<b>|Makar Sankranti)/ })
+    .getByText(/^(Lohri|<b>.*|Makar Sankranti)$/)
+    .filter({ visible: true });
   return { lastCalendarRefresh, names: await names.allTextContents() };
 }
 
@@ -82,15 +85,15 @@ test('6. Offline refresh', async ({ page, open }) => {
 test('7. Online refresh, whose text stays text', async ({ page, open }) => {
   const json = [
     { date: '2027-01-14', name: 'Lohri' },
-    { date: '2027-01-15', name: '<b>Pongal</b>' },
+    { date: '2027-01-15', name: '<b>Magh Bihu</b>' },
   ];
   await page.route(FEED_URL, (route) => route.fulfill({ json, headers: { 'access-control-allow-origin': '*' } }));
   await open('/settings', AT);
   expect(await refreshAndList(page, 'Calendar refreshed.')).toEqual({
     lastCalendarRefresh: expect.stringMatching(/^2027-01-06T03:3/),
-    names: ['Lohri', 'Makar Sankranti', '<b>Pongal</b>'],
+    names: ['Lohri', 'Makar Sankranti', '<b>Magh Bihu</b>'],
   });
-  await shown(page, '<b>Pongal</b>').click();
+  await press(page, 'button', /^<b>Magh Bihu/);
   await sees(page, 'Listed in the public festival calendar.');
 });
 

@@ -80,10 +80,11 @@ export const spokenDateOf = (t: Words, instant: number): string => clockAt(t, in
 /** The date of an instant once it is rounded for display. */
 export const shownDateOf = (instant: number): string => istDateAt(nearestMinute(instant));
 
-/** "1:45 – 3:03 PM", or "10:36 PM – 12:19 AM, 22 Dec". */
+/** "1:45 – 3:03 PM", or "10:36 PM – 12:19 AM, 22 Dec". Ends that read alike are said once. */
 export function timeRange(t: Words, span: Span & { hasSeconds?: boolean }, dateInView?: string): string {
   const from = clockAt(t, span.start, span.hasSeconds ?? false);
   const to = clockAt(t, span.end, span.hasSeconds ?? false);
+  if (from.date === to.date && say(t, from) === say(t, to)) return onDate(t, say(t, from), from, dateInView);
   if (dateInView !== undefined && from.date !== to.date) {
     return `${onDate(t, say(t, from), from, dateInView)} – ${onDate(t, say(t, to), to, from.date)}`;
   }

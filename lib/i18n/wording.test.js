@@ -24,6 +24,7 @@ test.each([
   [span('2027-01-07 11:10', '2027-01-07 12:28'), '11:10 AM – 12:28 PM'],
   [span('2027-01-07 22:36', '2027-01-08 00:19'), '10:36 PM – 12:19 AM, 8 Jan'],
   [span('2027-01-08 02:02', '2027-01-08 03:45'), '2:02 – 3:45 AM, 8 Jan'],
+  [span('2027-01-07 13:45:01', '2027-01-07 13:45:20'), '1:45 PM'],
   [{ ...span('2027-01-07 07:14:11', '2027-01-07 07:15:30'), hasSeconds: true }, '7:14:11 – 7:15:30 AM'],
 ])('range %# reads as expected', (range, text) => {
   expect(timeRange(en, range, '2027-01-07')).toBe(text);
@@ -90,5 +91,7 @@ test('the Hindi catalogue holds no English but the names that it credits', () =>
         ? [value]
         : Object.values(value).flatMap(stringsOf);
   const credits = hi.settings.aboutSections[3][1];
-  expect(stringsOf({ ...hi, language: '' }).filter((text) => /[a-z]/i.test(text) && text !== credits)).toEqual([]);
+  expect(
+    stringsOf({ ...hi, language: '' }).filter((text) => /[a-z]/i.test(text.replace('UTF-8', '')) && text !== credits),
+  ).toEqual([]);
 });

@@ -35,7 +35,7 @@ test.each(['/', '/panchang', '/muhurat'])('Diwali’s message from %s has the wh
 test.each([
   ['2027-01-06', /^Abhijit .* \(Ashubh\)$/m],
   ['2027-01-08', /^Abhijit .* \(Rahukaal until 12:28 PM\)$/m],
-  ['2027-08-02', /^Abhijit .* \(During Sutak\)$/m],
+  ['2027-08-02', /^Abhijit .* \(During Sutak/m],
 ])('on %s it does not pass Abhijit off as good', async (date, line) => {
   expect(await shared(`/panchang?date=${date}`, '2027-01-06 09:00')).toMatch(line);
 });

@@ -10,7 +10,7 @@ export const settings = {
     ],
     [
       'Conventions',
-      'All times are in IST. A day runs from sunrise to sunrise, and takes the tithi at sunrise. Sunrise is when the Sun’s upper edge appears. The ayanamsa is Lahiri, and months are purnimanta. Festival dates are worked for New Delhi; timings and recurring vrats are for your city.',
+      'All times are in IST. A day runs from sunrise to sunrise, and takes the tithi at sunrise. Sunrise is when the Sun’s upper edge appears. The ayanamsa is Lahiri. Months are named as in your state, unless you choose otherwise. In India, festival dates are worked for New Delhi, and abroad for your place. Timings and monthly vrats are always for your place.',
     ],
     [
       'Privacy',
