@@ -88,7 +88,7 @@ function NowLine({ day, trackWidth }: { day: Day; trackWidth: number }): ReactEl
       className="absolute -bottom-4 top-5 -ml-4 w-8 items-center"
       style={{ left: NAME_COLUMN + xAt(day, trackWidth, now) }}
     >
-      <View className="w-0.5 flex-1 bg-saffron" />
+      <View className="w-0.5 flex-1 bg-saffron opacity-60" />
       <Label strong tone="active" className="pt-0">
         {t.panchang.timeline.now}
       </Label>

@@ -2,7 +2,7 @@
 import { type Day, HOUR, IST_OFFSET } from '@/lib/engine';
 import { ELEMENT_KINDS, type ElementKind, elementName, moonTime, shortTithiName, time, type Words } from '@/lib/i18n';
 
-/** A word that would not fit its box is left out, since the rows beneath give every fact. */
+/** What would not fit its box is shortened or left out, since the rows beneath give every fact. */
 export type Box = { left: number; width: number; name: string | null; end: string | null };
 
 /** A rise or a set. Its time stands to its right, or to its left near the end of the track, or nowhere if crowded. */
@@ -17,7 +17,7 @@ export type Lanes = {
 };
 
 /** Room for any time of day in either language, with its arrow. */
-export const TIME_WIDTH = 72;
+const TIME_WIDTH = 72;
 const HOURS_PER_TICK = 3;
 const HOURS_PER_LABEL = 6;
 const LETTER_WIDTH = 6.2;
@@ -29,13 +29,33 @@ export const xAt = (day: Day, trackWidth: number, instant: number): number =>
 const ifItFits = (text: string, width: number): string | null =>
   text.length * LETTER_WIDTH + BOX_PADDING <= width ? text : null;
 
+/** A Devanagari letter with its marks, and any that a virama joins to it, must not be cut apart. */
+const SYLLABLE = /(?:.\u093c?\u094d)*.[\u0900-\u0903\u093c\u093e-\u094c]*/g;
+const FEWEST_SYLLABLES = 2;
+
+/** "Chatushpad", or "Chatu…" in a narrow box. */
+function shortened(name: string, width: number): string | null {
+  const syllables = name.match(SYLLABLE) ?? [];
+  let fitting = ifItFits(name, width);
+  for (let count = syllables.length - 1; !fitting && count >= FEWEST_SYLLABLES; count -= 1) {
+    fitting = ifItFits(
+      `${syllables
+        .slice(0, count)
+        .join('')
+        .replace(/[ (]+$/, '')}…`,
+      width,
+    );
+  }
+  return fitting;
+}
+
 function boxesOf(t: Words, day: Day, trackWidth: number, kind: ElementKind): Box[] {
   return [day[kind], ...day[kind].following].map(({ index, endsAt }, i, all) => {
     const left = i === 0 ? 0 : xAt(day, trackWidth, all[i - 1].endsAt);
     const width = xAt(day, trackWidth, endsAt) - left;
     const name = kind === 'tithi' ? shortTithiName(t, index) : elementName(t, kind, index);
     const end = endsAt < day.nextSunrise ? ifItFits(time(t, endsAt), width) : null;
-    return { left, width, name: ifItFits(name, width), end };
+    return { left, width, name: shortened(name, width), end };
   });
 }
 

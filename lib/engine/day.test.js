@@ -86,6 +86,22 @@ describe('in New Delhi', () => {
   });
 });
 
+describe('near the date line', () => {
+  // 6 January 2027 in Nuku'alofa (UTC+13) and in Pago Pago (UTC−11) are nearly a day apart.
+  test.each([
+    ['Suva', { lat: -18.14, lon: 178.44 }, '2027-01-05T17'],
+    ['Lakeba, Fiji', { lat: -18.22, lon: -178.78 }, '2027-01-05T17'],
+    ['Nuku‘alofa', { lat: -21.14, lon: -175.2 }, '2027-01-05T17'],
+    ['Apia', { lat: -13.83, lon: -171.77 }, '2027-01-05T17'],
+    ['Pago Pago', { lat: -14.28, lon: -170.7 }, '2027-01-06T17'],
+    ['Honolulu', { lat: 21.31, lon: -157.86 }, '2027-01-06T17'],
+  ])('%s keeps its own civil date', (_, place, hourOfSunriseUt) => {
+    const day = computeDay('2027-01-06', place);
+    expect(new Date(day.sunrise).toISOString().slice(0, 13)).toBe(hourOfSunriseUt);
+    expect(solarDayAt(day.sunset, place).date).toBe('2027-01-06');
+  });
+});
+
 describe('on any day, anywhere', () => {
   test('elements tile time without a gap, into the next day', () => {
     const property = fc.property(anyDate, anyPlace, (date, place) => {

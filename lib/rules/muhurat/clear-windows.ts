@@ -1,7 +1,7 @@
 import { type Place, SECOND, type SolarDay, type Span } from '@/lib/engine';
 import type { Household } from '../household';
 import { daytimeOf, lengthOf, overlaps, shared } from '../spans';
-import { clipStretch, isClear, type Stretch, stretchesDuring, stretchesOf } from './stretches';
+import { clipStretch, isClear, type Stretch, stretchesDuring } from './stretches';
 
 /** The clear windows that touch a span, whole. There may be none. */
 export const clearWindowsDuring = (span: Span, place: Place, household?: Household): Stretch[] =>
@@ -21,12 +21,3 @@ export function longestClearDaytimeOf(day: SolarDay, place: Place, household?: H
     null,
   );
 }
-
-/** Sunrise to sunrise. */
-export const clearWindowsOf = (day: SolarDay): Stretch[] => stretchesOf(day).filter(isClear);
-
-/** Of two that are equal but for rounding, the earlier. */
-export const longestClearDaytime = (day: SolarDay): Stretch =>
-  clearWindowsWithin(stretchesOf(day), daytimeOf(day)).reduce((best, next) =>
-    lengthOf(next) > lengthOf(best) + SECOND ? next : best,
-  );

@@ -1,22 +1,8 @@
-export {
-  clearWindowsDuring,
-  clearWindowsOf,
-  clearWindowsWithin,
-  longestClearDaytime,
-  longestClearDaytimeOf,
-} from './clear-windows';
+export { clearWindowsDuring, clearWindowsWithin, longestClearDaytimeOf } from './clear-windows';
 export { type ListedPeriod, listedPeriods, type PeriodList } from './listed-periods';
-export { avoidedDuring, type Overlap, overlapsOf, overlapsWith } from './overlaps';
+export { avoidedDuring, type Overlap, overlapsWith } from './overlaps';
 export type { Avoided, AvoidedName, Caution, CautionName, ReasonName } from './precedence';
-export {
-  clipStretch,
-  isClear,
-  reasonNames,
-  type Stretch,
-  stretchesAcross,
-  stretchesDuring,
-  stretchesOf,
-} from './stretches';
+export { clipStretch, isClear, reasonNames, type Stretch, stretchesDuring } from './stretches';
 export { type Verdict, verdictAt } from './verdict';
 export {
   type BadPeriod,

@@ -13,6 +13,12 @@ export type ListedPeriod = { period: Period | TimeWindow; overlaps: Overlap[] };
 /** `rows` are in time order. `absent` are the kinds that the day does not have. */
 export type PeriodList = { rows: ListedPeriod[]; absent: PeriodKind[] };
 
+/** Rahukaal within sutak adds nothing to the warning. Of two that take the same time, the first stays. */
+const outermost = (overlaps: Overlap[]): Overlap[] =>
+  overlaps.filter(
+    ({ start, end }, i) => !overlaps.slice(0, i).some((other) => other.start <= start && end <= other.end),
+  );
+
 export function listedPeriods(
   day: SolarDay,
   place: Place,
@@ -30,7 +36,7 @@ export function listedPeriods(
   const listOf = (quality: Period['quality']): PeriodList => ({
     rows: all
       .filter((period) => period.quality === quality)
-      .map((period) => ({ period, overlaps: quality === 'shubh' ? overlapsWith(period, avoided) : [] })),
+      .map((period) => ({ period, overlaps: quality === 'shubh' ? outermost(overlapsWith(period, avoided)) : [] })),
     absent: PERIOD_KINDS.filter(
       (kind) => PERIODS[kind].quality === quality && !periods.some((each) => each.kind === kind),
     ),

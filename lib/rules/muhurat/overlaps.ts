@@ -3,7 +3,6 @@ import { DEFAULT_HOUSEHOLD, type Household } from '../household';
 import { daysDuring, joinTouching, meets } from '../periods/day-spans';
 import { nearestMinute, shared } from '../spans';
 import { type Avoided, type AvoidedName, judgesOf, type Named } from './precedence';
-import { type BadPeriod, isBadPeriod, type TimeWindow } from './windows';
 
 /** The part of a window that a bad period takes. */
 export type Overlap<Name = AvoidedName> = Span & { period: Name; covers: 'all' | 'start' | 'end' | 'middle' };
@@ -27,9 +26,3 @@ export const overlapsWith = <Name>(span: Span, periods: Named<Name>[]): Overlap<
     const covers = takesStart ? (takesEnd ? 'all' : 'start') : takesEnd ? 'end' : 'middle';
     return [{ ...taken, period: period.name, covers }];
   });
-
-export function overlapsOf(window: TimeWindow, windowsOfDay: TimeWindow[]): Overlap[] {
-  if (window.quality === 'ashubh') return [];
-  const bad = windowsOfDay.filter(isBadPeriod).sort((a, b) => a.start - b.start);
-  return overlapsWith(window, bad as Named<BadPeriod>[]);
-}

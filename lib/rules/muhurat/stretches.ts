@@ -3,7 +3,7 @@ import { DEFAULT_HOUSEHOLD, type Household } from '../household';
 import { daysDuring, joinTouching, meets } from '../periods/day-spans';
 import { nearestMinute, overlaps, shared } from '../spans';
 import { type Caution, type Decider, judgesOf, type Named, type ReasonName } from './precedence';
-import { dayWindows, type Quality } from './windows';
+import type { Quality } from './windows';
 
 /** The part of a stretch that one window or period decides. */
 export type Reason = Named<ReasonName>;
@@ -111,8 +111,3 @@ export function stretchesDuring(span: Span, place: Place, household: Household =
     known.push(...later);
   }
 }
-
-export const stretchesAcross = (days: SolarDay[]): Stretch[] =>
-  merged(days.flatMap((day) => cutDay(day, dayWindows(day), [])));
-
-export const stretchesOf = (day: SolarDay): Stretch[] => stretchesAcross([day]);
