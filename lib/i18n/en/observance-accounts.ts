@@ -177,7 +177,7 @@ export const observanceAccounts: Record<ObservanceKey, string> = {
   lohri:
     'Punjab gathers around a bonfire on the eve of Makar Sankranti, as the deep of winter passes. People offer it sesame, rewri and peanuts, and sing of Dulla Bhatti. A new bride’s or baby’s first Lohri is a special one.',
   'makar-sankranti':
-    'The Sun enters Makar, which tradition counts as the start of Uttarayan, his northward course. People bathe in a holy river, offer him arghya, and give khichdi, sesame and jaggery. In many towns the sky fills with kites.',
+    'The Sun enters Makar, which tradition counts as the start of Uttarayana, his northward course. People bathe in a holy river, offer him arghya, and give khichdi, sesame and jaggery. In many towns the sky fills with kites.',
   pongal:
     'The Tamil harvest festival thanks the Sun at the start of the month of Thai. New rice is cooked with milk and jaggery until the pot boils over, as a sign of plenty.',
   baisakhi:
@@ -191,7 +191,7 @@ export const observanceAccounts: Record<ObservanceKey, string> = {
   'mithun-sankranti':
     'The Sun enters Mithun, as the rains draw near. It is a day for bathing and giving, and Odisha keeps it as Raja, when the earth is left to rest.',
   'karka-sankranti':
-    'The Sun enters Karka, which tradition counts as the start of Dakshinayan, his southward course. People bathe, worship Vishnu and make offerings to their ancestors.',
+    'The Sun enters Karka, which tradition counts as the start of Dakshinayana, his southward course. People bathe, worship Vishnu and make offerings to their ancestors.',
   'simha-sankranti':
     'The Sun enters Simha, his own sign. People bathe and offer him arghya, and Uttarakhand keeps the day as Ghee Sankranti.',
   'kanya-sankranti':
