@@ -5,9 +5,18 @@ import { Hero, HeroFact, type HeroFactProps, type HeroTint } from '@/components/
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { attempt, istDateAt, type SolarDay } from '@/lib/engine';
-import { answer, answerNote, answerReason, clearWindowDetail, duration, time, timeRange } from '@/lib/i18n';
-import { clearWindowsDuring, longestClearDaytimeOf, nightOf } from '@/lib/rules';
+import { attempt, type SolarDay } from '@/lib/engine';
+import {
+  answer,
+  answerNote,
+  answerReason,
+  clearWindowDetail,
+  dateSeenFrom,
+  duration,
+  time,
+  timeRange,
+} from '@/lib/i18n';
+import { clearWindowsDuring, longestClearDaytimeOf, nightOf, type Stretch } from '@/lib/rules';
 import { useHousehold } from '@/lib/store/household';
 import { useLocation } from '@/lib/store/settings';
 import { useVerdict } from '@/lib/store/sky';
@@ -45,7 +54,7 @@ export function LiveAnswer(): ReactElement {
   const { value: verdict, problem } = useVerdict();
   if (!verdict) return <Notice isProblem message={t.app.problems[problem]} />;
   const { quality, current, nextClear, firstAfterSunrise } = verdict;
-  const today = istDateAt(current.start);
+  const dateFor = (clear: Stretch): string | undefined => dateSeenFrom(t, clear.start, current.start);
   const note = answerNote(t, verdict);
   return (
     <AnswerCard
@@ -60,9 +69,14 @@ export function LiveAnswer(): ReactElement {
       headline={answer(t, verdict)}
       details={[`${t.muhurat.left(duration(t, current))} · ${answerReason(t, verdict)}`, ...(note ? [note] : [])]}
     >
-      <ClearWindowRow isOnHero label={t.muhurat.nextClear} clear={nextClear} dateInView={today} />
+      <ClearWindowRow isOnHero label={t.muhurat.nextClear} clear={nextClear} dateInView={dateFor(nextClear)} />
       {firstAfterSunrise && (
-        <ClearWindowRow isOnHero label={t.muhurat.firstInDaytime} clear={firstAfterSunrise} dateInView={today} />
+        <ClearWindowRow
+          isOnHero
+          label={t.muhurat.firstInDaytime}
+          clear={firstAfterSunrise}
+          dateInView={dateFor(firstAfterSunrise)}
+        />
       )}
     </AnswerCard>
   );

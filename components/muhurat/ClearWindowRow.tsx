@@ -22,7 +22,7 @@ export function ClearWindowBell({ clear, limits, isOnHero }: BellProps): ReactEl
   return <Bell target={{ kind: 'clear', window: clear, ...limits }} subject={subject} isOnHero={isOnHero} />;
 }
 
-type Props = BellProps & { label?: string; note?: string; dateInView: string; onPress?: () => void };
+type Props = BellProps & { label?: string; note?: string; dateInView?: string; onPress?: () => void };
 
 export function ClearWindowRow({ label, note, dateInView, onPress, ...bell }: Props): ReactElement {
   const t = useWords();

@@ -5,9 +5,11 @@ import { Sheet } from '@/components/frame/Sheet';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { verdictSteps } from '@/lib/i18n';
+import { periodMeaning, periodName, verdictSteps } from '@/lib/i18n';
 import { useHousehold } from '@/lib/store/household';
 import { useWords } from '@/lib/store/words';
+
+const TERMS = ['sutak', 'bhadra', 'panchak', 'durmuhurat', 'varjyam'] as const;
 
 function Steps(): ReactElement {
   const t = useWords();
@@ -19,6 +21,12 @@ function Steps(): ReactElement {
           <Text key={step}>{`${i + 1}. ${step}`}</Text>
         ))}
         <Notice message={t.muhurat.how.traditions} />
+        {TERMS.map((term) => (
+          <Text key={term} size="secondary" tone="quiet">
+            <Text size="secondary" strong>{`${periodName(t, term)}: `}</Text>
+            {periodMeaning(t, term)}
+          </Text>
+        ))}
       </View>
       <LinkRow title={t.muhurat.avoids.title} details={[t.muhurat.how.change]} onPress={() => openRoute('/settings')} />
     </ScrollView>

@@ -33,9 +33,11 @@ export const stretchNames = (t: Words, stretch: Stretch): string => windowNames(
 export const clearWindowDetail = (t: Words, clear: Stretch): string =>
   [duration(t, clear), stretchNames(t, clear), cautionNote(t, clear)].filter(Boolean).join(' · ');
 
-/** A time on the same day or night as now needs no date. */
-const timeFromNow = (t: Words, instant: number, now: number): string =>
-  time(t, instant, spokenDateOf(t, instant) === spokenDateOf(t, now) ? undefined : istDateAt(now));
+/** The date in view for a time in a live answer. There is none for one on the same day or night as now. */
+export const dateSeenFrom = (t: Words, instant: number, now: number): string | undefined =>
+  spokenDateOf(t, instant) === spokenDateOf(t, now) ? undefined : istDateAt(now);
+
+const timeFromNow = (t: Words, instant: number, now: number): string => time(t, instant, dateSeenFrom(t, instant, now));
 
 /** "Good until 11:04 AM" */
 export const answer = (t: Words, { quality, until, current }: Verdict): string =>

@@ -4,12 +4,13 @@ import { scheduler } from '@/tests/support/fake-scheduler';
 import { doesNotSee, flip, openApp, pick, press, screen, sees } from '@/tests/support/phone';
 
 const NOW = '2027-01-06 09:00';
-const IN_HINDI = { settings: { language: 'hi' } };
+const inMumbai = (language) => ({ settings: { language, locationId: 'mumbai' } });
 
 const listedDays = (shape) => screen.queryAllByText(shape).map((title) => Number(/\d+/.exec(title.props.children)));
 const FEBRUARY = /^[A-Z]\w\w \d+ Feb$/;
 // Drik Panchang lists the same days for Mumbai.
 const FEBRUARY_VEHICLE_DAYS = [11, 18, 19, 24, 25, 26, 28];
+const DECEMBER_WEDDING_DAYS = [2, 7, 8, 9, 12, 13, 14];
 
 test('February’s vehicle days are found from Muhurat, and a day opens its own Muhurat', async () => {
   const app = await openApp('/muhurat', NOW);
@@ -26,24 +27,23 @@ test('February’s vehicle days are found from Muhurat, and a day opens its own 
 });
 
 test('February’s vehicle days and next winter’s wedding days are found in Hindi', async () => {
-  await openApp('/muhurat', NOW, IN_HINDI);
+  await openApp('/muhurat', NOW, inMumbai('hi'));
   await press('button', 'दिन खोजें');
   await press('button', 'अगला महीना');
   expect(listedDays(/^\S+ \d+ फ़र\S*$/)).toEqual(FEBRUARY_VEHICLE_DAYS);
   await press('radio', 'विवाह');
   await pick(/^फ़रवरी 2027/, ist('2027-12-01 12:00'));
-  expect(listedDays(/^\S+ \d+ दिस\S*$/)).toEqual([2, 7, 8, 9, 12, 13, 14]);
+  expect(listedDays(/^\S+ \d+ दिस\S*$/)).toEqual(DECEMBER_WEDDING_DAYS);
 });
 
 test('a month with no wedding gives the cause, and leads to next winter’s first day', async () => {
-  await openApp('/find-day?occasion=wedding&month=2027-09', NOW);
+  await openApp('/find-day?occasion=wedding&month=2027-09', NOW, inMumbai('en'));
   ['No day this month', 'Chaturmas until 10 November', 'Venus is combust until 17 September', 'Thu 11 Nov'].forEach(
     sees,
   );
   await press('button', 'See November 2027');
   await press('button', 'Next month');
-  // Drik Panchang lists the same days for Mumbai.
-  expect(listedDays(/^[A-Z]\w\w \d+ Dec$/)).toEqual([2, 7, 8, 9, 12, 13, 14]);
+  expect(listedDays(/^[A-Z]\w\w \d+ Dec$/)).toEqual(DECEMBER_WEDDING_DAYS);
 });
 
 test('a day’s window takes a bell, and its night waits for a tap', async () => {

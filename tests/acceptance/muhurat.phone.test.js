@@ -64,7 +64,6 @@ describe('the answer', () => {
 
   test('a minute’s tick draws the answer again, but no row', async () => {
     await openApp('/muhurat', '2027-01-07 14:00');
-    // The other tabs are drawn in the first seconds.
     await wait(5000);
     // Each row names its Choghadiya as it renders, and the answer names Kaal.
     const named = jest.spyOn(WORDS.en.muhurat, 'choghadiyaNamed');

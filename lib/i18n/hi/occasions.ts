@@ -46,7 +46,7 @@ export const occasions: typeof en.occasions = {
     weekdayMeaning: (weekdays) => `अनुकूल वार: ${weekdays}।`,
     month: (name) => `${name} मास (अमांत)`,
     monthMeaning: (months) => `अनुकूल मास: ${months}।`,
-    combust: (planet, date) => `${planet} ${date} तक अस्त`,
+    combust: (planet, date) => `${date} तक ${planet} अस्त`,
     combustMeaning: 'ग्रह सूर्य के तेज में छिप जाता है। उसके उदय तक मांगलिक कार्य नहीं होते।',
     plain: {
       sankranti: ['संक्रांति', 'इस दिन सूर्य नई राशि में प्रवेश करते हैं।'],
