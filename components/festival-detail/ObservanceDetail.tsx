@@ -14,6 +14,7 @@ import { chhathSeasonOf, hasEkadashi } from '@/lib/calendar';
 import { attempt, dayNumberOf, solarDayOf, yearOf } from '@/lib/engine';
 import { longDate, monthlyNote, observanceDescription, observanceName } from '@/lib/i18n';
 import { keyTimesOf, type Occurrence, timesOf } from '@/lib/rules';
+import { vratYearRoute } from '@/lib/store/festival-routes';
 import { chhathRoute } from '@/lib/store/routes';
 import { useLocation } from '@/lib/store/settings';
 import { useWords } from '@/lib/store/words';
@@ -56,6 +57,14 @@ function OtherDays({ occurrence }: Props): ReactElement | null {
   return <Button icon="sunny-outline" label={t.calendar.chhathHint} onPress={() => openRoute(route)} />;
 }
 
+function YearLink({ occurrence: { monthly, date } }: Props): ReactElement | null {
+  const t = useWords();
+  if (!monthly) return null;
+  const year = yearOf(date);
+  const label = t.calendar.wholeYear(t.tradition.vrats[monthly], year);
+  return <Button icon="list-outline" label={label} onPress={() => openRoute(vratYearRoute(monthly, year))} />;
+}
+
 export function ObservanceDetail({ occurrence }: Props): ReactElement {
   const t = useWords();
   const place = useLocation();
@@ -77,6 +86,7 @@ export function ObservanceDetail({ occurrence }: Props): ReactElement {
       {!eclipse && <Timings occurrence={occurrence} times={times.slice(keyCount)} day={day} />}
       {family && <FamilyDetail familyDate={family} />}
       <OtherDays occurrence={occurrence} />
+      <YearLink occurrence={occurrence} />
     </>
   );
 }

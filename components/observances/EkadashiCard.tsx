@@ -7,7 +7,7 @@ import { FactRow } from '@/components/ui/FactRow';
 import { Text } from '@/components/ui/Text';
 import type { EkadashiOccurrence } from '@/lib/calendar';
 import { observanceName, paranFacts, relativeDate } from '@/lib/i18n';
-import { type Fast, type Occurrence, paranTimeOf, splitByFast, stageOfFast, type Tradition } from '@/lib/rules';
+import { type Fast, type Occurrence, paranTimeOf, shownParan, splitByFast, stageOfFast, type Tradition } from '@/lib/rules';
 import { useClock, useToday } from '@/lib/store/clock';
 import { setHousehold } from '@/lib/store/household';
 import { showToast } from '@/lib/store/toast';
@@ -54,7 +54,11 @@ function StageChip({ fast }: { fast: Fast }): ReactElement | null {
 function Paran({ fast }: { fast: Fast }): ReactElement {
   const t = useWords();
   const today = useToday();
-  const [own, common] = paranFacts(t, fast);
+  const facts = paranFacts(t, fast);
+  // Nobody can act on a window of seconds, so the commonly followed one then leads.
+  const isCommonFirst = fast.alternative !== null && shownParan(fast).hasSeconds;
+  const [[label, times], other] = isCommonFirst ? [facts[1], facts[0]] : facts;
+  const remark = fast.customary ? t.ekadashi.uncalculated : other && t.ekadashi.tooShort;
   return (
     <View accessible className="gap-0.5 border-t border-border px-4 py-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
@@ -64,23 +68,14 @@ function Paran({ fast }: { fast: Fast }): ReactElement {
         <StageChip fast={fast} />
       </View>
       <Text size="title" strong>
-        {own[1]}
+        {times}
       </Text>
-      {fast.customary && (
-        <>
-          <Text size="secondary">{own[0]}</Text>
-          <Text size="caption" tone="quiet">
-            {t.ekadashi.uncalculated}
-          </Text>
-        </>
-      )}
-      {common && (
-        <>
-          <Text strong>{common.join(' ')}</Text>
-          <Text size="caption" tone="quiet">
-            {t.ekadashi.tooShort}
-          </Text>
-        </>
+      {(fast.customary || isCommonFirst) && <Text size="secondary">{label}</Text>}
+      {other && <Text strong>{other.join(' ')}</Text>}
+      {remark && (
+        <Text size="caption" tone="quiet">
+          {remark}
+        </Text>
       )}
       <WindowNotes keyTime={paranTimeOf(fast)} dateInView={fast.paranDate} />
     </View>

@@ -31,6 +31,7 @@ function TraditionChoice(): ReactElement {
   return (
     <Explained meaning={words.meanings[value]}>
       <Choices
+        inPairs
         label={words.ekadashi}
         options={TRADITION_OPTIONS}
         nameOf={(option) => (option === 'both' ? words.both : words.names[option])}
