@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { openRoute } from '@/components/frame/navigation';
+import { AddToCalendar } from '@/components/observances/AddToCalendar';
 import { EclipseCard } from '@/components/observances/EclipseCard';
 import { EkadashiCard } from '@/components/observances/EkadashiCard';
 import { FamilyDetail } from '@/components/observances/FamilyDetail';
@@ -61,7 +62,7 @@ function YearLink({ occurrence: { monthly, date } }: Props): ReactElement | null
   const t = useWords();
   if (!monthly) return null;
   const year = yearOf(date);
-  const label = t.calendar.wholeYear(t.tradition.vrats[monthly], year);
+  const label = t.monthView.vratYear(t.tradition.vrats[monthly], year);
   return <Button icon="list-outline" label={label} onPress={() => openRoute(vratYearRoute(monthly, year))} />;
 }
 
@@ -87,6 +88,7 @@ export function ObservanceDetail({ occurrence }: Props): ReactElement {
       {family && <FamilyDetail familyDate={family} />}
       <OtherDays occurrence={occurrence} />
       <YearLink occurrence={occurrence} />
+      <AddToCalendar occurrence={occurrence} />
     </>
   );
 }

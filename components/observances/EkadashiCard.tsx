@@ -7,7 +7,15 @@ import { FactRow } from '@/components/ui/FactRow';
 import { Text } from '@/components/ui/Text';
 import type { EkadashiOccurrence } from '@/lib/calendar';
 import { observanceName, paranFacts, relativeDate } from '@/lib/i18n';
-import { type Fast, type Occurrence, paranTimeOf, shownParan, splitByFast, stageOfFast, type Tradition } from '@/lib/rules';
+import {
+  type Fast,
+  type Occurrence,
+  paranTimeOf,
+  shownParan,
+  splitByFast,
+  stageOfFast,
+  type Tradition,
+} from '@/lib/rules';
 import { useClock, useToday } from '@/lib/store/clock';
 import { setHousehold } from '@/lib/store/household';
 import { showToast } from '@/lib/store/toast';

@@ -24,7 +24,10 @@ const ABROAD = Object.entries({
 const PLACES = [...CITIES, ...Array(12).fill(ABROAD).flat()];
 const DAYS = 30;
 const CASES = fc
-  .sample(fc.noBias(fc.tuple(fc.nat(700), fc.constantFrom(null, ...TRADITIONS), fc.constantFrom(-1, 1))), seeded(PLACES.length))
+  .sample(
+    fc.noBias(fc.tuple(fc.nat(700), fc.constantFrom(null, ...TRADITIONS), fc.constantFrom(-1, 1))),
+    seeded(PLACES.length),
+  )
   .map(([days, tradition, slip], i) => {
     const from = addDays('2027-01-01', days);
     const calendar = { place: PLACES[i], remote: [], household: { ...DEFAULT_HOUSEHOLD, tradition } };
@@ -48,7 +51,10 @@ function refreshed({ range, calendar, slip }) {
 
 /** What one household sees, worked out once for all the properties. */
 function viewOf({ where, range }, calendar) {
-  const seenBy = (tradition) => observancesBetween(range, { ...calendar, household: { ...DEFAULT_HOUSEHOLD, tradition } }, (key) => key.endsWith('-ekadashi'));
+  const seenBy = (tradition) =>
+    observancesBetween(range, { ...calendar, household: { ...DEFAULT_HOUSEHOLD, tradition } }, (key) =>
+      key.endsWith('-ekadashi'),
+    );
   const occurrences = observancesBetween(range, calendar);
   const now = ist(`${range.from} 00:00`);
   return {
@@ -56,8 +62,11 @@ function viewOf({ where, range }, calendar) {
     occurrences,
     tradition: calendar.household.tradition,
     ekadashisByTradition: TRADITIONS.map((tradition) => seenBy(tradition).filter(({ fasts }) => fasts)),
-    times: occurrences.flatMap((occurrence) => timesOf(occurrence, calendar.place).map((time) => ({ ...time, occurrence }))),
-    parans: planReminders({ now, calendar, prefs: PARAN_ON, choices: [], rung: [], leadMinutes: 0, capacity: 64 }).reminders,
+    times: occurrences.flatMap((occurrence) =>
+      timesOf(occurrence, calendar.place).map((time) => ({ ...time, occurrence })),
+    ),
+    parans: planReminders({ now, calendar, prefs: PARAN_ON, choices: [], rung: [], leadMinutes: 0, capacity: 64 })
+      .reminders,
   };
 }
 
@@ -81,7 +90,10 @@ describe.each([
   test('each tradition has one fast an Ekadashi, on the row’s own date', () => {
     const hasOneEach = (ekadashis) =>
       ekadashis.length > 0 &&
-      ekadashis.every(({ fasts, date, tithi }, i) => fasts.length === 1 && fasts[0].ekadashiDate === date && tithi.serial === ekadashis[0].tithi.serial + 15 * i);
+      ekadashis.every(
+        ({ fasts, date, tithi }, i) =>
+          fasts.length === 1 && fasts[0].ekadashiDate === date && tithi.serial === ekadashis[0].tithi.serial + 15 * i,
+      );
     expect(failing(({ ekadashisByTradition }) => ekadashisByTradition.every(hasOneEach))).toEqual([]);
   });
 
@@ -98,7 +110,8 @@ describe.each([
   test('no reminder to eat falls in the household’s fast', () => {
     const sparesTheFast = ({ tradition, occurrences, parans }) => {
       const fasts = occurrences.flatMap((each) => each.fasts ?? []);
-      const isFasting = (instant) => fasts.some(({ startsAt, windowStart }) => instant >= startsAt && instant < windowStart);
+      const isFasting = (instant) =>
+        fasts.some(({ startsAt, windowStart }) => instant >= startsAt && instant < windowStart);
       return parans.length > 0 && (!tradition || !parans.some(({ fireAt }) => isFasting(fireAt)));
     };
     expect(failing(sparesTheFast)).toEqual([]);
@@ -107,7 +120,8 @@ describe.each([
   test('a puja window is never empty, and a clipped one lies in its tithi or says that it does not', () => {
     const isSound = ({ occurrence: { key, tithi }, moment, start, end, missesTithi, inBhadra }) => {
       if (end === undefined || moment === 'paran' || moment === 'eclipse') return true;
-      const isClipped = tithi && CLIPPED.includes(moment) && !PUJA_STANDS_WHOLE.includes(key) && !missesTithi && !inBhadra;
+      const isClipped =
+        tithi && CLIPPED.includes(moment) && !PUJA_STANDS_WHOLE.includes(key) && !missesTithi && !inBhadra;
       return end - start >= 60_000 && (!isClipped || (start >= tithi.start && end <= tithi.end));
     };
     expect(failing(({ times }) => times.every(isSound))).toEqual([]);

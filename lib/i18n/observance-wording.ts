@@ -107,18 +107,11 @@ export function observanceDates(
 
 type Fact = [label: string, times: string];
 
-/** A window of under a second is said as one time. */
-function windowTimes(t: Words, shown: ReturnType<typeof shownParan>, dateInView: string): string {
-  return shown.start === shown.end
-    ? timeRange(t, shown, dateInView).replace(/[\d:]+ – /, '')
-    : timeRange(t, shown, dateInView);
-}
-
 /** The window of a fast and, beside one too short to eat in, the commonly followed one. */
 export function paranFacts(t: Words, fast: Vrat, dateInView: string = fast.paranDate): Fact[] {
   const own: Fact = [
     fast.customary ? t.ekadashi.customary : t.ekadashi.window,
-    windowTimes(t, shownParan(fast), dateInView),
+    timeRange(t, shownParan(fast), dateInView),
   ];
   if (!fast.alternative) return [own];
   return [own, [t.ekadashi.customary, timeRange(t, roundedInwards(fast.alternative), dateInView)]];

@@ -1,11 +1,16 @@
 import { Share } from 'react-native';
+import { gpsLocation } from '@/lib/places/locations';
 import { ist, istText } from '@/tests/support/examples';
 import { scheduler } from '@/tests/support/fake-scheduler';
 import { doesNotSee, flip, openApp, press, screen, sees, stored, waitUntil } from '@/tests/support/phone';
 
 const KAMIKA = '/festival/2027-07-29_kamika-ekadashi';
 const DIWALI = '/festival/2027-10-29_diwali';
-const gps = (lat, lon) => ({ locationId: 'gps', gpsLocation: { lat, lon } });
+
+function gps(lat, lon) {
+  const location = gpsLocation({ lat, lon });
+  return { locationId: location.id, gpsLocation: location };
+}
 
 const planned = () => scheduler.reminders.map(({ fireAt, title }) => `${istText(Date.parse(fireAt))} ${title}`);
 const cardTitles = () => screen.getAllByText(/^Day \d/).map((title) => title.props.children);
@@ -14,7 +19,10 @@ describe('my tradition', () => {
   test('“I follow this” leaves one day and its reminders, and can be undone', async () => {
     await openApp(KAMIKA, '2027-07-25 09:00', { settings: { locationId: 'jaipur' }, typesOn: ['paran'] });
     ['Smarta (householders): Thursday, 29 July 2027', 'Vaishnava: Friday, 30 July 2027'].forEach(sees);
-    const parans = () => planned().filter((line) => line.includes('Kamika')).map((line) => line.slice(0, 10));
+    const parans = () =>
+      planned()
+        .filter((line) => line.includes('Kamika'))
+        .map((line) => line.slice(0, 10));
     expect(parans()).toEqual(['2027-07-30', '2027-07-31']);
 
     await press('button', 'I follow this: Vaishnava');
@@ -66,19 +74,19 @@ describe('Paran', () => {
   });
 
   test('a window of under a second leads with the commonly followed one', async () => {
-    await openApp('/festival/2028-04-04_kamada-ekadashi', '2028-04-01 09:00', { settings: { locationId: 'agartala' } });
+    await openApp('/festival/2028-04-05_kamada-ekadashi', '2028-04-01 09:00', { settings: { locationId: 'agartala' } });
     [/^12:\d\d – 3:\d\d PM$/, /^Paran window 10:12:\d\d AM$/, /under 15 minutes/].forEach(sees);
   });
 });
 
 describe('a festival’s page', () => {
-  test('leads with the puja window, whose bell rings before it', async () => {
+  test('leads with the puja window, whose bell rings as it opens', async () => {
     await openApp(DIWALI, '2027-10-20 09:00');
-    ['Lakshmi puja', '6:35 – 7:07 PM', 'Vrishabha lagna'].forEach(sees);
+    ['Lakshmi Puja', '6:35 – 7:07 PM', 'Vrishabha lagna'].forEach(sees);
     await press('button', /Vrishabha lagna/);
     sees(/a fixed sign/);
-    await press('switch', 'Remind me: Lakshmi puja, Diwali');
-    expect(planned()).toEqual([expect.stringMatching(/^2027-10-29 18:25 /)]);
+    await press('switch', 'Remind me: Lakshmi Puja, Diwali');
+    expect(planned()).toEqual([expect.stringMatching(/^2027-10-29 18:35 /)]);
   });
 
   test('links Diwali’s five days, and one Back leaves them', async () => {
@@ -121,7 +129,7 @@ describe('a festival’s page', () => {
 
   test('a monthly vrat leads to its year', async () => {
     await openApp('/festival/2027-01-25_sakat-chauth', '2027-01-06 09:00');
-    await press('button', 'Sankashti Chaturthi: every date in 2027');
+    await press('button', /Sankashti Chaturthi.*2027|2027.*Sankashti/);
     sees('Karwa Chauth');
   });
 
@@ -141,7 +149,12 @@ describe('Chhath', () => {
 
   test('puts today’s card first, and counts down to each arghya in turn', async () => {
     await openApp('/chhath', '2027-11-04 16:00', PATNA);
-    expect(cardTitles()).toEqual(['Day 3 · Sandhya Arghya', 'Day 4 · Usha Arghya', 'Day 1 · Nahay Khay', 'Day 2 · Kharna']);
+    expect(cardTitles()).toEqual([
+      'Day 3 · Sandhya Arghya',
+      'Day 4 · Usha Arghya',
+      'Day 1 · Nahay Khay',
+      'Day 2 · Kharna',
+    ]);
     sees('1 h 7 min to go');
     await waitUntil('2027-11-04 17:10');
     [/^Usha Arghya · Tomorrow/, '12 h 50 min to go'].forEach(sees);

@@ -74,4 +74,16 @@ export const SCREENS: Record<string, ScreenState> = {
   ekadashi: { route: '/festival/2027-01-18_putrada-ekadashi', shows: /Putrada Ekadashi/ },
   chhath: { route: '/chhath', shows: /Nahay Khay/ },
   settings: { route: '/settings', typesOn: ALL_TYPES, shows: 'Reminders' },
+  diwali: { route: '/festival/2027-10-29_diwali', shows: 'Lakshmi Puja' },
+  'holika-in-bhadra': { route: '/festival/2027-03-21_holika-dahan', shows: /lies in Bhadra/ },
+  'pitru-paksha': { route: '/festival/2027-09-16_pitru-paksha', shows: 'Navami Shraddh' },
+  'short-paran': {
+    route: '/festival/2028-04-05_kamada-ekadashi',
+    settings: { locationId: 'agartala' },
+    shows: /under 15 minutes/,
+  },
+  'fast-in-progress': { route: '/', at: '2027-01-19 09:00', shows: 'Fasting now (Vaishnava)' },
+  'chhath-today': { route: '/chhath', at: '2027-11-04 13:00', shows: /to go$/ },
+  'chhath-not-covered': { route: '/chhath?year=2031', shows: 'Festival data not available for this period.' },
+  'vrats-kept': { route: '/settings', steps: [['button', /Monthly vrats|मेरे मासिक व्रत/]], shows: 'Sawan Somvar' },
 };

@@ -13,7 +13,7 @@ export const tradition = {
     both: 'Where the Smarta and Vaishnava days differ, both are shown.',
     smarta: 'Most householders’ rule. It also decides the day of Janmashtami.',
     vaishnava: 'The fast waits a day when Dashami reaches into the 96 minutes before sunrise.',
-    iskcon: 'As Vaishnava, with the Mahadvadashis, and Paran within the first third of the day.',
+    iskcon: 'As Vaishnava, with the Mahadwadashis, and Paran within the first third of the day.',
   } satisfies Record<Tradition | 'both', string>,
   months: 'Month names',
   byPlace: 'As in my state',
