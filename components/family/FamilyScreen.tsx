@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { goBack, openRoute } from '@/components/frame/navigation';
 import { Screen } from '@/components/frame/Screen';
+import { AddYearToCalendar } from '@/components/observances/AddToCalendar';
 import { FamilyCopyButtons } from '@/components/observances/FamilyCopyButtons';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -53,8 +54,9 @@ export function FamilyScreen(): ReactElement {
           </View>
         }
         ListFooterComponent={
-          <View className="gap-3 pt-3">
+          <View className="gap-5 pt-3">
             <FamilyCopyButtons />
+            <AddYearToCalendar />
           </View>
         }
         initialNumToRender={SCREENFUL}

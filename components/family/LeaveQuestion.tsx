@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useEffect, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 import { Sheet } from '@/components/frame/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -27,11 +27,11 @@ export function LeaveQuestion({ hasChanges }: { hasChanges: boolean }): ReactEle
   };
   return (
     <Sheet title={t.familyForm.leaveTitle} isOpen={heldBack !== null} onClose={stay}>
-      <View className="gap-3 p-4">
+      <ScrollView contentContainerClassName="gap-3 p-4">
         <Text>{t.familyForm.leaveWarning}</Text>
         <Button look="primary" label={t.familyForm.stay} onPress={stay} />
         <Button label={t.familyForm.leave} onPress={leave} />
-      </View>
+      </ScrollView>
     </Sheet>
   );
 }

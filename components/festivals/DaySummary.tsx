@@ -25,7 +25,7 @@ function Tithi({ day }: { day: Day }): ReactElement {
   const then = day.tithi.following.map(({ index }) => t.panchang.then(tithiName(t, index)));
   return (
     <View accessible className="px-4 py-2.5">
-      <Text strong>{`${monthName(t, day.month, months)} ${tithiName(t, day.tithi.index)}`}</Text>
+      <Text strong>{`${t.panchang.tithi}: ${monthName(t, day.month, months)} ${tithiName(t, day.tithi.index)}`}</Text>
       <Text size="secondary" tone="quiet">
         {[tithiEnd(t, day), ...then].join(', ')}
       </Text>

@@ -60,7 +60,7 @@ export function FestivalsScreen(): ReactElement {
       >
         <DateTitle title={monthAndYear(t, month)} date={selected ?? month} onChange={pick} />
       </Stepper>
-      <Text size="secondary" tone="brand" strong className="-mb-1 -mt-4 text-center">
+      <Text size="secondary" tone="brand" strong className="pointer-events-none -mb-1 -mt-4 self-center text-center">
         {lunarMonths.map((lunar) => monthName(t, lunar, system)).join(' – ')}
       </Text>
       {!hasData && <Notice message={t.calendar.notCovered} />}

@@ -40,14 +40,9 @@ function describeOccurrence(occurrence: Occurrence): Searchable {
   const day = occurrence.family?.day;
   if (day) return { names: [day.name], context: `${en.family.kinds[day.kind]} ${hi.family.kinds[day.kind]}` };
   const own = [observanceName(en, occurrence), observanceName(hi, occurrence)];
-  return {
-    names: [
-      ...own,
-      ...keysOf(occurrence)
-        .flatMap(namesOfKey)
-        .filter((name) => !own.includes(name)),
-    ],
-  };
+  const general = keysOf(occurrence).flatMap(namesOfKey);
+  // Leading with its general name keeps "Ekadashi Shraddh" from coming before the Ekadashis.
+  return { names: [...new Set(occurrence.isMinor ? [...general, ...own] : [...own, ...general])] };
 }
 
 function describe(result: SearchResult): Searchable {

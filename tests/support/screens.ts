@@ -30,6 +30,13 @@ const ALL_TYPES = ['dailyPanchang', 'tomorrow', 'vrat', 'paran', 'muhurat', 'fes
 const FIRST_RUN = { route: '/', settings: { hasChosenPlace: false } };
 const CONTINUE: Step = ['button', /Continue|आगे बढ़ें/];
 const CHANGE_CITY: Step = ['button', /Change city|शहर बदलें/];
+const SAVE: Step = ['button', /^(Save|सहेजें)$/];
+const SEARCH_FIELD = /Search festivals|पर्व या व्रत खोजें/;
+const FIRST_FAMILY_ID = '00000000-0000-4000-8000-000000000001';
+const FAMILY = [
+  { origin: { date: '1998-03-03', time: null } },
+  { name: 'श्रीमती सावित्री देवी त्रिपाठी (बड़ी दादी जी, इलाहाबाद वाली)', kind: 'birthday', month: 7, tithi: 20 },
+];
 
 export const SCREENS: Record<string, ScreenState> = {
   'first-run': { ...FIRST_RUN, shows: 'Choose your language' },
@@ -71,6 +78,44 @@ export const SCREENS: Record<string, ScreenState> = {
   },
   'find-day-bad-link': { route: '/find-day?occasion=mundan&month=2101-01', shows: /^That link names/ },
   festivals: { route: '/festivals', shows: 'January 2027' },
+  'festivals-october': { route: '/festivals', at: '2027-10-01 09:00', family: FAMILY, shows: 'October 2027' },
+  'festivals-day': {
+    route: '/festivals',
+    at: '2027-10-01 09:00',
+    steps: [['button', /, 29 (October|अक्टूबर)/]],
+    shows: 'Friday, 29 October 2027',
+  },
+  'festivals-uncovered': {
+    route: '/festivals',
+    steps: [['button', /Previous month|पिछला महीना/]],
+    shows: /^Festival data not available/,
+  },
+  search: { route: '/search', shows: 'Vrat dates by year' },
+  'search-results': { route: '/search', steps: [['textbox', SEARCH_FIELD, 'ekadashi']], shows: /Putrada Ekadashi/ },
+  'search-no-match': { route: '/search', steps: [['textbox', SEARCH_FIELD, 'qqq']], shows: /^Nothing matches/ },
+  'vrat-year': { route: '/vrats?vrat=ekadashi', at: '2027-06-06 09:00', shows: 'Ekadashi in 2027' },
+  'family-empty': { route: '/family', shows: 'Keep your family’s tithis here' },
+  family: { route: '/family', family: FAMILY, shows: 'Pitaji' },
+  'family-detail': {
+    route: `/festival/2027-03-13_family-${FIRST_FAMILY_ID}`,
+    family: FAMILY,
+    shows: 'In Pitru Paksha',
+  },
+  'family-form': { route: `/family-day?id=${FIRST_FAMILY_ID}`, family: FAMILY, shows: 'Next date' },
+  'family-form-faults': { route: '/family-day', steps: [SAVE], shows: 'Enter a name.' },
+  'family-form-tithi': {
+    route: '/family-day',
+    steps: [['radio', /^(The tithi|तिथि)$/], SAVE],
+    shows: 'Choose the month.',
+  },
+  'family-form-leaving': {
+    route: '/family-day',
+    steps: [
+      ['textbox', /^(Name|नाम)$/, 'Ma'],
+      ['button', /^(Back|वापस)$/],
+    ],
+    shows: 'Leave without saving?',
+  },
   ekadashi: { route: '/festival/2027-01-18_putrada-ekadashi', shows: /Putrada Ekadashi/ },
   chhath: { route: '/chhath', shows: /Nahay Khay/ },
   settings: { route: '/settings', typesOn: ALL_TYPES, shows: 'Reminders' },

@@ -8,7 +8,7 @@ export const monthView = {
   shortNames: {
     'makar-sankranti': 'Makar Sankranti',
     'vasant-panchami': 'Vasant Panchami',
-    'maha-shivaratri': 'Maha Shivratri',
+    'maha-shivaratri': 'Maha Shivaratri',
     'holika-dahan': 'Holika Dahan',
     holi: 'Holi',
     'chaitra-navratri': 'Navratri',

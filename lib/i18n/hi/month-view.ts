@@ -26,9 +26,9 @@ export const monthView: typeof en.monthView = {
   tithiKey: 'शु और कृ: शुक्ल या कृष्ण पक्ष में सूर्योदय की तिथि',
   earlier: 'इस महीने के बीते व्रत और पर्व',
   nothingOnDay: 'इस दिन कोई व्रत या पर्व नहीं है।',
-  nothingOfKind: 'इस दिन इस प्रकार का कुछ नहीं है। बाक़ी देखने के लिए “सभी” चुनें।',
+  nothingOfKind: 'इस दिन इस प्रकार का कोई व्रत या पर्व नहीं है। बाक़ी देखने के लिए “सभी” चुनें।',
   familyCount: (count) => `परिवार की ${count} तिथियाँ`,
-  nothingInMonth: 'इस महीने इस प्रकार का कुछ नहीं है। “सभी” या कोई और महीना चुनें।',
+  nothingInMonth: 'इस महीने इस प्रकार का कोई व्रत या पर्व नहीं है। “सभी” या कोई और महीना चुनें।',
   yearLists: 'साल भर के व्रत',
   yearListsHint: 'एकादशी, प्रदोष, पूर्णिमा आदि की सभी तारीख़ें',
   otherVrats: 'मासिक व्रत',
@@ -44,5 +44,5 @@ export const festivalSearch: typeof en.festivalSearch = {
   title: 'खोजें',
   label: 'पर्व या व्रत खोजें',
   noMatch: 'कुछ नहीं मिला। हिन्दी या अंग्रेज़ी में शुरू के कुछ अक्षर लिखें, जैसे “करवा” या “diwali”।',
-  noneUntil: (year) => `${year} के अंत तक यहाँ नहीं है`,
+  noneUntil: (year) => `यहाँ ${year} के अंत तक नहीं है`,
 };
