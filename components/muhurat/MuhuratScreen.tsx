@@ -10,7 +10,7 @@ import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import type { Day } from '@/lib/engine';
-import { eclipseLine } from '@/lib/i18n';
+import { eclipseLines } from '@/lib/i18n';
 import { eclipsesDuring, wholeDayOf } from '@/lib/rules';
 import { useHasPassed, useToday } from '@/lib/store/clock';
 import { useLocation } from '@/lib/store/settings';
@@ -43,7 +43,7 @@ function DayMuhurat({ day }: { day: Day }): ReactElement {
     <View className="gap-3 md:flex-row md:items-start">
       <View className="gap-3 md:flex-1">
         {live ? <LiveAnswer /> : <AnswerOfDate day={day} />}
-        {eclipse && <Notice message={eclipseLine(t, eclipse, day.date)} />}
+        {eclipse && <Notice message={eclipseLines(t, eclipse, day.date)} />}
         <Finders date={day.date} />
         <Card>
           <DayBar day={live ?? day} isNight={isNight} onPress={() => scroll.reveal(barRows.current)} />

@@ -58,9 +58,12 @@ export function answerReason(t: Words, verdict: Verdict): string {
   return runningPeriod(t, verdict) + (then && t.muhurat.then + then);
 }
 
-/** "Partial solar eclipse 3:54 – 5:03 PM · Sutak from 3:05 AM" */
-export const eclipseLine = (t: Words, eclipse: Eclipse, dateInView: string): string =>
-  `${eclipseName(t, eclipse)} ${timeRange(t, eclipse, dateInView)} · ${t.periodNotes.end(periodName(t, 'sutak'), time(t, eclipse.sutakStart, dateInView))}`;
+/** "Partial solar eclipse 3:54 – 5:03 PM", and beneath it "Sutak from 3:05 AM". */
+export const eclipseLines = (t: Words, eclipse: Eclipse, dateInView: string): string =>
+  [
+    `${eclipseName(t, eclipse)} ${timeRange(t, eclipse, dateInView)}`,
+    t.periodNotes.end(periodName(t, 'sutak'), time(t, eclipse.sutakStart, dateInView)),
+  ].join('\n');
 
 /** How the verdict is reached for a household, in the order in which the rules apply. */
 export function verdictSteps(t: Words, { avoids, countsChalAsGood }: Household): string[] {

@@ -75,7 +75,7 @@ test('"Why not?" answers for any date', async () => {
 
 test('property on weekends says why there can be none, and offers the weekdays', async () => {
   await openApp('/find-day?occasion=property&month=2027-02&weekends=1', NOW);
-  sees('This is done only on Thursday, Friday, so no weekend suits it.');
+  sees('No weekend suits this. Its only days are Thursday, Friday.');
   await press('button', 'Show weekdays too');
   doesNotSee('No day this month');
 });

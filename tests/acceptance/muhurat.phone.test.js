@@ -187,7 +187,7 @@ describe('the almanac’s periods', () => {
 
   test('in sutak it waits for the end of the eclipse, and rows keep their chips', async () => {
     await openApp('/muhurat', '2027-08-02 09:30');
-    ['Best to wait until 5:03 PM', 'Partial solar eclipse 3:54 – 5:03 PM · Sutak from 3:05 AM'].forEach(sees);
+    ['Best to wait until 5:03 PM', 'Partial solar eclipse 3:54 – 5:03 PM\nSutak from 3:05 AM'].forEach(sees);
     expect(rows(/^Shubh Choghadiya, 9:0/)).toEqual([expect.stringMatching(/\. Shubh\. During Sutak\. Now$/)]);
   });
 

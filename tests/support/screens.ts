@@ -59,7 +59,7 @@ export const SCREENS: Record<string, ScreenState> = {
   'muhurat-how': { route: '/muhurat', steps: [['button', /Best to wait|टालना बेहतर/]], shows: /^Traditions differ/ },
   'avoided-periods': {
     route: '/settings',
-    steps: [['button', /What my family avoids|क्या टालता है/]],
+    steps: [['button', /What my family avoids|वर्जित समय/]],
     shows: 'Count Chal as good',
   },
   'find-time-overnight': {

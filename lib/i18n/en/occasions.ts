@@ -22,7 +22,7 @@ export const occasions = {
   empty: {
     title: 'No day this month',
     past: 'This month has passed.',
-    'never-on-weekends': (weekdays: string): string => `This is done only on ${weekdays}, so no weekend suits it.`,
+    'never-on-weekends': (weekdays: string): string => `No weekend suits this. Its only days are ${weekdays}.`,
     'only-on-weekdays': 'No weekend suits this month, but some weekdays do.',
     showWeekdays: 'Show weekdays too',
     noneSuits: 'No day that is left meets every condition.',
