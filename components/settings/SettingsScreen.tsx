@@ -4,6 +4,7 @@ import { PlaceSheet } from '@/components/day/PlaceChip';
 import { LanguageChoice } from '@/components/frame/LanguageChoice';
 import { openRoute } from '@/components/frame/navigation';
 import { Screen } from '@/components/frame/Screen';
+import { AddYearToCalendar } from '@/components/observances/AddToCalendar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
@@ -48,6 +49,9 @@ function CalendarRefresh(): ReactElement {
         <Text size="secondary" tone="quiet">
           {last ? t.refresh.last(dateAndTime(t, startOfMinute(Date.parse(last)), today)) : t.refresh.never}
         </Text>
+      </View>
+      <View className="border-t border-border p-4">
+        <AddYearToCalendar />
       </View>
     </Card>
   );

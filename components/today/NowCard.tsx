@@ -60,7 +60,7 @@ function RunningNakshatra({ day }: { day: Day }): ReactElement {
   return (
     <FactRow
       label={t.today.nakshatraNow}
-      meaning={t.today.nakshatraMeaning}
+      meaning={t.panchang.meanings.nakshatra}
       value={nakshatraName(t, index)}
       detail={t.panchang.until(time(t, endsAt, day.date))}
     />

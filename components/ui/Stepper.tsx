@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useWords } from '@/lib/store/words';
+import { Chip } from './Chip';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
 
 /** An arrow with no `onPress` is disabled, and the way home is then left out. */
 type Arrow = { label: string; onPress?: () => void };
@@ -22,9 +22,7 @@ export function Stepper({ previous, next, home, children }: Props): ReactElement
             onPress={home.onPress}
             className="min-h-11 min-w-11 items-center justify-center active:opacity-60"
           >
-            <Text size="secondary" tone="active" strong className="rounded-full bg-active-fill px-3 py-1">
-              {t.dates.today}
-            </Text>
+            <Chip icon="arrow-undo" tone="active" label={t.dates.today} />
           </Pressable>
         )}
       </View>

@@ -86,7 +86,7 @@ export function timeRange(t: Words, span: Span & { hasSeconds?: boolean }, dateI
   const to = clockAt(t, span.end, span.hasSeconds ?? false);
   if (from.date === to.date && say(t, from) === say(t, to)) return onDate(t, say(t, from), from, dateInView);
   if (dateInView !== undefined && from.date !== to.date) {
-    return `${onDate(t, say(t, from), from, dateInView)} – ${onDate(t, say(t, to), to, from.date)}`;
+    return t.dates.datedRange(onDate(t, say(t, from), from, dateInView), onDate(t, say(t, to), to, from.date));
   }
   const range =
     from.period === to.period

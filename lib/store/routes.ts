@@ -10,4 +10,4 @@ export const muhuratRoute = (date: string): Route => `/muhurat?date=${date}`;
 export const dayMuhuratRoute = (date: string): Route => `/day-muhurat?date=${date}`;
 export const chhathRoute = (year: number, season: ChhathSeason = 'kartik'): Route =>
   `/chhath?year=${year}${season === 'kartik' ? '' : `&season=${season}`}`;
-export const observanceRoute = ({ id }: Occurrence): Route => `/festival/${encodeURIComponent(id)}`;
+export const observanceRoute = ({ id }: Pick<Occurrence, 'id'>): Route => `/festival/${encodeURIComponent(id)}`;

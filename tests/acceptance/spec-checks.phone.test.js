@@ -124,6 +124,8 @@ test('5. Permission denied', async () => {
 const festivalList = () =>
   screen
     .getAllByRole('button', { name: /^(Lohri|Magh Bihu|Makar\w* Sankranti)/ })
+    // A cell of the grid has a label of its own, and a row of the list does not.
+    .filter((row) => !row.props.accessibilityLabel)
     .map((row) => within(row).getAllByText(/./)[0].props.children);
 
 test('6. Offline refresh', async () => {
@@ -163,7 +165,14 @@ test('9. Chhath view', async () => {
   await openApp('/chhath', '2027-01-06 09:00', { settings: { locationId: 'patna' } });
   const cards = screen.getAllByText(/^Day \d|November|^Sun(set|rise)$|^\d:\d\d/).map((text) => text.props.children);
   expect(cards).toEqual([
-    ...['Day 1 · Nahay Khay', 'Tuesday, 2 November 2027', 'Day 2 · Kharna', 'Wednesday, 3 November 2027'],
+    ...[
+      'Day 1 · Nahay Khay',
+      'Tuesday, 2 November 2027',
+      'Day 2 · Kharna',
+      'Wednesday, 3 November 2027',
+      'Sunset',
+      '5:07 PM',
+    ],
     ...['Day 3 · Sandhya Arghya', 'Thursday, 4 November 2027', 'Sunset', '5:07 PM'],
     ...['Day 4 · Usha Arghya', 'Friday, 5 November 2027', 'Sunrise', '6:00 AM'],
   ]);

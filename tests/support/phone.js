@@ -41,7 +41,7 @@ export async function reopenApp(route, at) {
 }
 
 export async function press(role, name, nth = 0) {
-  fireEvent.press(screen.getAllByRole(role, { name })[nth]);
+  fireEvent.press(screen.getAllByRole(role, { name }).at(nth));
   await wait();
 }
 

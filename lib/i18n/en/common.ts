@@ -39,6 +39,7 @@ export const dates = {
   periodOf: (hour: number): string => (hour < 12 ? 'AM' : 'PM'),
   clock: (digits: string, period: string): string => `${digits} ${period}`,
   clockRange: (from: string, to: string, period: string): string => `${from} – ${to} ${period}`,
+  datedRange: (from: string, to: string): string => `${from} – ${to}`,
   dated: (time: string, date: string): string => `${time}, ${date}`,
   /** Hindi counts the hours before this one as the night before. English does not. */
   lateNightEndsAt: 0,

@@ -14,11 +14,11 @@ export const settings = {
     ],
     [
       'Privacy',
-      'There is no account, and no personal data is collected or shared. Your location is rounded to about a kilometre and stays on this phone. The app goes online only when you refresh the festival calendar, and sends nothing about you.',
+      'There is no account, and no personal data is collected or shared. Your location is rounded to about a kilometre and stays on this phone. Family names leave it only when you send them yourself. The app goes online only when you refresh the festival calendar, and sends nothing about you.',
     ],
     [
       'Credits',
-      'Cities: GeoNames (CC BY 4.0). Festival feed: calendar-bharat by Jayant Navrange (CC BY-SA 4.0). Sun and Moon: VSOP87 and ELP/MPP02, Paris Observatory. Typeface: Noto Sans Devanagari (OFL). Photographs are credited where they appear. The Hindi is model-written.',
+      'Cities: GeoNames (CC BY 4.0). Festival feed: calendar-bharat by Jayant Navrange (CC BY-SA 4.0). Sun and Moon: VSOP87 and ELP/MPP02, Paris Observatory. Typeface: Noto Sans Devanagari (OFL). Photographs are credited where they appear. The Hindi and the festival accounts are model-written, and the drawings are model-drawn.',
     ],
   ],
 };

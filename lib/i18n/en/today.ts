@@ -11,5 +11,4 @@ export const today = {
   samvat: (year: number): string => `Samvat\u00a0${year}`,
   also: (names: string, more: number): string => `Also today: ${names}${more > 0 ? ` and ${more} more` : ''}`,
   nakshatraNow: 'Nakshatra now',
-  nakshatraMeaning: 'The group of stars that the Moon is passing through.',
 };

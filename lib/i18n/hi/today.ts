@@ -7,8 +7,7 @@ export const dayBar: typeof en.dayBar = {
 };
 
 export const today: typeof en.today = {
-  samvat: (year) => `संवत्\u00a0${year}`,
-  also: (names, more) => `आज ही: ${names}${more > 0 ? ` और ${more} अन्य` : ''}`,
+  samvat: (year) => `संवत\u00a0${year}`,
+  also: (names, more) => `आज ये भी: ${names}${more > 0 ? ` और ${more} अन्य` : ''}`,
   nakshatraNow: 'अभी का नक्षत्र',
-  nakshatraMeaning: 'तारों का वह समूह जिससे होकर चंद्रमा अभी गुज़र रहा है।',
 };
