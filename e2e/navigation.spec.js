@@ -33,8 +33,9 @@ test('the keyboard reaches and works only the screen in view', async ({ page, op
   expect(onPanchang).not.toContain('hidden');
 
   await page.getByRole('button', { name: 'Back', exact: true }).press('Space');
-  await page.getByRole('tab', { name: 'Settings' }).press('Space');
+  await page.getByRole('tab', { name: 'Settings' }).press('Enter');
   await sees(page, 'City or location');
+  expect(await tabStops(page)).not.toContain('hidden');
   await press(page, 'tab', 'Today');
   await expect(page).toHaveURL(/\d\/$/);
 });

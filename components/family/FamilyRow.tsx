@@ -20,7 +20,7 @@ export function FamilyRow({ day, next }: NextFamilyDate): ReactElement {
     <View className="mb-2 flex-row items-center overflow-hidden rounded-xl border border-border bg-card pr-1">
       <Pressable
         role="button"
-        onPress={() => openRoute(next ? observanceRoute({ ...next, key: null, type: 'family' }) : form)}
+        onPress={() => openRoute(next ? observanceRoute(next) : form)}
         className="flex-1 py-2.5 pl-4 active:opacity-60"
       >
         <Text strong>{day.name}</Text>

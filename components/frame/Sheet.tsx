@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Modal, type ModalProps } from 'react-native';
 import { CLOSING_TIME, type SheetProps, SheetPanel } from './SheetPanel';
@@ -9,7 +10,12 @@ const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'portrait
 export function Sheet(props: SheetProps): ReactElement | null {
   const { title, isOpen, onClose } = props;
   const [isOnScreen, setIsOnScreen] = useState(false);
-  if (isOpen && !isOnScreen) setIsOnScreen(true);
+  // A notification or the browser's Back can take the screen from under it. It goes at once, as that screen is about to freeze.
+  const isLeftBehind = !useIsFocused();
+  if (isLeftBehind ? isOnScreen : isOpen && !isOnScreen) setIsOnScreen(!isLeftBehind);
+  useEffect(() => {
+    if (isLeftBehind && isOpen) onClose();
+  }, [isLeftBehind, isOpen, onClose]);
 
   const isClosing = isOnScreen && !isOpen;
   useEffect(() => {

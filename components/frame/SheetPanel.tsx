@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Animated, Easing, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -52,12 +51,6 @@ export function SheetPanel({ title, isOpen, onClose, isTall, children }: SheetPr
     countSheet(1);
     return () => countSheet(-1);
   }, []);
-
-  // A notification or the browser's Back can take the screen from under it.
-  const isLeftBehind = !useIsFocused();
-  useEffect(() => {
-    if (isLeftBehind) onClose();
-  }, [isLeftBehind, onClose]);
 
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [isWide ? 24 : 320, 0] });
   return (

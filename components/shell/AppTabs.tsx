@@ -1,6 +1,10 @@
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { FloatingTabBar, TABS } from './FloatingTabBar';
+
+// A browser has this off by default, which leaves hidden tabs in reach of the keyboard.
+enableScreens();
 
 export function AppTabs(): ReactElement {
   return (

@@ -36,7 +36,7 @@ export function Choices<Value extends string | number>(props: Props<Value>): Rea
             onPress={() => onChange(option)}
             className={classNames(
               'min-h-11 min-w-11 max-w-full grow items-center justify-center rounded-lg border px-2 py-1 active:opacity-70',
-              inPairs && 'basis-[45%]',
+              inPairs && 'min-w-[45%]',
               option === value ? 'border-brand bg-brand' : 'border-outline bg-card',
             )}
           >
