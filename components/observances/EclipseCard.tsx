@@ -15,14 +15,16 @@ export function EclipseCard({ eclipse, dateInView }: { eclipse: Eclipse; dateInV
   const when = (instant: number): string => time(t, instant, dateInView);
   return (
     <Card title={eclipseName(t, eclipse)}>
-      <View className="flex-row flex-wrap items-center gap-3 px-4 py-3">
-        <EclipseDrawing eclipse={eclipse} />
-        <View accessible className="min-w-[150px] flex-1">
-          <Text strong>{eclipseCover(t, eclipse)}</Text>
-          <Text size="secondary" tone="quiet">
-            {body === 'sun' ? `${words.seenHere} ${words.protectEyes}` : words.seenHere}
+      <View accessible className="gap-2 px-4 py-3">
+        <View className="flex-row items-center gap-3">
+          <EclipseDrawing eclipse={eclipse} />
+          <Text strong className="flex-1">
+            {eclipseCover(t, eclipse)}
           </Text>
         </View>
+        <Text size="secondary" tone="quiet">
+          {body === 'sun' ? `${words.seenHere} ${words.protectEyes}` : words.seenHere}
+        </Text>
       </View>
       <FactRow label={words.sutakBegins} value={when(sutakStart)} meaning={periodMeaning(t, 'sutak')} />
       <FactRow

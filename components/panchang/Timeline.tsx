@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type TextProps, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '@/components/ui/Card';
@@ -16,7 +16,6 @@ const WIDEST_PAGE = 640;
 /** The page's margins, the card's border and the drawing's padding, on both sides. */
 const AROUND_DRAWING = 2 * (16 + 1 + 12);
 const NAME_COLUMN = 58;
-const HALF_ARROW = 7;
 
 /** These words belong to the drawing, so they keep their size. The rows beneath repeat them, and do grow. */
 function Label({ className, ...props }: TextProps & { tone?: Tone; strong?: boolean }): ReactElement {
@@ -40,20 +39,23 @@ function HourTick({ x, label }: Tick): ReactElement {
   return (
     <>
       {label && (
-        <Label tone="quiet" className="absolute -ml-6 w-12 text-center" style={{ left: x }}>
+        <Label tone="quiet" className="absolute -ml-6 w-12 text-center" style={{ left: `${x}%` }}>
           {label}
         </Label>
       )}
-      <View className="absolute bottom-0 h-1 w-px bg-outline" style={{ left: x }} />
+      <View className="absolute bottom-0 h-1 w-px bg-outline" style={{ left: `${x}%` }} />
     </>
   );
 }
 
-function Crossing({ x, isRise, time, side, trackWidth }: Mark & { trackWidth: number }): ReactElement {
+function Crossing({ x, isRise, time, side }: Mark): ReactElement {
   return (
     <View
-      className={classNames('absolute inset-y-0 items-center', side === 'left' ? 'flex-row-reverse' : 'flex-row')}
-      style={side === 'left' ? { right: trackWidth - x - HALF_ARROW } : { left: x - HALF_ARROW }}
+      className={classNames(
+        'absolute inset-y-0 items-center',
+        side === 'left' ? '-mr-[7px] flex-row-reverse' : '-ml-[7px] flex-row',
+      )}
+      style={side === 'left' ? { right: `${100 - x}%` } : { left: `${x}%` }}
     >
       <Icon name={isRise ? 'arrow-up' : 'arrow-down'} color="brand" size={14} />
       {side && <Label>{time}</Label>}
@@ -63,7 +65,10 @@ function Crossing({ x, isRise, time, side, trackWidth }: Mark & { trackWidth: nu
 
 function ElementBox({ left, width, name, end }: Box): ReactElement {
   return (
-    <View className="absolute inset-y-0 justify-center rounded border border-outline" style={{ left, width }}>
+    <View
+      className="absolute inset-y-0 justify-center rounded border border-outline"
+      style={{ left: `${left}%`, width: `${width}%` }}
+    >
       {name && (
         <Label strong className="text-center">
           {name}
@@ -79,15 +84,12 @@ function ElementBox({ left, width, name, end }: Box): ReactElement {
 }
 
 /** This is the only part that each minute redraws. */
-function NowLine({ day, trackWidth }: { day: Day; trackWidth: number }): ReactElement | null {
+function NowLine({ day }: { day: Day }): ReactElement | null {
   const t = useWords();
   const now = useClock((clock) => (holds(wholeDayOf(day), clock.now) ? clock.now : null));
   if (now === null) return null;
   return (
-    <View
-      className="absolute -bottom-4 top-5 -ml-4 w-8 items-center"
-      style={{ left: NAME_COLUMN + xAt(day, trackWidth, now) }}
-    >
+    <View className="absolute -bottom-4 -top-1 -ml-4 w-8 items-center" style={{ left: `${xAt(day, now)}%` }}>
       <View className="w-0.5 flex-1 bg-saffron opacity-60" />
       <Label strong tone="active" className="pt-0">
         {t.panchang.timeline.now}
@@ -103,15 +105,16 @@ export function Timeline({ day, moonset }: { day: Day; moonset: number | null })
   // Known before layout, so that the first frame is the last.
   const trackWidth = Math.min(useWindowDimensions().width - left - right, WIDEST_PAGE) - AROUND_DRAWING - NAME_COLUMN;
   const { ticks, marks, boxes } = lanesOf(t, day, moonset, trackWidth);
-  const sunsetAt = xAt(day, trackWidth, day.sunset);
   return (
     <Card title={timeline.title}>
       <View accessible role="img" aria-label={spokenTimeline(t, day, moonset)} className="mx-3 mb-5 mt-2 gap-1">
-        <View
-          className="absolute bottom-0 top-6 rounded bg-brand-fill"
-          style={{ left: NAME_COLUMN + sunsetAt, width: trackWidth - sunsetAt }}
-        />
-        <NowLine day={day} trackWidth={trackWidth} />
+        <View className="absolute bottom-0 right-0 top-6" style={{ left: NAME_COLUMN }}>
+          <View
+            className="absolute inset-y-0 right-0 rounded bg-brand-fill"
+            style={{ left: `${xAt(day, day.sunset)}%` }}
+          />
+          <NowLine day={day} />
+        </View>
         <View className="h-5" style={{ marginLeft: NAME_COLUMN }}>
           {ticks.map((tick) => (
             <HourTick key={tick.x} {...tick} />
@@ -120,7 +123,7 @@ export function Timeline({ day, moonset }: { day: Day; moonset: number | null })
         {(['sun', 'moon'] as const).map((body) => (
           <Lane key={body} name={timeline[body]} height={20}>
             {marks[body].map((mark) => (
-              <Crossing key={mark.x} {...mark} trackWidth={trackWidth} />
+              <Crossing key={mark.x} {...mark} />
             ))}
           </Lane>
         ))}

@@ -1,6 +1,9 @@
-// Lays the day out as lanes. Positions are pixels along a track that runs from sunrise to the next sunrise.
+// Lays the day out as lanes. Positions are percentages of a track that runs from sunrise to the next sunrise.
+// The track's width in pixels only decides which words fit.
+import { percentAt } from '@/components/day/bar/geometry';
 import { type Day, HOUR, IST_OFFSET } from '@/lib/engine';
 import { ELEMENT_KINDS, type ElementKind, elementName, moonTime, shortTithiName, time, type Words } from '@/lib/i18n';
+import { wholeDayOf } from '@/lib/rules';
 
 /** What would not fit its box is shortened or left out, since the rows beneath give every fact. */
 export type Box = { left: number; width: number; name: string | null; end: string | null };
@@ -20,11 +23,12 @@ export type Lanes = {
 const TIME_WIDTH = 72;
 const HOURS_PER_TICK = 3;
 const HOURS_PER_LABEL = 6;
+/** A label further along would leave the card. */
+const LAST_LABEL_AT = 96;
 const LETTER_WIDTH = 6.2;
 const BOX_PADDING = 8;
 
-export const xAt = (day: Day, trackWidth: number, instant: number): number =>
-  Math.min(1, (instant - day.sunrise) / (day.nextSunrise - day.sunrise)) * trackWidth;
+export const xAt = (day: Day, instant: number): number => Math.min(100, percentAt(wholeDayOf(day), instant));
 
 const ifItFits = (text: string, width: number): string | null =>
   text.length * LETTER_WIDTH + BOX_PADDING <= width ? text : null;
@@ -51,42 +55,48 @@ function shortened(name: string, width: number): string | null {
 
 function boxesOf(t: Words, day: Day, trackWidth: number, kind: ElementKind): Box[] {
   return [day[kind], ...day[kind].following].map(({ index, endsAt }, i, all) => {
-    const left = i === 0 ? 0 : xAt(day, trackWidth, all[i - 1].endsAt);
-    const width = xAt(day, trackWidth, endsAt) - left;
+    const left = i === 0 ? 0 : xAt(day, all[i - 1].endsAt);
+    const width = xAt(day, endsAt) - left;
+    const room = (width * trackWidth) / 100;
     const name = kind === 'tithi' ? shortTithiName(t, index) : elementName(t, kind, index);
-    const end = endsAt < day.nextSunrise ? ifItFits(time(t, endsAt), width) : null;
-    return { left, width, name: shortened(name, width), end };
+    const end = endsAt < day.nextSunrise ? ifItFits(time(t, endsAt), room) : null;
+    return { left, width, name: shortened(name, room), end };
   });
 }
 
 function marksOf(t: Words, day: Day, trackWidth: number, rise: number | null, set: number | null): Mark[] {
   const crossings = [rise, set]
     .flatMap((instant, i) =>
-      instant === null ? [] : [{ x: xAt(day, trackWidth, instant), isRise: i === 0, time: time(t, instant) }],
+      instant === null ? [] : [{ x: xAt(day, instant), isRise: i === 0, time: time(t, instant) }],
     )
     .sort((a, b) => a.x - b.x);
+  const needed = (100 * TIME_WIDTH) / trackWidth;
   let takenUntil = 0;
   return crossings.map((crossing, i) => {
-    const roomAfter = (crossings[i + 1]?.x ?? trackWidth) - crossing.x;
-    const side = roomAfter >= TIME_WIDTH ? 'right' : crossing.x - takenUntil >= TIME_WIDTH ? 'left' : null;
-    takenUntil = crossing.x + (side === 'right' ? TIME_WIDTH : 0);
+    const roomAfter = (crossings[i + 1]?.x ?? 100) - crossing.x;
+    const side = roomAfter >= needed ? 'right' : crossing.x - takenUntil >= needed ? 'left' : null;
+    takenUntil = crossing.x + (side === 'right' ? needed : 0);
     return { ...crossing, side };
   });
 }
 
-function ticksOf(t: Words, day: Day, trackWidth: number): Tick[] {
+function ticksOf(t: Words, day: Day): Tick[] {
   const step = HOURS_PER_TICK * HOUR;
   const ticks: Tick[] = [];
   for (let ist = Math.ceil((day.sunrise + IST_OFFSET) / step) * step; ist - IST_OFFSET < day.nextSunrise; ist += step) {
     const hour = new Date(ist).getUTCHours();
-    const label = hour % HOURS_PER_LABEL === 0 ? t.dates.clock(String(hour % 12 || 12), t.dates.periodOf(hour)) : null;
-    ticks.push({ x: xAt(day, trackWidth, ist - IST_OFFSET), label });
+    const x = xAt(day, ist - IST_OFFSET);
+    const label =
+      hour % HOURS_PER_LABEL === 0 && x <= LAST_LABEL_AT
+        ? t.dates.clock(String(hour % 12 || 12), t.dates.periodOf(hour))
+        : null;
+    ticks.push({ x, label });
   }
   return ticks;
 }
 
 export const lanesOf = (t: Words, day: Day, moonset: number | null, trackWidth: number): Lanes => ({
-  ticks: ticksOf(t, day, trackWidth),
+  ticks: ticksOf(t, day),
   marks: {
     sun: marksOf(t, day, trackWidth, day.sunrise, day.sunset),
     moon: marksOf(t, day, trackWidth, day.moonrise, moonset),

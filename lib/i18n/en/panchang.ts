@@ -35,7 +35,7 @@ export const panchang = {
   timeline: { title: 'Sunrise to sunrise', sun: 'Sun', moon: 'Moon', now: 'Now' },
   meanings: {
     tithi: 'The lunar day: the time in which the Moon gains 12° on the Sun. Vrats and festivals follow it.',
-    nakshatra: 'The one of 27 star groups in which the Moon stands.',
+    nakshatra: 'The star group, one of 27, in which the Moon stands.',
     yog: 'One of 27 steps in the sum of the Sun’s and the Moon’s positions.',
     karan: 'Half a tithi.',
     weekday: 'The weekday, which runs from sunrise to sunrise.',

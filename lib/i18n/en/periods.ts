@@ -14,7 +14,7 @@ export const periods = {
   ],
   'amrit-siddhi': ['Amrit Siddhi yog', 'A rarer pairing of weekday and nakshatra, favoured for lasting work.'],
   bhadra: ['Bhadra', 'The karan Vishti. Auspicious work, Rakhi and Holika Dahan wait for its end.'],
-  panchak: ['Panchak', 'The Moon’s five days in Kumbh and Meen. Roofing, making a bed and going south are avoided.'],
+  panchak: ['Panchak', 'The Moon’s five days in Kumbh and Meen. Roofing, building a bed and going south are avoided.'],
   'gand-mool': ['Gand Mool', 'Six nakshatras at the joins of the zodiac. A birth in one is followed by a shanti puja.'],
   durmuhurat: ['Durmuhurat', 'The weekday’s ill-favoured muhurats, avoided for new work.'],
   varjyam: ['Varjyam', 'The part of a nakshatra that is shunned for new work.'],
@@ -27,11 +27,11 @@ export const periods = {
 } satisfies Record<Exclude<PeriodKind | AvoidedName, WindowName>, Term>;
 
 export const seasons = {
-  kharmas: ['Kharmas', 'The Sun’s month in Dhanu or Meen. Weddings and house-warmings are put off.'],
-  chaturmas: ['Chaturmas', 'Lord Vishnu’s four months of rest, kept for vows. Weddings are put off.'],
+  kharmas: ['Kharmas', 'The Sun’s month in Dhanu or Meen. Weddings and housewarmings are put off.'],
+  chaturmas: ['Chaturmas', 'Vishnu’s four months of rest, kept for vows. Weddings are put off.'],
   holashtak: ['Holashtak', 'The eight days before Holi, when auspicious work is put off.'],
   'pitru-paksha': ['Pitru Paksha', 'The fortnight of the ancestors, kept for shraddh. New ventures are put off.'],
-  adhik: ['Adhik Maas', 'An added lunar month, kept for worship and giving. Weddings are put off.'],
+  adhik: ['Adhik month', 'An added lunar month, kept for worship and giving. Weddings are put off.'],
 } satisfies Record<SeasonKind, Term>;
 
 export const periodNotes = {
@@ -50,7 +50,7 @@ export const eclipses = {
   covered: (body: string, percent: number): string => `${percent}% of the ${body} is covered`,
   barelyCovered: (body: string): string => `Less than 1% of the ${body} is covered`,
   whollyCovered: (body: string): string => `The whole ${body} is covered`,
-  seenHere: 'The most that is seen from here.',
+  seenHere: 'That is the most that is seen from here.',
   sutakBegins: 'Sutak begins',
   begins: 'Eclipse begins',
   peak: 'Peak',
