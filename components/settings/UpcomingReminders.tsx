@@ -6,6 +6,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { dateAndTime } from '@/lib/i18n';
+import type { ReminderRef } from '@/lib/reminders';
+import { useToday } from '@/lib/store/clock';
 import { setReminder } from '@/lib/store/reminder-actions';
 import { ringAgain } from '@/lib/store/reminder-warnings';
 import { type UpcomingReminder, useRangAheadCount, useUpcomingReminders } from '@/lib/store/upcoming-reminders';
@@ -13,9 +16,22 @@ import { useWords } from '@/lib/store/words';
 
 const SHOWN_AT_FIRST = 5;
 
+/** The next row slides under the finger, so a second tap this soon is not meant for it. */
+const DOUBLE_TAP_TIME = 400;
+let isRemoving = false;
+
+function remove(reminder: ReminderRef): void {
+  if (isRemoving) return;
+  isRemoving = true;
+  setTimeout(() => (isRemoving = false), DOUBLE_TAP_TIME);
+  void setReminder(reminder, false);
+}
+
 function UpcomingRow({ upcoming }: { upcoming: UpcomingReminder }): ReactElement {
   const t = useWords();
-  const { reminder, title, when, note, route } = upcoming;
+  const today = useToday();
+  const { reminder, title, ringsAt, note, route } = upcoming;
+  const when = ringsAt === null ? t.reminders.cannotBeKept : dateAndTime(t, ringsAt, today);
   return (
     <View className="flex-row items-center border-t border-border pr-1.5">
       <Pressable
@@ -33,12 +49,7 @@ function UpcomingRow({ upcoming }: { upcoming: UpcomingReminder }): ReactElement
           </Text>
         )}
       </Pressable>
-      <IconButton
-        icon="close"
-        color="quiet"
-        label={t.reminders.remove(title, when)}
-        onPress={() => setReminder(reminder, false)}
-      />
+      <IconButton icon="close" color="quiet" label={t.reminders.remove(title, when)} onPress={() => remove(reminder)} />
     </View>
   );
 }

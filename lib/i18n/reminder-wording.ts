@@ -42,11 +42,12 @@ function subjectText(t: Words, bell: Bell, date: string): ReminderText {
   const { startsAt, leaveForGhat } = t.reminders;
   const start = time(t, bell.window.start);
   if (bell.kind === 'puja') {
-    const [label, times] = keyTimeWords(t, bell.window, date);
+    const [label] = keyTimeWords(t, bell.window, date);
+    const line = keyTimeLine(t, bell.window, date);
     const name = observanceName(t, bell.occurrence);
     return isGhatBell(bell)
-      ? { title: leaveForGhat(label), facts: [`${label} ${times}`, shortDate(t, bell.occurrence.date)] }
-      : { title: `${name}: ${label} ${times}`, facts: [shortDate(t, bell.occurrence.date)] };
+      ? { title: leaveForGhat(label), facts: [line, shortDate(t, bell.occurrence.date)] }
+      : { title: `${name}: ${line}`, facts: [shortDate(t, bell.occurrence.date)] };
   }
   const range = timeRange(t, bell.window, date);
   return bell.kind === 'row'

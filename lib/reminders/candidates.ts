@@ -2,7 +2,7 @@
 import type { Calendar } from '@/lib/calendar';
 import { anchorDateOf, DEFAULT_HOUSEHOLD, type Fast, type Occurrence, splitByFast, switchesOf } from '@/lib/rules';
 import { type Bell, bellOf } from './bells';
-import { idOfRef, meansOccurrence, occurrenceOf, partOfRef } from './observance-refs';
+import { idOfRef, idTestOf, lastingIdOf, occurrenceOf, partOfRef } from './observance-refs';
 import { type DailyType, type EveType, isDaily, isEve, type ReminderRef, type ReminderSettings } from './preferences';
 
 export type EveCandidate = { type: EveType; refId: string; occurrence: Occurrence };
@@ -21,7 +21,9 @@ const WEEK = 'week';
 export const isWeekAhead = ({ refId }: ReminderRef): boolean => partOfRef(refId) === WEEK;
 
 /** A fast that both sides keep, while no tradition is chosen, goes by the bare id. */
-function refIdOf({ id, fasts, whose }: Occurrence, { household }: Calendar): string {
+function refIdOf(occurrence: Occurrence, { household }: Calendar): string {
+  const { fasts, whose } = occurrence;
+  const id = lastingIdOf(occurrence);
   return fasts && (whose ?? household?.tradition) ? `${id}/${sideOf(fasts[0])}` : id;
 }
 
@@ -30,8 +32,9 @@ export const ownTypeOf = ({ type }: Occurrence): EveType => (type === 'vrat' ? '
 /** Both switches can cover a fasted festival. It rings once, at the time of the one that asked for it. */
 function eveTypeOf(occurrence: Occurrence, { calendar, prefs, choices }: ReminderSettings): EveType {
   const own = ownTypeOf(occurrence);
+  const meansIt = idTestOf(occurrence, calendar);
   const byHand = choices
-    .filter(({ type, refId, on }) => on && isEve(type) && meansOccurrence(idOfRef(refId), occurrence, calendar))
+    .filter(({ type, refId, on }) => on && isEve(type) && meansIt(idOfRef(refId)))
     .map(({ type }) => type as EveType);
   const asking =
     byHand.length > 0

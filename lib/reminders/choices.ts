@@ -1,16 +1,17 @@
 // Whether the user wants a reminder, and how a tap changes that. Nothing else rewrites a choice.
 import { addDays } from '@/lib/engine';
-import { anchorDateOf, DEFAULT_HOUSEHOLD, switchesOf } from '@/lib/rules';
+import { anchorDateOf, DEFAULT_HOUSEHOLD, isPlainMonthly, switchesOf } from '@/lib/rules';
 import { bellOf } from './bells';
 import {
   type BellCandidate,
   type Candidate,
   type EveCandidate,
+  isWeekAhead,
   ownTypeOf,
   type ParanCandidate,
   SIDES,
 } from './candidates';
-import { idOfRef, meansOccurrence, partOfRef } from './observance-refs';
+import { idOfRef, idTestOf, partOfRef } from './observance-refs';
 import { isEve, type ReminderChoice, type ReminderSettings } from './preferences';
 
 /** Two bells with one moment are never stored under dates further apart than this. */
@@ -28,12 +29,13 @@ function bellChoices({ refId, bell }: BellCandidate, { choices, calendar }: Remi
 /** The choices that speak of the same day, observance, Paran or moment. */
 function choicesAbout(candidate: Candidate, settings: ReminderSettings): ReminderChoice[] {
   if (candidate.type === 'muhurat') return bellChoices(candidate, settings);
-  return settings.choices.filter(({ type, refId }) => {
-    if (type !== candidate.type && !(isEve(type) && isEve(candidate.type))) return false;
-    return 'occurrence' in candidate
-      ? meansOccurrence(idOfRef(refId), candidate.occurrence, settings.calendar)
-      : refId === candidate.refId;
-  });
+  const ofType = settings.choices.filter(
+    ({ type }) => type === candidate.type || (isEve(type) && isEve(candidate.type)),
+  );
+  if (ofType.length === 0 || !('occurrence' in candidate))
+    return ofType.filter(({ refId }) => refId === candidate.refId);
+  const meansIt = idTestOf(candidate.occurrence, settings.calendar);
+  return ofType.filter(({ refId }) => meansIt(idOfRef(refId)));
 }
 
 /** Once a tradition is chosen, an Ekadashi has one fast, whichever fast a choice was made on. */
@@ -46,7 +48,7 @@ function isObservanceWanted(candidate: EveCandidate | ParanCandidate, settings: 
   const switches = switchesOf(occurrence, calendar.household ?? DEFAULT_HOUSEHOLD);
   const isCovered = candidate.type === 'paran' ? prefs.paran.enabled : switches.some((type) => prefs[type].enabled);
   // Leaving out a monthly vrat does not leave out a named day that its own switch asks for.
-  const isAskedByName = prefs[ownTypeOf(occurrence)].enabled;
+  const isAskedByName = !isPlainMonthly(occurrence) && prefs[ownTypeOf(occurrence)].enabled;
   const about = choicesAbout(candidate, settings).filter(
     ({ refId, on }) => on || !isAskedByName || !occurrence.replaces?.includes(idOfRef(refId)),
   );
@@ -70,12 +72,24 @@ export function isWanted(candidate: Candidate, settings: ReminderSettings): bool
 export const isHandSet = (candidate: Candidate, settings: ReminderSettings): boolean =>
   choicesAbout(candidate, settings).some(({ on }) => on);
 
+/** When one of two fasts is changed, a choice that was made for both becomes one for each. */
+function bySide(choices: ReminderChoice[]): ReminderChoice[] {
+  const forBoth = choices.find(({ refId }) => !partOfRef(refId));
+  return SIDES.flatMap(
+    (side) =>
+      choices.find(({ refId }) => partOfRef(refId) === side) ??
+      (forBoth ? { ...forBoth, refId: `${forBoth.refId}/${side}` } : []),
+  );
+}
+
 /** The choices after a bell or toggle is turned on or off. */
 export function withChoice(candidate: Candidate, on: boolean, settings: ReminderSettings): ReminderChoice[] {
   const { type, refId } = candidate;
   const part = 'occurrence' in candidate && !isOwnFast(candidate, settings) ? partOfRef(refId) : undefined;
-  const replaced = choicesAbout(candidate, settings).filter((choice) => !part || partOfRef(choice.refId) === part);
-  const choices = settings.choices.filter((choice) => !replaced.includes(choice));
+  const about = choicesAbout(candidate, settings);
+  const others = !part ? [] : isWeekAhead(candidate) ? about : bySide(about);
+  const kept = others.filter((choice) => partOfRef(choice.refId) !== part);
+  const choices = [...settings.choices.filter((choice) => !about.includes(choice)), ...kept];
   // "Off" needs saying only where it would otherwise ring.
   return on || isWanted(candidate, { ...settings, choices }) ? [...choices, { type, refId, on }] : choices;
 }

@@ -4,7 +4,7 @@ export { type Candidate, candidateOf, isWeekAhead } from './candidates';
 export { isWanted, unkeptBells, withChoice } from './choices';
 export { contentOf, type ReminderContent } from './content';
 export { choiceFromFirstRelease, marksFromFirstRelease, withFastsNamed } from './first-release';
-export { hasRung, isMarkOf, markOf, type Rung } from './marks';
+export { hasRung, markOf, markTestOf, type Rung } from './marks';
 export { type CallToOpen, handSetCandidates, type PlannedReminder, planReminders, stillToRing } from './plan';
 export * from './preferences';
 export * from './records';

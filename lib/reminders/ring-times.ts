@@ -36,7 +36,7 @@ function beginningOf(occurrence: Occurrence, sunrise: number, place: Place): num
   if (occurrence.eclipse) return occurrence.eclipse.sutakStart;
   const [keyTime] = keyTimesOf(occurrence, place);
   if (keyTime && isArghya(keyTime.moment)) return keyTime.start - GHAT_LEAD;
-  return keyTime && !isVrat(occurrence) ? keyTime.start : sunrise;
+  return keyTime && !isVrat(occurrence) ? Math.max(keyTime.start, sunrise) : sunrise;
 }
 
 const LAST_MINUTES = [30, 5, 1];

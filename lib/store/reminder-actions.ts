@@ -5,9 +5,9 @@ import {
   bellRefOf,
   type BellTarget,
   candidateOf,
-  isMarkOf,
   isScheduled,
   markOf,
+  markTestOf,
   nextRingTime,
   type Reminder,
   type ReminderChoice,
@@ -71,9 +71,9 @@ async function turnOn(ref: ReminderRef): Promise<string | undefined> {
   if (!candidate || ringsAt === undefined) return outcomes.tooLate;
 
   // Asking again for one that has rung is a new request.
-  useReminders.setState(({ rung }) => ({
-    rung: rung.filter(({ mark }) => !isMarkOf(mark, candidate, settings.calendar)),
-  }));
+  const isItsMark = markTestOf(candidate, settings.calendar);
+  const { rung } = useReminders.getState();
+  if (rung.some(isItsMark)) useReminders.setState({ rung: rung.filter((entry) => !isItsMark(entry)) });
   const undo = setChoices(withChoice(candidate, true, settings));
   const result = await syncReminders();
   if (result === 'not-run' || result.refusedIds.has(notificationIdOf(candidate))) {
@@ -88,7 +88,7 @@ async function turnOn(ref: ReminderRef): Promise<string | undefined> {
 }
 
 async function turnOff(ref: ReminderRef): Promise<void> {
-  const { reminders } = currentWords();
+  const { app, reminders } = currentWords();
   const settings = currentReminderSettings();
   const candidate = candidateOf(ref, settings);
   const isIt = (other: ReminderRef): boolean => reminderKey(other) === reminderKey(ref);
@@ -99,7 +99,7 @@ async function turnOff(ref: ReminderRef): Promise<void> {
   await syncReminders();
   // No choice stood behind a held alarm, so taking back its removal means asking for it.
   const onPress = wasHeld ? () => setReminder(ref, true) : undo;
-  showToast(reminders.outcomes.removed, { label: reminders.undo, onPress });
+  showToast(reminders.outcomes.removed, { label: app.undo, onPress });
 }
 
 export async function setReminder(ref: ReminderRef, on: boolean): Promise<void> {

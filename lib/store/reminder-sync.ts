@@ -1,5 +1,5 @@
-// Makes the device match the plan. The app may be killed at any step, so the order matters: it cancels, saves what it
-// is about to schedule, schedules, and then saves that this is done. It never cancels an alarm that it has no record of.
+// Makes the device match the plan. The app may be killed at any step, so each change is saved as unconfirmed before the
+// device is told, and saved again afterwards. An alarm of which there is no record is never cancelled.
 import { scheduler } from '@/lib/device/notifications';
 import { newUuid } from '@/lib/device/uuid';
 import {
@@ -87,6 +87,10 @@ function compare(pendingIds: Set<string>, now: number): { wanted: WantedNotice[]
 
 /** One that cannot be cancelled keeps its record, so the next sync meets it again. */
 async function cancel(stale: Reminder[]): Promise<void> {
+  if (stale.length === 0) return;
+  // A confirmed one that is missing at the next start would be taken to have rung.
+  putRecords(stale.map((record) => ({ ...record, isConfirmed: false })));
+  await whenSaved(REMINDERS);
   const results = await Promise.allSettled(stale.map((record) => scheduler.cancel(idOf(record))));
   const cancelled = stale.filter((_, i) => results[i].status === 'fulfilled');
   putRecords(cancelled.map((record) => ({ ...record, status: 'cancelled', isHeld: false })));

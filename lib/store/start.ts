@@ -51,7 +51,7 @@ function onTick({ now }: { now: number }, before: { now: number }): void {
   const hasJumped = Math.abs(now - before.now) > MINUTE;
   // iOS counts down to a reminder instead of watching the clock, so a changed clock needs them set afresh.
   if (hasJumped) forgetArmedReminders();
-  if (hasJumped || istDayNumberAt(now) !== istDayNumberAt(before.now)) syncSoon();
+  if (hasJumped || istDayNumberAt(now) !== istDayNumberAt(before.now)) onChange();
 }
 
 /** Resolves once the screens have what they need, to a function that stops everything. */

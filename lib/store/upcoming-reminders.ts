@@ -1,7 +1,8 @@
 import { istDateAt } from '@/lib/engine';
-import { dateAndTime, reminderName, shortDate, type Words } from '@/lib/i18n';
+import { reminderName, shortDate, type Words } from '@/lib/i18n';
 import {
   handSetCandidates,
+  type History,
   isDaily,
   isScheduled,
   rangAhead,
@@ -24,14 +25,16 @@ export type UpcomingReminder = {
   key: string;
   reminder: ReminderRef;
   title: string;
-  when: string;
+  /** Null for a bell that cannot ring at this place. */
+  ringsAt: number | null;
   note?: string;
   route: Route;
 };
 
-type Timed = Omit<UpcomingReminder, 'key' | 'when'> & { ringsAt: number };
+type Timed = UpcomingReminder & { ringsAt: number };
 
 const onDevice = (t: Words, record: Reminder): Timed => ({
+  key: reminderKey(record),
   reminder: record,
   // A daily notice's own title says "Today", which is true only when it rings.
   title: isDaily(record.type) ? t.reminders.types[record.type][0] : record.title,
@@ -43,24 +46,24 @@ function unkept(t: Words, settings: ReminderSettings, today: string): UpcomingRe
   return unkeptBells(settings, today).map((reminder) => {
     const date = anchorDateOf(reminder.refId);
     const title = t.reminders.bellOn(shortDate(t, date, today));
-    return { key: reminderKey(reminder), reminder, title, when: t.reminders.cannotBeKept, route: muhuratRoute(date) };
+    return { key: reminderKey(reminder), reminder, title, ringsAt: null, route: muhuratRoute(date) };
   });
 }
 
 /** Bells that cannot ring here; then, soonest first, what is on the device or is set by hand and too far off to be. */
-export function useUpcomingReminders(): UpcomingReminder[] {
-  const t = useWords();
-  const now = useNow();
+export function upcomingReminders(
+  t: Words,
+  settings: ReminderSettings,
+  { records, rung }: History,
+  now: number,
+): UpcomingReminder[] {
   const today = istDateAt(now);
-  const settings = useReminderSettings();
-  const records = useReminders((reminders) => reminders.records);
-  const rung = useReminders((reminders) => reminders.rung);
-
   const scheduled = records.filter((record) => isScheduled(record) && record.scheduledNotificationId !== CALL_ID);
   const marks = new Set(scheduled.flatMap((record) => record.marks));
   const waiting = stillToRing(handSetCandidates(settings, now), { ...settings, now, rung })
     .filter((planned) => !planned.marks.some((mark) => marks.has(mark)))
     .map((planned) => ({
+      key: reminderKey(planned),
       reminder: planned,
       title: reminderName(t, planned),
       note: t.reminders.notYetScheduled,
@@ -69,10 +72,12 @@ export function useUpcomingReminders(): UpcomingReminder[] {
     }));
   const timed = [...scheduled.map((record) => onDevice(t, record)), ...waiting]
     .filter(({ ringsAt }) => ringsAt > now)
-    .sort((a, b) => a.ringsAt - b.ringsAt)
-    .map((each) => ({ ...each, key: reminderKey(each.reminder), when: dateAndTime(t, each.ringsAt, today) }));
+    .sort((a, b) => a.ringsAt - b.ringsAt);
   return [...unkept(t, settings, today), ...timed];
 }
+
+export const useUpcomingReminders = (): UpcomingReminder[] =>
+  upcomingReminders(useWords(), useReminderSettings(), useReminders(), useNow());
 
 /** How many have rung under a wrong clock, and have their right time still ahead. */
 export function useRangAheadCount(): number {

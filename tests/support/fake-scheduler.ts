@@ -98,7 +98,7 @@ class FakeScheduler implements ReminderScheduler {
 
   async requestPermission(): Promise<DevicePermission> {
     this.prompts += 1;
-    this.permission = this.answer;
+    if (this.permission === 'undetermined' || this.permission === 'off') this.permission = this.answer;
     return this.permission;
   }
 

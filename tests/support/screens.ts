@@ -38,6 +38,21 @@ const FAMILY = [
   { name: 'श्रीमती सावित्री देवी त्रिपाठी (बड़ी दादी जी, इलाहाबाद वाली)', kind: 'birthday', month: 7, tithi: 20 },
 ];
 
+const SET_BY_HAND = JSON.stringify({
+  version: 2,
+  data: {
+    // The second bell's hours begin after its window has closed, and the mark is of a notice that rang early.
+    choices: [
+      { type: 'muhurat', refId: '2027-01-10/hours/30-60/1799559000000-1799582400000', on: true },
+      { type: 'muhurat', refId: '2027-01-09/hours/90-105/1799496000000-', on: true },
+      { type: 'festival', refId: '2027-10-29_diwali', on: true },
+    ],
+    hasAskedPermission: true,
+    rung: [{ mark: 'dailyPanchang 2027-01-07', fireAt: '2027-01-07T00:30:00.000Z' }],
+    records: [],
+  },
+});
+
 export const SCREENS: Record<string, ScreenState> = {
   'first-run': { ...FIRST_RUN, shows: 'Choose your language' },
   'first-run-cities': { ...FIRST_RUN, steps: [CONTINUE], shows: 'Use my location' },
@@ -118,6 +133,12 @@ export const SCREENS: Record<string, ScreenState> = {
   },
   ekadashi: { route: '/festival/2027-01-18_putrada-ekadashi', shows: /Putrada Ekadashi/ },
   chhath: { route: '/chhath', shows: /Nahay Khay/ },
+  'reminders-upcoming': { route: '/settings', documents: { reminders: SET_BY_HAND }, shows: /^It cannot be kept/ },
+  'reminders-of-day': {
+    route: '/muhurat?date=2027-01-10',
+    documents: { reminders: SET_BY_HAND },
+    shows: 'Your other bells',
+  },
   settings: { route: '/settings', typesOn: ALL_TYPES, shows: 'Reminders' },
   diwali: { route: '/festival/2027-10-29_diwali', shows: 'Lakshmi Puja' },
   'holika-in-bhadra': { route: '/festival/2027-03-21_holika-dahan', shows: /lies in Bhadra/ },

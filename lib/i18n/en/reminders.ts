@@ -7,7 +7,7 @@ export const reminders = {
     tomorrow: ['Tomorrow', 'The next day’s tithi and timings'],
     vrat: ['Vrats', 'The day before each vrat that you keep'],
     paran: ['Paran', 'When it is time to break an Ekadashi fast'],
-    muhurat: ['Muhurat bells', 'Lets the bells that you set ring'],
+    muhurat: ['Muhurat bells', 'For the windows that you choose'],
     festival: ['Festivals', 'The day before each festival, eclipse and family day'],
   } satisfies Record<ReminderType, [name: string, hint: string]>,
   remindMe: 'Remind me',
@@ -31,7 +31,6 @@ export const reminders = {
   bellOn: (date: string): string => `Your bell on ${date}`,
   bellsOfDay: 'Your other bells',
   remove: (name: string, when: string): string => `Remove reminder: ${name}, ${when}`,
-  undo: 'Undo',
   rangAhead: (count: number): string =>
     `The phone’s clock was changed, and ${count === 1 ? 'one reminder has' : `${count} reminders have`} rung early.`,
   ringAgain: 'Ring again on time',
