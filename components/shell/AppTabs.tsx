@@ -1,10 +1,11 @@
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { enableScreens } from 'react-native-screens';
+import { isBrowser } from '@/lib/device/platform';
 import { FloatingTabBar, TABS } from './FloatingTabBar';
 
 // A browser has this off by default, which leaves hidden tabs in reach of the keyboard.
-enableScreens();
+if (isBrowser) enableScreens();
 
 export function AppTabs(): ReactElement {
   return (
