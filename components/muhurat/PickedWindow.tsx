@@ -1,12 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useRoute } from 'expo-router/react-navigation';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, type RefObject, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { usePageScroll } from '@/components/frame/ScrollingPage';
 import { attempt, type SolarDay } from '@/lib/engine';
 import { clearWindowsDuring, holds, wholeDayOf } from '@/lib/rules';
 import { useHousehold } from '@/lib/store/household';
 import { useLocation } from '@/lib/store/settings';
+import { useToast } from '@/lib/store/toast';
 import { useWords } from '@/lib/store/words';
 import { ClearWindowRow } from './ClearWindowRow';
 
@@ -19,20 +20,31 @@ export function usePickedInstant(day: SolarDay): number | undefined {
 /** Leaves the row above it in sight. */
 const CLEARANCE = 96;
 
+/** Scrolls to a view once for each arrival at the route, after the page's own scroll to its top. */
+function useRevealOnArrival(): RefObject<View | null> {
+  const scroll = usePageScroll();
+  const view = useRef<View>(null);
+  const { params } = useRoute();
+  const revealedFor = useRef<typeof params>(undefined);
+  // As a sheet goes, a browser scrolls back to the button that opened it.
+  const isUnderSheet = useToast(({ openSheets }) => openSheets > 0);
+  useEffect(() => {
+    if (isUnderSheet || revealedFor.current === params) return undefined;
+    const frame = requestAnimationFrame(() => {
+      revealedFor.current = params;
+      scroll.reveal(view.current, CLEARANCE);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [scroll, params, isUnderSheet]);
+  return view;
+}
+
 /** The clear window that holds an instant, scrolled into view. After a change of city there may be none. */
 export function PickedWindow({ date, at }: { date: string; at: number }): ReactElement | null {
   const t = useWords();
   const location = useLocation();
   const household = useHousehold();
-  const scroll = usePageScroll();
-  const view = useRef<View>(null);
-  const { params } = useRoute();
-  useEffect(() => {
-    // The next frame comes after the page's own scroll to its top, and after this view is laid out.
-    const frame = requestAnimationFrame(() => scroll.reveal(view.current, CLEARANCE));
-    return () => cancelAnimationFrame(frame);
-  }, [scroll, params]);
-
+  const view = useRevealOnArrival();
   const clear = attempt(() => clearWindowsDuring({ start: at, end: at + 1 }, location, household)).value?.[0];
   return clear ? (
     <View ref={view} collapsable={false} className="bg-shubh-fill">

@@ -82,7 +82,7 @@ test('property on weekends says why there can be none, and offers the weekdays',
 
 test('a season that the occasion allows is named, with its meaning on a tap', async () => {
   await openApp('/find-day?month=2027-10', NOW);
-  await press('button', /^Chaturmas until 10 November · Many families avoid it/);
+  await press('button', /^Chaturmas until 10 November · Many families avoid these days/);
   sees(/four months of rest/);
 });
 
@@ -93,7 +93,7 @@ test.each([
   ],
   [
     'month=2027-10&occasion=wedding',
-    /No day this month:\nChaturmas until 10 November\n\nThe next day:\nThursday, 11 November 2027\n/,
+    /No day this month:\nChaturmas until 10 November\n\nThe next day that suits:\nThursday, 11 November 2027\n/,
   ],
 ])('the shortlist of %s is shared as text, which says that no horoscope was consulted', async (query, text) => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});

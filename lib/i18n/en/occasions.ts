@@ -18,7 +18,7 @@ export const occasions = {
   clearWindows: 'Clear windows',
   atNight: 'Clear windows after sunset',
   showNight: (count: number): string => `${count} more after sunset`,
-  manyAvoid: 'Many families avoid it',
+  manyAvoid: 'Many families avoid these days',
   empty: {
     title: 'No day this month',
     past: 'This month has passed.',
@@ -27,7 +27,7 @@ export const occasions = {
     showWeekdays: 'Show weekdays too',
     noneSuits: 'No day that is left meets every condition.',
     noOtherSuits: 'None of the other days meets every condition.',
-    next: 'The next day',
+    next: 'The next day that suits',
     goTo: (month: string): string => `See ${month}`,
     noNext: 'No later day was found.',
   },
