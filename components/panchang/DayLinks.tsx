@@ -8,11 +8,12 @@ import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { observancesOn } from '@/lib/calendar';
 import { addDays, type SolarDay } from '@/lib/engine';
-import { keyTimeLine, observanceName, time } from '@/lib/i18n';
-import { keyTimesOf, seasonsOn } from '@/lib/rules';
+import { keyTimeLine, keyTimeNotes, observanceName, time } from '@/lib/i18n';
+import { keyTimesOf, type Occurrence, overlapsOfPrescribed, seasonsOn } from '@/lib/rules';
 import { useCalendar } from '@/lib/store/calendar';
 import { useHasPassed, useToday } from '@/lib/store/clock';
 import { observanceRoute } from '@/lib/store/routes';
+import { useLocation } from '@/lib/store/settings';
 import { useWords } from '@/lib/store/words';
 import { SeasonRow } from './SeasonRow';
 
@@ -27,9 +28,27 @@ function LastNightRow({ day }: { day: SolarDay }): ReactElement {
   );
 }
 
+/** The page gives the date, and an eclipse's own card gives its times. */
+function DayObservanceRow({ occurrence }: { occurrence: Occurrence }): ReactElement {
+  const t = useWords();
+  const place = useLocation();
+  const { date, eclipse, type } = occurrence;
+  const details = (eclipse ? [] : keyTimesOf(occurrence, place)).flatMap((keyTime) => [
+    keyTimeLine(t, keyTime, date),
+    ...keyTimeNotes(t, keyTime, overlapsOfPrescribed(keyTime, place), date),
+  ]);
+  return (
+    <LinkRow
+      title={observanceName(t, occurrence)}
+      details={details}
+      badge={<TypeChip type={type} />}
+      onPress={() => openRoute(observanceRoute(occurrence))}
+    />
+  );
+}
+
 /** The day's observances and seasons. Before sunrise, now belongs to the page before, so it leads there too. */
 export function DayLinks({ day }: { day: SolarDay }): ReactElement | null {
-  const t = useWords();
   const calendar = useCalendar();
   const isToday = useToday() === day.date;
   const isLastNight = !useHasPassed(day.sunrise) && isToday;
@@ -42,18 +61,7 @@ export function DayLinks({ day }: { day: SolarDay }): ReactElement | null {
       <View className="-mt-px">
         {isLastNight && <LastNightRow day={day} />}
         {occurrences.map((occurrence) => (
-          <LinkRow
-            key={occurrence.id}
-            title={observanceName(t, occurrence)}
-            // An eclipse's times are on its own card, just below.
-            details={
-              occurrence.eclipse
-                ? []
-                : keyTimesOf(occurrence, calendar.place).map((each) => keyTimeLine(t, each, day.date))
-            }
-            badge={<TypeChip type={occurrence.type} />}
-            onPress={() => openRoute(observanceRoute(occurrence))}
-          />
+          <DayObservanceRow key={occurrence.id} occurrence={occurrence} />
         ))}
         {seasons.map((season) => (
           <SeasonRow key={season.kind} season={season} />

@@ -6,7 +6,6 @@ import {
   type PeriodKind,
   type ReasonName,
   type Season,
-  type SeasonKind,
   type Stretch,
   type WindowName,
 } from '@/lib/rules';
@@ -36,15 +35,12 @@ export const cautionNote = (t: Words, stretch: Stretch, dateInView?: string): st
     .map((overlap) => overlapText(t, overlap, dateInView))
     .join(' · ') || null;
 
-export const seasonName = (t: Words, kind: SeasonKind): string => t.seasons[kind][0];
-
 /** "until 10 November" */
 export const seasonEnd = (t: Words, { lastDate }: Season): string =>
   t.panchang.until(`${dayOfMonth(lastDate)} ${t.dates.months[monthOf(lastDate) - 1]}`);
 
 /** "Chaturmas until 10 November" */
-export const seasonUntil = (t: Words, season: Season): string =>
-  `${seasonName(t, season.kind)} ${seasonEnd(t, season)}`;
+export const seasonUntil = (t: Words, season: Season): string => `${t.seasons[season.kind][0]} ${seasonEnd(t, season)}`;
 
 /** "Partial solar eclipse" */
 export const eclipseName = ({ eclipses: { names } }: Words, { body, kind }: Eclipse): string =>

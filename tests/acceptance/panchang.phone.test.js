@@ -89,3 +89,8 @@ test('Share sends the day in view', async () => {
   await press('button', /^Share/);
   expect(share.mock.lastCall[0].message).toMatch(/29 October 2027[^]*Diwali/);
 });
+
+test('a puja keeps its times through an eclipse, and says so', async () => {
+  await openApp('/panchang?date=2026-03-03', '2026-03-01 09:00');
+  ['Dahan 6:22 – 8:50 PM', /Lunar eclipse until 6:47 PM/, 'The Moon rises eclipsed'].forEach(sees);
+});
