@@ -19,7 +19,7 @@ import { useHousehold } from '@/lib/store/household';
 import { useLocation } from '@/lib/store/settings';
 import { useWords } from '@/lib/store/words';
 import { BarDrawing } from './bar/BarDrawing';
-import { BarKey } from './bar/BarKey';
+import { AbhijitKey, BarKey } from './bar/BarKey';
 import { type BarLabel, BarLabels, HourMarks } from './bar/BarLabels';
 
 const middleOf = ({ start, end }: Span): number => (start + end) / 2;
@@ -54,6 +54,7 @@ export function DayBar({ day, isNight, saysWhenDark, onPress }: Props): ReactEle
   const household = useHousehold();
   const whole = isNight ? nightOf(day) : daytimeOf(day);
   const windows = dayWindows(day).filter((window) => window.kind !== 'hora' && overlaps(window, whole));
+  const abhijit = windows.find(({ kind }) => kind === 'abhijit');
   const barred = avoidedDuring(whole, location, household).filter(({ name }) => !(name in t.dayBar.shortNames));
   const [opens, closes] = isNight ? [t.panchang.sunset, t.panchang.sunrise] : [t.panchang.sunrise, t.panchang.sunset];
 
@@ -64,13 +65,11 @@ export function DayBar({ day, isNight, saysWhenDark, onPress }: Props): ReactEle
       at: middleOf(window),
       tone: window.quality === 'shubh' ? 'page' : window.quality,
     }));
-  const badNames = windows
-    .filter(isBadPeriod)
-    .map((window): BarLabel => ({
-      text: t.dayBar.shortNames[window.kind as BadPeriod],
-      at: middleOf(window),
-      tone: 'ashubh',
-    }));
+  const badNames = windows.filter(isBadPeriod).map((window): BarLabel => ({
+    text: t.dayBar.shortNames[window.kind as BadPeriod],
+    at: middleOf(window),
+    tone: 'ashubh',
+  }));
   const spoken = [
     ...barred.map((period) => `${periodName(t, period.name)} ${timeRange(t, period)}`),
     ...windows.map((window) => `${fullWindowName(t, window.name)} ${timeRange(t, window)}`),
@@ -91,14 +90,12 @@ export function DayBar({ day, isNight, saysWhenDark, onPress }: Props): ReactEle
         <BarLabels whole={whole} labels={names} className="absolute inset-x-0 top-2.5 h-4" />
       </View>
       {badNames.length > 0 && <BarLabels whole={whole} labels={badNames} className="h-5" />}
-      <View className="flex-row justify-between gap-3">
+      <View className="flex-row flex-wrap justify-between gap-x-2">
         <Text size="caption" tone="quiet" className="shrink">{`${opens} ${time(t, whole.start)}`}</Text>
+        {abhijit && <AbhijitKey quality={abhijit.quality} />}
         <Text size="caption" tone="quiet" className="shrink text-right">{`${closes} ${time(t, whole.end)}`}</Text>
       </View>
-      <BarKey
-        abhijit={windows.find(({ kind }) => kind === 'abhijit')?.quality}
-        barredNames={[...new Set(barred.map(({ name }) => periodName(t, name)))].join(', ')}
-      />
+      <BarKey barredNames={[...new Set(barred.map(({ name }) => periodName(t, name)))].join(', ')} />
     </Pressable>
   );
 }

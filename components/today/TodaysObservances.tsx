@@ -24,6 +24,8 @@ const ROW = 'mx-4 min-h-11 flex-row items-center gap-3 border-t border-hero-veil
 function Row({ occurrence, today }: { occurrence: Occurrence; today: string }): ReactElement {
   const t = useWords();
   const [keyTime] = keyTimesOf(occurrence, useLocation());
+  // Once an Ekadashi's fast has begun, its Paran has a row of its own beneath the hero.
+  const isShownBeneath = useHasPassed(keyTime?.fast?.startsAt ?? Infinity);
   return (
     <Pressable role="button" onPress={() => openRoute(observanceRoute(occurrence))} className={ROW}>
       {isMajor(occurrence) && (
@@ -33,7 +35,7 @@ function Row({ occurrence, today }: { occurrence: Occurrence; today: string }): 
         <Text tone="on-hero" strong>
           {observanceName(t, occurrence)}
         </Text>
-        {keyTime && (
+        {keyTime && !isShownBeneath && (
           <Text size="secondary" tone="on-hero-quiet">
             {withNumbersUnbroken(keyTimeLine(t, keyTime, today))}
           </Text>

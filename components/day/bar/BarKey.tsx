@@ -21,10 +21,12 @@ function Entry({ label, swatch }: { label: string; swatch: string }): ReactEleme
   );
 }
 
-/** `barredNames` names whatever the solid red lane stands for, if there is one. */
-type Props = { abhijit: Quality | undefined; barredNames: string };
+export function AbhijitKey({ quality }: { quality: Quality }): ReactElement {
+  return <Entry label={useWords().windows.abhijit[0]} swatch={`h-1.5 w-4 ${BOXES[quality]}`} />;
+}
 
-export function BarKey({ abhijit, barredNames }: Props): ReactElement {
+/** `barredNames` names whatever the solid red lane stands for, if there is one. */
+export function BarKey({ barredNames }: { barredNames: string }): ReactElement {
   const t = useWords();
   return (
     <View className="flex-row flex-wrap gap-x-2">
@@ -32,7 +34,6 @@ export function BarKey({ abhijit, barredNames }: Props): ReactElement {
       {(Object.keys(BOXES) as Quality[]).map((quality) => (
         <Entry key={quality} label={t.muhurat.qualities[quality]} swatch={`h-3 w-3 ${BOXES[quality]}`} />
       ))}
-      {abhijit && <Entry label={t.windows.abhijit[0]} swatch={`h-1.5 w-4 ${BOXES[abhijit]}`} />}
       {barredNames !== '' && <Entry label={barredNames} swatch="h-2 w-4 border-ashubh bg-ashubh" />}
     </View>
   );
