@@ -1,10 +1,10 @@
 import { test as base, expect } from '@playwright/test';
 import { chromiumOptions, serveExport } from '../tests/support/browser';
 import { ist } from '../tests/support/examples';
-import { savedSettings } from '../tests/support/saved-settings';
+import { savedDocuments } from '../tests/support/screen-state';
+import { impose } from './conditions';
 
-/** As `npm run test:browser` builds it in. Tests answer it inside the browser. */
-export const FEED_URL = 'http://127.0.0.1:8793/calendar/2027.json';
+export { FEED_URL } from './conditions';
 
 export const test = base.extend({
   launchOptions: [chromiumOptions(), { scope: 'worker' }],
@@ -23,12 +23,11 @@ export const test = base.extend({
   open: async ({ page, site }, provide) => {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
-    await provide(async (route, at, { settings = {}, typesOn } = {}) => {
+    await provide(async (route, at, setup = {}) => {
       await page.clock.install({ time: ist(at) });
-      if (settings) {
-        const seed = (text) => (localStorage['panchang/settings'] ??= text);
-        await page.addInitScript(seed, savedSettings(settings, typesOn));
-      }
+      const seed = (documents) => documents.forEach(([key, text]) => (localStorage[key] ??= text));
+      await page.addInitScript(seed, savedDocuments(setup));
+      if (setup.conditions) await impose(page, setup.conditions);
       await page.goto(site + route);
     });
     expect(errors).toEqual([]);

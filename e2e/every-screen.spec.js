@@ -1,28 +1,8 @@
 // Each screen passes axe, and holds its layout from 320 px at 200% text to a tablet.
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { test } from './app';
-
-const ALL_TYPES = ['dailyPanchang', 'tomorrow', 'vrat', 'paran', 'muhurat', 'festival'];
-
-/** A route, the time, and the buttons to press there. */
-const SCREENS = {
-  'first run': ['/welcome', '2027-01-06 09:00'],
-  'first run’s cities': ['/welcome', '2027-01-06 09:00', /Continue|आगे बढ़ें/],
-  Today: ['/', '2027-01-16 18:30'],
-  Panchang: ['/panchang?date=2027-01-25', '2027-01-06 09:00'],
-  Muhurat: ['/muhurat', '2027-01-07 14:00'],
-  'Muhurat at night': ['/muhurat', '2026-12-22 01:00'],
-  'Muhurat on another date': ['/muhurat?date=2027-01-08', '2027-01-06 09:00'],
-  'how the answer is reached': ['/muhurat', '2027-01-07 14:00', /Best to wait|रुकना बेहतर/],
-  'Find a time': ['/muhurat', '2027-01-06 09:00', /Find a time|समय खोजें/],
-  'the city sheet': ['/', '2027-01-06 09:00', /Change city|शहर बदलें/],
-  Festivals: ['/festivals', '2027-01-06 09:00'],
-  'an Ekadashi': ['/festival/2027-01-18_putrada-ekadashi', '2027-01-06 09:00'],
-  Chhath: ['/chhath', '2027-01-06 09:00'],
-  Settings: ['/settings', '2027-01-06 09:00'],
-  'a bad link': ['/muhurat?date=x', '2027-01-06 09:00'],
-};
+import { SCREENS, USUAL_TIME } from '../tests/support/screens';
+import { sees, test } from './app';
 
 const LAYOUTS = [
   [320, 200],
@@ -69,19 +49,38 @@ function layoutFaults() {
   return faults;
 }
 
+/** Long enough for a sheet to open, and for a new screen to take taps. */
+const SETTLING_TIME = 1000;
+
+async function follow(page, steps = []) {
+  await page.getByRole('main').first().waitFor();
+  await page.clock.runFor(SETTLING_TIME);
+  for (const step of steps) {
+    if (typeof step === 'number') {
+      await page.clock.runFor(step);
+      continue;
+    }
+    const [role, name, text] = step;
+    if (role === 'textbox') await page.getByLabel(name).and(page.locator('input')).first().fill(text);
+    else await page.getByRole(role, { name }).first().click();
+    await page.clock.runFor(SETTLING_TIME);
+  }
+}
+
 for (const [language, colorScheme] of [
   ['en', 'light'],
   ['hi', 'dark'],
 ]) {
   test.describe(`${language}, ${colorScheme}`, () => {
-    test.use({ colorScheme, permissions: ['notifications'] });
+    test.use({ colorScheme, locale: `${language}-IN` });
 
-    for (const [name, [route, at, button]] of Object.entries(SCREENS)) {
+    for (const [name, state] of Object.entries(SCREENS)) {
       test(name, async ({ page, open }) => {
-        await open(route, at, { settings: { language, hasChosenPlace: route !== '/welcome' }, typesOn: ALL_TYPES });
-        await page.getByRole('main').waitFor();
-        if (button) await page.getByRole('button', { name: button }).click();
-        await page.clock.runFor(1000);
+        const settings = { ...state.settings, language };
+        const conditions = { permission: 'granted', ...state.conditions };
+        await open(state.route, state.at ?? USUAL_TIME, { ...state, settings, conditions });
+        await follow(page, state.steps);
+        if (language === 'en') await sees(page, state.shows);
         await page.evaluate(() => document.fonts.ready);
         await page.evaluate(() => Promise.all(document.getAnimations().map(({ finished }) => finished)));
 

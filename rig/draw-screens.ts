@@ -1,6 +1,7 @@
 // `npm run screens` draws the screens of a phone bundle as PNGs. docs/rig.md lists its options.
 import { parseArgs } from 'node:util';
-import { SCREENS, type ScreenState, USUAL_TIME } from '@/tests/support/screens';
+import type { ScreenState } from '@/tests/support/screen-state';
+import { SCREENS, USUAL_TIME } from '@/tests/support/screens';
 import type { OS } from './bundles';
 import { drawScenes } from './screen/draw';
 import type { Scene } from './screen/layout';

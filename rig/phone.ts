@@ -1,9 +1,10 @@
 // A phone as a scenario uses it: launch the app, touch it, read its screen, and let time pass.
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { bundleOf, type OS, RELEASE_EXPORT } from './bundles';
+import { bundleOf, DEVELOPMENT_EXPORT, type OS, RELEASE_EXPORT } from './bundles';
 import { AppProcess } from './native/app-process';
 import { Clock } from './native/clock';
 import { type Device, type DrawnWidget, newDevice, type ScheduledNotification, type WidgetSize } from './native/device';
+import { type Cost, Meter } from './native/meter';
 import { deliverDue, responseTo } from './native/notifications';
 import { WIDGET } from './native/react-native-modules';
 import type { LaunchCause, NativeCall, NativeSide } from './native/registry';
@@ -40,7 +41,15 @@ export class Phone {
     private readonly exportFolder = RELEASE_EXPORT,
   ) {
     this.device = { ...newDevice(os), ...changes };
-    this.native = { device: this.device, clock: new Clock(now), cause: {}, calls: this.calls, problems: this.problems };
+    this.native = {
+      device: this.device,
+      clock: new Clock(now),
+      meter: new Meter(),
+      cause: {},
+      isDevelopment: exportFolder === DEVELOPMENT_EXPORT,
+      calls: this.calls,
+      problems: this.problems,
+    };
   }
 
   get now(): number {
@@ -52,7 +61,7 @@ export class Phone {
     return this.process;
   }
 
-  get renderer(): Renderer {
+  private get renderer(): Renderer {
     return this.app.renderer;
   }
 
@@ -125,6 +134,10 @@ export class Phone {
     deliverDue(this.device, end);
   }
 
+  costOf(action: () => Promise<unknown>): Promise<Cost> {
+    return this.native.meter.costOf(action);
+  }
+
   // Reading the screen. While a sheet is open, only the sheet is read.
 
   get scene(): Scene {
@@ -165,9 +178,8 @@ export class Phone {
   }
 
   private boxesOf(role: string, name: Name): Box[] {
-    return boxesIn(this.topLayer).filter(
-      ({ view }) => views.roleOf(view) === role && matches(name, views.nameOf(view)),
-    );
+    const isWanted = ({ view }: Box): boolean => views.roleOf(view) === role && matches(name, views.nameOf(view));
+    return this.native.meter.aside(() => boxesIn(this.topLayer).filter(isWanted));
   }
 
   controls(role: string, name: Name = /^/): Control[] {

@@ -1,6 +1,5 @@
 // Puts a phone in a described state and opens the app on it.
-import { savedFamily, savedSettings } from '@/tests/support/saved-settings';
-import type { Setup, Step } from '@/tests/support/screens';
+import { savedDocuments, type Setup, type Step } from '@/tests/support/screen-state';
 import type { OS } from './bundles';
 import type { Device } from './native/device';
 import { Phone } from './phone';
@@ -11,18 +10,13 @@ export const linkTo = (route: string): string => `panchangmuhurat://${route.slic
 
 /** A phone on which the app is installed and not running. `at` is in IST, as "2027-01-06 09:00". */
 export function phoneAt(os: OS, at: string, setup: PhoneSetup = {}): Phone {
-  const { settings = {}, typesOn, family, documents, conditions, device, exportFolder } = setup;
-  const stored = {
-    ...(settings && { settings: savedSettings(settings, typesOn) }),
-    ...(family && { family: savedFamily(family) }),
-    ...documents,
-  };
-  const storage = new Map(Object.entries(stored).map(([name, text]) => [`panchang/${name}`, text]));
+  const { conditions, device, exportFolder } = setup;
+  const storage = new Map(savedDocuments(setup));
   const now = Date.parse(`${at.replace(' ', 'T')}+05:30`);
   return new Phone(os, now, { storage, ...conditions, ...device }, exportFolder);
 }
 
-export async function follow(phone: Phone, steps: Step[]): Promise<void> {
+async function follow(phone: Phone, steps: Step[]): Promise<void> {
   for (const step of steps) {
     if (typeof step === 'number') await phone.wait(step);
     else if (step[0] === 'textbox') await phone.type(step[1], step[2] ?? '');

@@ -86,6 +86,8 @@ export function expoGlobal(native: NativeSide): { modules: Record<string, Native
     SharedRef,
     uuidv4: randomUUID,
     getViewConfig: () => ({ validAttributes: VIEW_PROPS, directEventTypes: {} }),
-    modules: moduleRegistry(calls, ABSENT, (name) => Object.assign(new NativeModule(), written[name])),
+    modules: moduleRegistry(calls, ABSENT, (name) =>
+      Object.assign(new NativeModule(), { __expo_module_name__: name }, written[name]),
+    ),
   };
 }

@@ -13,6 +13,12 @@ const withConstants = (constants: object, methods: object = {}): object => ({
   ...methods,
 });
 
+/** A development bundle insists that it came from a server. Its sockets are stand-ins, and connect to nothing. */
+function bundleAddress({ isDevelopment, device: { os } }: NativeSide): string {
+  if (isDevelopment) return `http://metro.invalid/index.bundle?platform=${os}`;
+  return os === 'ios' ? 'file:///app/main.jsbundle' : 'assets://index.bundle';
+}
+
 function asyncStorage({ device }: NativeSide): object {
   type Done = (errors: object[] | null, pairs?: [string, string | null][]) => void;
   const write = (done: Done, change: () => void): void => {
@@ -84,9 +90,10 @@ export function reactNativeModules(native: NativeSide, dom: object): object {
         : { Version: 36, Release: '16', uiMode: 'normal' }),
     }),
     DeviceInfo: withConstants({ Dimensions: { window, screen: window }, isEdgeToEdge: true }),
-    SourceCode: withConstants({ scriptURL: os === 'ios' ? 'file:///app/main.jsbundle' : 'assets://index.bundle' }),
+    SourceCode: withConstants({ scriptURL: bundleAddress(native) }),
     I18nManager: withConstants({ isRTL: false, doLeftAndRightSwapInRTL: true }),
     AppState: withConstants({ initialAppState: 'active' }),
+    SettingsManager: withConstants({ settings: {} }),
     Appearance: { getColorScheme: () => device.colorScheme },
     StatusBarManager: withConstants({ HEIGHT: insets.top, DEFAULT_BACKGROUND_COLOR: 0 }),
     AccessibilityInfo: { isReduceMotionEnabled: answerNo, isTouchExplorationEnabled: answerNo },

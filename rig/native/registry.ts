@@ -1,5 +1,6 @@
 import type { Clock } from './clock';
 import type { Device, ScheduledNotification } from './device';
+import type { Meter } from './meter';
 
 export type NativeCall = { module: string; method: string; args: any[] };
 
@@ -10,7 +11,9 @@ export type LaunchCause = { link?: string; notification?: ScheduledNotification 
 export type NativeSide = {
   device: Device;
   clock: Clock;
+  meter: Meter;
   cause: LaunchCause;
+  isDevelopment: boolean;
   calls: NativeCall[];
   problems: string[];
   /** Set while Android's date or time dialog is open. */

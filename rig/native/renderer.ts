@@ -12,11 +12,8 @@ const copy = (view: View, children: View[], props?: object): View => ({
   props: props ? { ...view.props, ...props } : view.props,
 });
 
-const cpuMilliseconds = ({ user, system } = process.cpuUsage()): number => (user + system) / 1000;
-
 export class Renderer {
   roots: View[] = [];
-  viewsCreated = 0;
   /** The text field that has the keyboard. */
   focused: View | null = null;
   onBlur = (): void => {};
@@ -24,23 +21,18 @@ export class Renderer {
   private dispatch: Dispatch = () => {};
   private laidOut: Scene | null = null;
   private hasUnreportedLayout = false;
-  private layoutTime = 0;
   private readonly reportedFrames = new Map<number, string>();
   private readonly scrollOffsets = new Map<number, { x: number; y: number }>();
 
   constructor(private readonly native: NativeSide) {}
 
-  /** A running count of CPU time that leaves out layout, which a phone does in native code. */
-  get scriptTime(): number {
-    return cpuMilliseconds() - this.layoutTime;
+  get scene(): Scene {
+    const { meter, device } = this.native;
+    return (this.laidOut ??= meter.aside(() => layOut(this.roots, device, this.scrollOffsets)));
   }
 
-  get scene(): Scene {
-    if (this.laidOut) return this.laidOut;
-    const start = cpuMilliseconds();
-    this.laidOut = layOut(this.roots, this.native.device, this.scrollOffsets);
-    this.layoutTime += cpuMilliseconds() - start;
-    return this.laidOut;
+  private boxesWhere(isWanted: (box: Box) => boolean): Box[] {
+    return this.native.meter.aside(() => this.scene.layers.flatMap(boxesIn).filter(isWanted));
   }
 
   send(view: View, event: string, payload: object = {}): void {
@@ -52,7 +44,7 @@ export class Renderer {
     if (!this.hasUnreportedLayout) return false;
     this.hasUnreportedLayout = false;
     const { insets, width, height } = this.native.device;
-    const moved = this.scene.layers.flatMap(boxesIn).filter(({ view, frame }) => {
+    const moved = this.boxesWhere(({ view, frame }) => {
       const isListening = view.props.onLayout || view.type === 'RNCSafeAreaProvider';
       return isListening && this.reportedFrames.get(view.tag) !== JSON.stringify(frame);
     });
@@ -78,7 +70,7 @@ export class Renderer {
   }
 
   private boxOf({ tag }: View): Box | undefined {
-    return this.scene.layers.flatMap(boxesIn).find(({ view }) => view.tag === tag);
+    return this.boxesWhere(({ view }) => view.tag === tag)[0];
   }
 
   private command(view: View, method: string, args: any[]): void {
@@ -117,7 +109,7 @@ export class Renderer {
   readonly uiManager = {
     ...this.measuring,
     createNode: (tag: number, type: string, _rootTag: number, props: object | null, handle: unknown): View => {
-      this.viewsCreated += 1;
+      this.native.meter.viewsCreated += 1;
       return { tag, type, props: props ?? {}, handle, children: [] };
     },
     cloneNodeWithNewProps: (view: View, props: object) => copy(view, [...view.children], props),

@@ -34,7 +34,11 @@ function shape({ type, props, children }: View, os: OS): string {
 }
 
 export function drawSvg({ view, x, y, width, height }: Box, os: OS): string {
-  const { minX, minY, vbWidth, vbHeight } = view.props;
+  const { minX, minY, vbWidth, vbHeight, align } = view.props;
   const viewBox = vbWidth ? [minX, minY, vbWidth, vbHeight].join(' ') : undefined;
-  return element('svg', { x, y, width, height, viewBox }, view.children.map((child) => shape(child, os)).join(''));
+  return element(
+    'svg',
+    { x, y, width, height, viewBox, preserveAspectRatio: align },
+    view.children.map((child) => shape(child, os)).join(''),
+  );
 }

@@ -1,35 +1,10 @@
 // Every screen and state of the app. The browser, the phone rig's checks and its drawings all read this table.
-import type { Device } from '@/rig/native/device';
-
-/** A control to press, a field to fill, or milliseconds to wait. A name matches English and Hindi. */
-export type Step =
-  [role: 'button' | 'tab' | 'radio' | 'checkbox' | 'switch' | 'textbox', name: RegExp, text?: string] | number;
-
-export type Setup = {
-  /** What differs from a user who has finished first run in New Delhi. Null is a fresh install. */
-  settings?: Parameters<typeof import('./saved-settings').savedSettings>[0] | null;
-  typesOn?: string[];
-  family?: Record<string, unknown>[];
-  /** Stored text, by the name of its document. */
-  documents?: Record<string, string>;
-  conditions?: Partial<Pick<Device, 'permission' | 'position' | 'network' | 'storageFault'>>;
-};
-
-export type ScreenState = Setup & {
-  route: string;
-  /** In IST. */
-  at?: string;
-  steps?: Step[];
-  /** English text that proves that the state was reached. */
-  shows: string | RegExp;
-};
+import { CHANGE_CITY, CONTINUE, FIRST_RUN, type ScreenState, type Step } from './screen-state';
+import { TROUBLES } from './troubles';
 
 export const USUAL_TIME = '2027-01-06 09:00';
 
-const ALL_TYPES = ['dailyPanchang', 'tomorrow', 'vrat', 'paran', 'muhurat', 'festival'];
-const FIRST_RUN = { route: '/', settings: { hasChosenPlace: false } };
-const CONTINUE: Step = ['button', /Continue|आगे बढ़ें/];
-const CHANGE_CITY: Step = ['button', /Change city|शहर बदलें/];
+export const ALL_TYPES = ['dailyPanchang', 'tomorrow', 'vrat', 'paran', 'muhurat', 'festival'];
 const SAVE: Step = ['button', /^(Save|सहेजें)$/];
 const SEARCH_FIELD = /Search festivals|पर्व या व्रत खोजें/;
 const FIRST_FAMILY_ID = '00000000-0000-4000-8000-000000000001';
@@ -54,6 +29,7 @@ const SET_BY_HAND = JSON.stringify({
 });
 
 export const SCREENS: Record<string, ScreenState> = {
+  ...TROUBLES,
   'first-run': { ...FIRST_RUN, shows: 'Choose your language' },
   'first-run-cities': { ...FIRST_RUN, steps: [CONTINUE], shows: 'Use my location' },
   today: { route: '/', at: '2027-01-16 18:30', shows: 'Saturday, 16 January 2027' },
@@ -62,6 +38,10 @@ export const SCREENS: Record<string, ScreenState> = {
   'panchang-eclipse': { route: '/panchang', at: '2027-08-02 16:00', shows: 'Partial solar eclipse' },
   'panchang-before-sunrise': { route: '/panchang', at: '2027-01-13 01:00', shows: 'Tuesday night’s Panchang' },
   'panchang-season': { route: '/panchang', steps: [['button', /Kharmas|खरमास/]], shows: 'Begins' },
+  'today-on-a-festival': { route: '/', at: '2027-10-18 18:00', shows: /Karwa Chauth/ },
+  'today-in-an-eclipse': { route: '/', at: '2027-08-02 16:00', shows: /olar eclipse/ },
+  'today-at-1-am': { route: '/', at: '2027-01-07 01:00', shows: 'Thursday, 7 January 2027' },
+  'stacked-muhurat': { route: '/day-muhurat?date=2027-01-08', shows: 'Rahukaal' },
   muhurat: { route: '/muhurat', at: '2027-01-07 14:00', shows: /^Best to wait/ },
   'muhurat-night': { route: '/muhurat', at: '2026-12-22 01:00', shows: 'First in daytime' },
   'muhurat-caution': { route: '/muhurat', at: '2027-01-06 07:30', shows: /^During Bhadra/ },
