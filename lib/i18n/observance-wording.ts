@@ -119,7 +119,7 @@ export function paranFacts(t: Words, fast: Vrat, dateInView: string = fast.paran
 
 export const paranLines = (t: Words, fast: Vrat): string[] => paranFacts(t, fast).map((fact) => fact.join(' '));
 
-/** "7:15 – 9:21 AM, 20 Jan", and for a short window "… (commonly followed 1:36 – 3:42 PM)". */
+/** "7:15 – 9:21 AM, 20 Jan", and for a short window "… (commonly 1:36 – 3:42 PM)". */
 function paranTimes(t: Words, fast: Fast, dateInView: string): string {
   const [own] = paranFacts(t, fast, dateInView);
   const [, common] = paranFacts(t, fast);
@@ -158,7 +158,7 @@ export function observanceLines(
 ): string[] {
   const dates = observanceDates(t, occurrence, sayDate);
   const times = keyTimes.map((each) => keyTimeLine(t, { ...each, whose: undefined }, occurrence.date));
-  return dates.length > 1 ? dates.flatMap((date, i) => [date, times[i]]) : [...dates, ...times];
+  return dates.length > 1 ? dates.flatMap((date, i) => [date, ...times.slice(i, i + 1)]) : [...dates, ...times];
 }
 
 /** The text of a festival's Share. */

@@ -15,10 +15,10 @@ import {
 } from '@/lib/engine';
 import { byDate, type DateRange, rangeOfYear, serialsAround } from '../observances/date-range';
 import { aparahna } from '../observances/day-parts';
-import { isItsMonth } from '../observances/lunar-dates';
 import { recurringId } from '../observances/occurrence';
 import { tithiOf } from '../observances/remembered-sky';
 import { shraddhDayOf, sunriseDayOf } from '../observances/selectors';
+import { isItsMonth } from '../observances/tithi-rows';
 import { overlaps, shared } from '../spans';
 import type { FamilyDay, FamilyKind, FamilyTithi, LunarDate } from './family-day';
 

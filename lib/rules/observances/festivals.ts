@@ -3,7 +3,8 @@ import { checkPlace, type Place, signSerialAt } from '@/lib/engine';
 import { DEFAULT_HOUSEHOLD, type Household, type Tradition } from '../household';
 import { byDate, type DateRange, rangeOfYear, serialsAround } from './date-range';
 import { type KeyFilter, TITHI_RULES } from './keys';
-import { festivalsOn, runDaysOn, vratsOn, withSmartaDay } from './lunar-dates';
+import { festivalsOn, runDaysOn, withSmartaDay } from './lunar-dates';
+import { vratsOn } from './monthly-dates';
 import { fallsIn, type Occurrence } from './occurrence';
 import { NEW_DELHI, type Reckoning } from './reckoning';
 import { sankrantiVratOf, solarFestivalsOf } from './solar-dates';
@@ -19,14 +20,12 @@ const serialsFor = (range: DateRange): Serials => ({
 
 function festivalsAmong({ tithis, signs }: Serials, reckoning: Reckoning): Occurrence[] {
   const last = tithis[tithis.length - 1];
-  const early = {
-    ...reckoning,
-    wants: ((key) => !!TITHI_RULES[key]?.isOnWeekday && reckoning.wants(key)) as KeyFilter,
-  };
+  const isOnWeekday: KeyFilter = (key) => !!TITHI_RULES[key]?.isOnWeekday && reckoning.wants(key);
   return [
     ...signs.flatMap((serial) => solarFestivalsOf(serial, reckoning)),
     ...tithis.flatMap((serial) => festivalsOn(serial, reckoning)),
-    ...[1, 2, 3, 4, 5].flatMap((ahead) => festivalsOn(last + ahead, early)),
+    // One that is kept on a weekday can come a week before its tithi, which is further than the serials reach.
+    ...[1, 2, 3, 4, 5].flatMap((ahead) => festivalsOn(last + ahead, { ...reckoning, wants: isOnWeekday })),
   ];
 }
 

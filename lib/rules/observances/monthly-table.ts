@@ -1,4 +1,4 @@
-// The vrats of every lunar month. Ekadashi, the sankrantis and Sawan's Mondays have files of their own.
+// The vrats of every lunar month. Ekadashi, the sankrantis and Sawan's Mondays have rules of their own.
 import { atSunrise, begunBy } from './selectors';
 import { inMadhyahna, inPradosh, type RecurringKey, shivaratri, type TithiRule, untilMoonrise } from './tithi-rule';
 
