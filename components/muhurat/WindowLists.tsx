@@ -20,7 +20,7 @@ const LISTED_KINDS = ['choghadiya', 'hora'] as const;
 type ListedKind = (typeof LISTED_KINDS)[number];
 
 /** A day with the bad periods that decide it, which every list of its rows shares. */
-export type JudgedDay = { day: SolarDay; avoided: Avoided[] };
+type JudgedDay = { day: SolarDay; avoided: Avoided[] };
 
 export function MainWindows({ day, avoided }: JudgedDay): ReactElement {
   const t = useWords();

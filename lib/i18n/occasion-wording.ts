@@ -31,9 +31,11 @@ const LIMB_NAMES: Record<Limb, (t: Words, index: number) => string> = {
   karan: karanName,
 };
 
-/** "Rohini, Mrigashira nakshatra" */
-const limbNames = (t: Words, limb: Limb, indices: number[]): string =>
-  t.occasions.whyNot.limbs[limb](indices.map((index) => LIMB_NAMES[limb](t, index)).join(', '));
+/** "Rohini, Mrigashira nakshatra". A tithi's name is known without the word. */
+function limbNames(t: Words, limb: Limb, indices: number[]): string {
+  const names = indices.map((index) => LIMB_NAMES[limb](t, index)).join(', ');
+  return limb === 'tithi' ? names : t.occasions.whyNot.limbs[limb](names);
+}
 
 const weekdaysOf = (t: Words, occasion: Occasion): string =>
   t.dates.weekdays.filter((_, weekday) => allows(ruleOf(occasion).weekday, weekday)).join(', ');

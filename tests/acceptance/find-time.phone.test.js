@@ -1,5 +1,6 @@
 import { Share } from 'react-native';
-import { ist, istText } from '@/tests/support/examples';
+import { gpsLocation } from '@/lib/places/locations';
+import { ist, istText, TROMSO } from '@/tests/support/examples';
 import { scheduler } from '@/tests/support/fake-scheduler';
 import { doesNotSee, openApp, pick, press, reopenApp, screen, sees } from '@/tests/support/phone';
 
@@ -88,4 +89,14 @@ test('hours too short for the length say what to change', async () => {
   await openFindTime('/muhurat', '2027-01-06 09:00');
   await setHours('10:00', '10:15');
   sees(/^No clear window is that long/);
+});
+
+test('on the eve of a polar night, both finders say that there is no sunrise', async () => {
+  const location = gpsLocation(TROMSO);
+  await openApp('/muhurat', '2027-11-23 16:00', { settings: { locationId: location.id, gpsLocation: location } });
+  await press('button', 'Find a time');
+  sees(/^The Sun does not rise and set/);
+  await press('button', /For a vehicle, a home or a wedding/);
+  await press('button', 'Next month');
+  ['No day this month', /^The Sun does not rise and set/, 'The next day that suits'].forEach(sees);
 });

@@ -38,10 +38,9 @@ export const occasions = {
     notListed: 'This day is not on the list',
     limbs: {
       nakshatra: (names: string): string => `${names} nakshatra`,
-      tithi: (names: string): string => names,
       yog: (names: string): string => `${names} yog`,
       karan: (names: string): string => `${names} karan`,
-    } satisfies Record<Limb, (names: string) => string>,
+    } satisfies Record<Exclude<Limb, 'tithi'>, (names: string) => string>,
     limbMeaning: (limb: string): string => `${limb} does not suit this occasion for even an hour of the day.`,
     weekdayMeaning: (weekdays: string): string => `The weekdays that suit are ${weekdays}.`,
     month: (name: string): string => `The month of ${name} (amanta)`,

@@ -38,7 +38,6 @@ export const occasions: typeof en.occasions = {
     notListed: 'यह दिन सूची में नहीं है',
     limbs: {
       nakshatra: (names) => `${names} नक्षत्र`,
-      tithi: (names) => names,
       yog: (names) => `${names} योग`,
       karan: (names) => `${names} करण`,
     },

@@ -20,7 +20,7 @@ import { daytimeOf, nearestMinute, overlaps, shared, startOfMinute } from '../sp
 import { isNearIndia } from '../today';
 
 /** IST clock times as "HH:mm". A `to` before `from` is on the next date, and the same time twice means all hours. */
-export type Hours = 'daytime' | { from: string; to: string };
+type Hours = 'daytime' | { from: string; to: string };
 
 /** The part of a clear window that lies within the hours asked for and has not passed. */
 export type FoundTime = Stretch & {

@@ -1,6 +1,6 @@
 export { type EmptyRange, nextFoundDay, whyEmpty } from './empty-range';
 export { type DaySearch, findDays, type FoundDay, whyNot } from './find-days';
-export { findTimes, type FoundTime, type Hours, openingOf } from './find-times';
+export { findTimes, type FoundTime, openingOf } from './find-times';
 export type { Obstacle, PlainObstacle } from './obstacles';
 export { occasionDays } from './occasion-days';
 export { indicesDuring } from './occasion-spans';
