@@ -4,7 +4,7 @@ import { PlacePage } from '@/components/day/PlacePage';
 import { goBack, openRoute } from '@/components/frame/navigation';
 import { Notice } from '@/components/ui/Notice';
 import { observanceById } from '@/lib/calendar';
-import { observanceMessage } from '@/lib/i18n';
+import { observanceKind, observanceMessage } from '@/lib/i18n';
 import { type Occurrence, timesOf } from '@/lib/rules';
 import { useCalendar } from '@/lib/store/calendar';
 import { currentLocation } from '@/lib/store/settings';
@@ -24,7 +24,7 @@ export function FestivalDetailScreen(): ReactElement {
   const occurrence = observanceById(id, calendar);
   return (
     <PlacePage
-      title={t.calendar.types[occurrence?.type ?? 'festival']}
+      title={occurrence ? observanceKind(t, occurrence) : t.calendar.types.festival}
       onBack={goBack}
       onShare={occurrence && (() => share(occurrence))}
     >

@@ -4,18 +4,14 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Text } from '@/components/ui/Text';
-import { observanceLines, observanceName, relativeDate } from '@/lib/i18n';
-import { keyTimesOf, type Occurrence, type OccurrenceType } from '@/lib/rules';
+import { observanceKind, observanceLines, observanceName, relativeDate } from '@/lib/i18n';
+import { keyTimesOf, type Occurrence } from '@/lib/rules';
 import { useToday } from '@/lib/store/clock';
 import { observanceRoute } from '@/lib/store/routes';
 import { useLocation } from '@/lib/store/settings';
 import { useWords } from '@/lib/store/words';
 
 const TONES = { vrat: 'brand', festival: 'active', chhath: 'active', eclipse: 'ashubh', family: 'neutral' } as const;
-
-export function TypeChip({ type }: { type: OccurrenceType }): ReactElement {
-  return <Chip label={useWords().calendar.types[type]} tone={TONES[type]} />;
-}
 
 /** An observance with its date and key times. It opens the detail. */
 export function ObservanceRow({ occurrence }: { occurrence: Occurrence }): ReactElement {
@@ -26,7 +22,7 @@ export function ObservanceRow({ occurrence }: { occurrence: Occurrence }): React
     <LinkRow
       title={observanceName(t, occurrence)}
       details={observanceLines(t, occurrence, keyTimesOf(occurrence, place), (date) => relativeDate(t, date, today))}
-      badge={<TypeChip type={occurrence.type} />}
+      badge={<Chip label={observanceKind(t, occurrence)} tone={TONES[occurrence.type]} />}
       onPress={() => openRoute(observanceRoute(occurrence))}
     />
   );

@@ -2,7 +2,7 @@ import { observancesOn } from '@/lib/calendar';
 import { DEFAULT_HOUSEHOLD, keyTimesOf } from '@/lib/rules';
 import { NEW_DELHI } from '@/tests/support/examples';
 import { WORDS } from './catalogue';
-import { keyTimeLine, observanceName } from './observance-wording';
+import { keyTimeLine, observanceKind, observanceName } from './observance-wording';
 
 const on = (date, months = 'purnimanta') =>
   observancesOn(date, { place: NEW_DELHI, remote: [], household: { ...DEFAULT_HOUSEHOLD, months } });
@@ -31,4 +31,8 @@ test('an Amavasya is named by the household’s month system', () => {
 test('a list says when a window lies in Bhadra', () => {
   const [keyTime] = keyTimesOf(on('2027-03-21')[0], NEW_DELHI);
   expect(keyTimeLine(WORDS.en, keyTime, '2027-03-21')).toBe('Dahan 6:33 – 8:55 PM (in Bhadra)');
+});
+
+test('a day of Pitru Paksha is not called a festival', () => {
+  expect(on('2027-09-29').map((each) => observanceKind(WORDS.en, each))).toEqual(['Shraddh']);
 });

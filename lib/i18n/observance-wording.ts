@@ -67,6 +67,10 @@ export function observanceName(t: Words, occurrence: Occurrence): string {
   return occurrence.whose ? `${name} (${t.tradition.names[occurrence.whose]})` : name;
 }
 
+/** "Vrat", "Festival" and so on. A day for the dead is never called a festival. */
+export const observanceKind = (t: Words, { type, run }: Occurrence): string =>
+  run === 'pitru-paksha' ? t.observanceNames.shraddh : t.calendar.types[type];
+
 /** For a named day of Navratri or Pitru Paksha, what its own name leaves out: its tithi, and the day's goddess. */
 export function runDayNote(t: Words, occurrence: Occurrence): string | null {
   const { run, isMinor } = occurrence;

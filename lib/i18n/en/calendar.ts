@@ -90,9 +90,9 @@ export const chhath = {
   timeLeft: (duration: string): string => `${duration} to go`,
   /** What the fast does at the time of a step. */
   fastAt: {
-    2: 'Prasad follows, and then the waterless fast begins',
-    3: 'The fast goes on through the night',
-    4: 'The fast ends after this arghya',
+    2: 'Prasad, then the fast begins',
+    3: 'The fast goes on all night',
+    4: 'The fast ends after arghya',
   } as Record<number, string | undefined>,
 };
 
