@@ -13,6 +13,10 @@ import { useWords } from '@/lib/store/words';
 
 const TONES = { vrat: 'brand', festival: 'active', chhath: 'active', eclipse: 'ashubh', family: 'neutral' } as const;
 
+export function TypeChip({ type, run }: Pick<Occurrence, 'type' | 'run'>): ReactElement {
+  return <Chip label={observanceKind(useWords(), { type, run })} tone={TONES[type]} />;
+}
+
 /** An observance with its date and key times. It opens the detail. */
 export function ObservanceRow({ occurrence }: { occurrence: Occurrence }): ReactElement {
   const t = useWords();
@@ -22,7 +26,7 @@ export function ObservanceRow({ occurrence }: { occurrence: Occurrence }): React
     <LinkRow
       title={observanceName(t, occurrence)}
       details={observanceLines(t, occurrence, keyTimesOf(occurrence, place), (date) => relativeDate(t, date, today))}
-      badge={<Chip label={observanceKind(t, occurrence)} tone={TONES[occurrence.type]} />}
+      badge={<TypeChip type={occurrence.type} run={occurrence.run} />}
       onPress={() => openRoute(observanceRoute(occurrence))}
     />
   );

@@ -68,7 +68,7 @@ export function observanceName(t: Words, occurrence: Occurrence): string {
 }
 
 /** "Vrat", "Festival" and so on. A day for the dead is never called a festival. */
-export const observanceKind = (t: Words, { type, run }: Occurrence): string =>
+export const observanceKind = (t: Words, { type, run }: Pick<Occurrence, 'type' | 'run'>): string =>
   run === 'pitru-paksha' ? t.observanceNames.shraddh : t.calendar.types[type];
 
 /** For a named day of Navratri or Pitru Paksha, what its own name leaves out: its tithi, and the day's goddess. */
