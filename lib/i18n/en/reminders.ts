@@ -33,7 +33,7 @@ export const reminders = {
   remove: (name: string, when: string): string => `Remove reminder: ${name}, ${when}`,
   rangAhead: (count: number): string =>
     `The phone’s clock was changed, and ${count === 1 ? 'one reminder has' : `${count} reminders have`} rung early.`,
-  ringAgain: 'Ring again on time',
+  ringAgain: 'Set again',
   allow: 'Allow notifications',
   denied: 'Notifications are off, so reminders cannot ring.',
   enable: 'Enable in settings',

@@ -33,7 +33,7 @@ export const reminders: typeof en.reminders = {
   remove: (name, when) => `रिमाइंडर हटाएँ: ${name}, ${when}`,
   rangAhead: (count) =>
     `फ़ोन की घड़ी बदलने से ${count === 1 ? 'एक रिमाइंडर समय से पहले बज चुका है' : `${count} रिमाइंडर समय से पहले बज चुके हैं`}।`,
-  ringAgain: 'सही समय पर फिर बजाएँ',
+  ringAgain: 'फिर लगाएँ',
   allow: 'सूचनाओं की अनुमति दें',
   denied: 'सूचनाएँ बंद हैं, इसलिए रिमाइंडर नहीं बज सकते।',
   enable: 'सेटिंग में चालू करें',
