@@ -39,7 +39,7 @@ function Toggle({ candidate, settings, subject, title, kind }: ToggleProps): Rea
   return (
     <SwitchRow
       title={title ? t.reminders.remindMeOf(title) : t.reminders.remindMe}
-      hint={`${kind === 'eve' ? onTheEve : when[kind]} · ${dateAndTime(t, ringsAt, today)}`}
+      hint={`${kind === 'eve' ? onTheEve : when[kind]}\n${dateAndTime(t, ringsAt, today)}`}
       label={t.reminders.remindMeOf(subject)}
       value={isWanted(candidate, settings) && permission === 'granted'}
       disabled={permission === 'denied'}

@@ -84,8 +84,11 @@ function bySide(choices: ReminderChoice[]): ReminderChoice[] {
 
 /** The choices after a bell or toggle is turned on or off. */
 export function withChoice(candidate: Candidate, on: boolean, settings: ReminderSettings): ReminderChoice[] {
-  const { type, refId } = candidate;
-  const part = 'occurrence' in candidate && !isOwnFast(candidate, settings) ? partOfRef(refId) : undefined;
+  const { type } = candidate;
+  const isOnlyFast = 'occurrence' in candidate && isOwnFast(candidate, settings);
+  // Leaving out the household's own fast leaves out that Ekadashi, whatever tradition is chosen later.
+  const refId = isOnlyFast && !on ? idOfRef(candidate.refId) : candidate.refId;
+  const part = 'occurrence' in candidate && !isOnlyFast ? partOfRef(refId) : undefined;
   const about = choicesAbout(candidate, settings);
   const others = !part ? [] : isWeekAhead(candidate) ? about : bySide(about);
   const kept = others.filter((choice) => partOfRef(choice.refId) !== part);

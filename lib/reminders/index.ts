@@ -1,6 +1,6 @@
 export { bellRefOf, type BellTarget, momentOf } from './bell-refs';
 export { type Bell, isGhatBell } from './bells';
-export { type Candidate, candidateOf, isWeekAhead } from './candidates';
+export { type Candidate, candidateOf, candidatesOf, isWeekAhead } from './candidates';
 export { isWanted, unkeptBells, withChoice } from './choices';
 export { contentOf, type ReminderContent } from './content';
 export { choiceFromFirstRelease, marksFromFirstRelease, withFastsNamed } from './first-release';

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import FIRST_RELEASE from '@/tests/fixtures/first-release-reminders.json';
 import { ist, istText } from '@/tests/support/examples';
 import { scheduler } from '@/tests/support/fake-scheduler';
-import { close, moveTo, pending, reopen } from '@/tests/support/reminder-app';
+import { close, moveTo, pending, reopen, toast } from '@/tests/support/reminder-app';
 import { useReminders } from './reminders';
 
 jest.mock('@/lib/widget/home-screen');
@@ -19,6 +19,7 @@ async function upgrade(name) {
   }
   expect(minutes(scheduler.reminders)).toEqual([...ringsAt].sort());
   await reopen();
+  expect(toast().message).toBeNull();
   expect(useReminders.getState().choices).toHaveLength(choices.length);
   expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('damaged'))).toEqual([]);
   return [...ringsAt].sort();

@@ -1,4 +1,5 @@
 // Reminders for traditions, puja windows, eclipses and family days.
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addDays } from '@/lib/engine';
 import { dayPeriods, keyTimesOf, MONTHLY_VRATS } from '@/lib/rules';
 import { ist, istText } from '@/tests/support/examples';
@@ -204,5 +205,6 @@ describe('family days', () => {
     useFamily.setState({ days: [] });
     await settle();
     expect(pending()).toEqual([]);
+    expect(await AsyncStorage.getItem('panchang/reminders')).not.toMatch(/Pitaji|Dadaji/);
   });
 });

@@ -93,7 +93,8 @@ async function cancel(stale: Reminder[]): Promise<void> {
   await whenSaved(REMINDERS);
   const results = await Promise.allSettled(stale.map((record) => scheduler.cancel(idOf(record))));
   const cancelled = stale.filter((_, i) => results[i].status === 'fulfilled');
-  putRecords(cancelled.map((record) => ({ ...record, status: 'cancelled', isHeld: false })));
+  // Its text goes with it, as that may name a family day that has been deleted.
+  putRecords(cancelled.map((record) => ({ ...record, status: 'cancelled', isHeld: false, title: '', body: '' })));
 }
 
 const isSameNotice = (record: Reminder | undefined, notice: WantedNotice): record is Reminder =>

@@ -1,6 +1,6 @@
 // A reminder that will not ring is never dropped without a word.
 import {
-  candidateOf,
+  candidatesOf,
   isDaily,
   isWanted,
   nextRingTime,
@@ -20,9 +20,10 @@ export function tellOfLost(cancelled: Reminder[], now: number): void {
   const settings = currentReminderSettings();
   const lost = cancelled.find((record) => {
     if (isDaily(record.type) || record.marks.length === 0 || timeOf(record) <= now) return false;
-    const candidate = candidateOf(record, settings);
-    return candidate
-      ? isWanted(candidate, settings) && nextRingTime(candidate, settings, now) === undefined
+    const candidates = candidatesOf(record, settings);
+    return candidates.length > 0
+      ? candidates.some((each) => isWanted(each, settings)) &&
+          candidates.every((each) => nextRingTime(each, settings, now) === undefined)
       : settings.choices.some((choice) => choice.on && reminderKey(choice) === reminderKey(record));
   });
   if (lost) showToast(currentWords().reminders.outcomes.lost(lost.title));

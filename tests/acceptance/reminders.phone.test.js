@@ -61,7 +61,7 @@ test('one bell lights every place where its moment appears', async () => {
 
 test('a late request’s row gives the real time, and goes once it has rung', async () => {
   await openApp('/festival/2027-02-01_shattila-ekadashi', '2027-02-01 20:00');
-  sees('Before it begins · 6:00 AM, Tue 2 Feb');
+  sees('Before it begins\n6:00 AM, Tue 2 Feb');
   await flip('Remind me: Shattila Ekadashi', true);
   expect(ringTimes()).toEqual(['2027-02-02 06:00']);
   await returnToApp('2027-02-02 06:00');
@@ -83,7 +83,7 @@ test('in New Jersey, the toggle is there on the eve', async () => {
   await openApp('/festival/2027-10-29_diwali', '2027-10-27 19:30', {
     settings: { locationId: place.id, gpsLocation: place },
   });
-  sees('The day before · 6:00 AM, Thu 28 Oct');
+  sees('The day before\n6:00 AM, Thu 28 Oct');
 });
 
 test('a far reminder is listed, and says what it waits for', async () => {
