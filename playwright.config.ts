@@ -6,6 +6,8 @@ process.env.TZ = 'UTC';
 
 export default defineConfig<{ os: OS }>({
   fullyParallel: true,
+  // The default is half of the cores, which is one worker on a small machine.
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

@@ -93,7 +93,7 @@ for (const [language, colorScheme] of [
           expect(
             text
               .replace(credits, '')
-              .replace('English', '')
+              .replace(/English|Pitaji/g, '')
               .match(/[a-z]+/gi),
           ).toBeNull();
         }
