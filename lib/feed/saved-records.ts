@@ -6,7 +6,7 @@ import { daysApart, type FeedRecord, SAME_FESTIVAL_DAYS } from './feed-records';
 import { groupBy } from './group-by';
 
 /** Half of what Android can read back as one value. */
-export const MOST_SAVED_BYTES = 1_000_000;
+const MOST_SAVED_BYTES = 1_000_000;
 
 /** A feed speaks for a whole year, so a name on another date of that year is a correction, unless it recurs. */
 const corrects = (fresh: FeedRecord, saved: FeedRecord): boolean =>
@@ -20,19 +20,27 @@ const byIdentity = (records: FeedRecord[]): Map<string, FeedRecord[]> =>
 const mayTakeIdOf = (entry: FeedRecord, old: FeedRecord): boolean =>
   meaningOf(entry.nameEn).keys.length === 0 || daysApart(entry.date, anchorDateOf(old.id)) <= SAME_FESTIVAL_DAYS;
 
-/** An entry takes the id of the nearest one that it corrects, since reminders and links name it by that id. */
-function withLastingIds(fresh: FeedRecord[], corrected: FeedRecord[]): FeedRecord[] {
+/**
+ * Merges the entries of one name. A fresh entry takes the id of the nearest one that it corrects, since reminders and
+ * links name it by that id.
+ */
+function mergeNamesakes(saved: FeedRecord[], fresh: FeedRecord[]): { kept: FeedRecord[]; added: FeedRecord[] } {
+  const savedIds = new Set(saved.map(({ id }) => id));
   const freshIds = new Set(fresh.map(({ id }) => id));
-  const correctedIds = new Set(corrected.map(({ id }) => id));
-  const heirs = new Set(fresh.filter(({ id }) => !correctedIds.has(id)));
+  const byYear = groupBy(fresh, ({ date }) => yearOf(date));
   const lastingIds = new Map<FeedRecord, string>();
-  for (const old of corrected.filter(({ id }) => !freshIds.has(id))) {
-    const [heir] = [...heirs]
-      .filter((entry) => corrects(entry, old) && mayTakeIdOf(entry, old))
+  const kept: FeedRecord[] = [];
+  for (const old of saved.filter(({ id }) => !freshIds.has(id))) {
+    const corrections = [-1, 0, 1]
+      .flatMap((years) => byYear.get(yearOf(old.date) + years) ?? [])
+      .filter((entry) => corrects(entry, old));
+    if (corrections.length === 0) kept.push(old);
+    const [heir] = corrections
+      .filter((entry) => !savedIds.has(entry.id) && !lastingIds.has(entry) && mayTakeIdOf(entry, old))
       .sort((a, b) => daysApart(a.date, old.date) - daysApart(b.date, old.date));
-    if (heirs.delete(heir)) lastingIds.set(heir, old.id);
+    if (heir) lastingIds.set(heir, old.id);
   }
-  return fresh.map((entry) => ({ ...entry, id: lastingIds.get(entry) ?? entry.id }));
+  return { kept, added: fresh.map((entry) => ({ ...entry, id: lastingIds.get(entry) ?? entry.id })) };
 }
 
 /** The most that a value can take in UTF-8, where a letter beyond ASCII takes up to three bytes. */
@@ -56,16 +64,13 @@ function withinLimit(records: FeedRecord[]): FeedRecord[] {
 
 /** Fresh entries replace the saved ones that they correct. Saved ones that the feed now lacks stay. */
 export function mergeRemote(saved: FeedRecord[], fresh: FeedRecord[]): FeedRecord[] {
-  const savedByIdentity = byIdentity(saved);
-  const replaced = new Set<FeedRecord>();
-  const added = [...byIdentity(fresh)].flatMap(([identity, entries]) => {
-    const namesakes = savedByIdentity.get(identity) ?? [];
-    const corrected = namesakes.filter((old) => entries.some((entry) => entry.id === old.id || corrects(entry, old)));
-    corrected.forEach((old) => replaced.add(old));
-    return withLastingIds(entries, corrected);
-  });
-  const kept = saved.filter((old) => !replaced.has(old));
-  return withinLimit([...kept.sort(byDate), ...added.sort(byDate)]).sort(byDate);
+  const [before, now] = [saved, fresh].map(byIdentity);
+  const merged = [...new Set([...before.keys(), ...now.keys()])].map((identity) =>
+    mergeNamesakes(before.get(identity) ?? [], now.get(identity) ?? []),
+  );
+  const kept = merged.flatMap((each) => each.kept).sort(byDate);
+  const added = merged.flatMap((each) => each.added).sort(byDate);
+  return withinLimit([...kept, ...added]).sort(byDate);
 }
 
 /** This year, or in December the coming one, once this year's entries are saved. */
