@@ -4,19 +4,21 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useFamily } from '@/lib/store/family';
-import { type Outcome, restoreFamilyCopy, saveFamilyCopy } from '@/lib/store/family-copy';
+import { restoreFamilyCopy, saveFamilyCopy } from '@/lib/store/family-copy';
 import { useWords } from '@/lib/store/words';
 
-/** Save a copy and Restore. The outcome stays beside them, as a refusal may take a while to read. */
+/** Save a copy and Restore. A refusal stays beside them, as it may take a while to read. */
 export function FamilyCopyButtons(): ReactElement {
   const { copy } = useWords().files;
   const hasDays = useFamily(({ days }) => days.length > 0);
-  const [outcome, setOutcome] = useState<Outcome | 'busy'>(null);
-  const isBusy = outcome === 'busy';
+  const [isBusy, setIsBusy] = useState(false);
+  const [problem, setProblem] = useState<string | null>(null);
 
-  function run(action: () => Promise<Outcome>): void {
-    setOutcome('busy');
-    void action().then(setOutcome);
+  async function run(action: () => Promise<string | null>): Promise<void> {
+    setIsBusy(true);
+    setProblem(null);
+    setProblem(await action());
+    setIsBusy(false);
   }
 
   return (
@@ -42,11 +44,7 @@ export function FamilyCopyButtons(): ReactElement {
           className="grow"
         />
       </View>
-      {outcome && !isBusy && (
-        <View aria-live="polite">
-          <Notice {...outcome} />
-        </View>
-      )}
+      {problem && <Notice isProblem message={problem} />}
     </View>
   );
 }

@@ -5,25 +5,27 @@ import { MOST_FAMILY_DAYS } from '@/lib/rules';
 import { FAMILY } from '@/lib/saved/family';
 import { useFamily } from './family';
 import { save } from './persistence';
+import { showToast } from './toast';
 import { currentWords } from './words';
 
-/** What the user is told. It is null when they backed out, or when only the system knows how it ended. */
-export type Outcome = { message: string; isProblem: boolean } | null;
-
-export async function saveFamilyCopy(): Promise<Outcome> {
+/** Resolves to what went wrong, if anything did. */
+export async function saveFamilyCopy(): Promise<string | null> {
   const { files } = currentWords();
   const name = `family-days-${istDateAt(Date.now())}.json`;
   try {
     const result = await sendFile({ name, type: 'json', text: familyCopyOf(useFamily.getState().days) });
-    return result === 'downloaded' ? { message: files.downloaded(name), isProblem: false } : null;
+    // A share sheet does not say whether the file was kept, so nothing is claimed for it.
+    if (result === 'downloaded') showToast(files.downloaded(name));
+    return null;
   } catch {
-    return { message: files.notSent, isProblem: true };
+    return files.notSent;
   }
 }
 
-export async function restoreFamilyCopy(): Promise<Outcome> {
+/** Resolves to why the file was refused, if it was. */
+export async function restoreFamilyCopy(): Promise<string | null> {
   const { copy: words } = currentWords().files;
-  const refusal = (cause: string): Outcome => ({ message: `${cause} ${words.unchanged}`, isProblem: true });
+  const refusal = (cause: string): string => `${cause} ${words.unchanged}`;
 
   const picked = await pickText(MOST_COPY_BYTES).catch(() => 'unreadable' as const);
   if (picked === 'cancelled') return null;
@@ -32,10 +34,12 @@ export async function restoreFamilyCopy(): Promise<Outcome> {
 
   const kept = useFamily.getState().days;
   const added = missingDays(kept, copy);
-  if (added.length === 0) return { message: words.nothingNew, isProblem: false };
-  const days = [...kept, ...added];
-  if (days.length > MOST_FAMILY_DAYS) return refusal(words.tooMany(days.length, MOST_FAMILY_DAYS));
-  if (!(await save(FAMILY, days))) return refusal(words.problems['not-saved']);
-  useFamily.setState({ days });
-  return { message: words.restored(added.length, copy.length - added.length), isProblem: false };
+  if (added.length > 0) {
+    const days = [...kept, ...added];
+    if (days.length > MOST_FAMILY_DAYS) return refusal(words.tooMany(days.length, MOST_FAMILY_DAYS));
+    if (!(await save(FAMILY, days))) return refusal(words.problems['not-saved']);
+    useFamily.setState({ days });
+  }
+  showToast(added.length > 0 ? words.restored(added.length, copy.length - added.length) : words.nothingNew);
+  return null;
 }

@@ -26,6 +26,10 @@ export type Device = {
 
   storage: Map<string, string>;
   storageFault: 'cannot-read' | 'cannot-write' | null;
+  /** The text of each file in the cache folder, by its URI. */
+  files: Map<string, string>;
+  /** What the file picker hands over. With null, the user backs out of it. */
+  fileToPick: string | null;
 
   permission: NotificationPermission;
   isChannelBlocked: boolean;
@@ -51,6 +55,8 @@ export const newDevice = (os: OS): Device => ({
   language: 'en',
   storage: new Map(),
   storageFault: null,
+  files: new Map(),
+  fileToPick: null,
   permission: 'granted',
   isChannelBlocked: false,
   scheduled: new Map(),

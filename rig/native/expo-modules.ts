@@ -1,6 +1,7 @@
 // The native modules of Expo's packages.
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, NativeModule, SharedObject, SharedRef } from './expo-classes';
+import { fileModules } from './files';
 import { notificationModules } from './notifications';
 import { moduleRegistry, type NativeSide } from './registry';
 
@@ -78,6 +79,7 @@ export function expoGlobal(native: NativeSide): { modules: Record<string, Native
     ExpoLocation: location(native),
     ExpoFetchModule: network(native),
     ...notificationModules(native),
+    ...fileModules(native),
   };
   return {
     EventEmitter,

@@ -131,5 +131,11 @@ export const SCREENS: Record<string, ScreenState> = {
   'fast-in-progress': { route: '/', at: '2027-01-19 09:00', shows: 'Fasting now (Vaishnava)' },
   'chhath-today': { route: '/chhath', at: '2027-11-04 13:00', shows: /to go$/ },
   'chhath-not-covered': { route: '/chhath?year=2031', shows: 'Festival data not available for this period.' },
+  'damaged-data': {
+    route: '/family',
+    documents: { family: '{"version":1,"data":[{"id' },
+    shows: /restore them from a copy/,
+  },
+  'unknown-tradition': { route: '/', settings: { household: { tradition: 'other' } }, shows: /was not recognised/ },
   'vrats-kept': { route: '/settings', steps: [['button', /Monthly vrats|मेरे मासिक व्रत/]], shows: 'Sawan Somvar' },
 };

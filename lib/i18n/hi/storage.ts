@@ -45,7 +45,8 @@ export const files: typeof en.files = {
     whyRestore: 'दूसरे फ़ोन पर प्रति सहेजी थी? उससे तिथियाँ यहाँ वापस लाएँ।',
     save: 'प्रति सहेजें',
     restore: 'वापस लाएँ',
-    restored: (added, known) => `वापस लाई गई तिथियाँ: ${added}।${known > 0 ? ` पहले से मौजूद: ${known}।` : ''}`,
+    restored: (added, known) =>
+      `${added} ${added === 1 ? 'तिथि वापस आ गई' : 'तिथियाँ वापस आ गईं'}।${known > 0 ? ` ${known} पहले से ${known === 1 ? 'थी' : 'थीं'}।` : ''}`,
     nothingNew: 'इस प्रति में कोई नई तिथि नहीं है।',
     tooMany: (total, most) => `इससे परिवार की ${total} तिथियाँ हो जाएँगी, जबकि सीमा ${most} है।`,
     problems: {
