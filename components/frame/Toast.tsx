@@ -28,14 +28,18 @@ export function Toast({ bottom, isInSheet = false }: Props): ReactElement {
     >
       {message && (
         <View
-          className="w-auto max-w-full flex-row items-center rounded-xl bg-text md:max-w-[480px]"
+          className="w-auto max-w-full flex-row flex-wrap items-center justify-end rounded-xl bg-text md:max-w-[480px]"
           style={{ boxShadow: SHADOWS.floating }}
         >
-          <Text size="secondary" tone="page" className="shrink px-4 py-3">
+          <Text size="secondary" tone="page" className="max-w-full grow px-4 py-3">
             {message}
           </Text>
           {action && (
-            <Pressable role="button" onPress={act} className="min-h-11 min-w-11 justify-center pr-4 active:opacity-60">
+            <Pressable
+              role="button"
+              onPress={act}
+              className="min-h-11 min-w-11 max-w-full justify-center px-4 active:opacity-60"
+            >
               <Text size="secondary" tone="page" strong className="underline">
                 {action.label}
               </Text>

@@ -86,7 +86,7 @@ test('tithis, karans and months have their names', () => {
 test('the Hindi catalogue holds no English but the names that it credits', () => {
   const stringsOf = (value) =>
     typeof value === 'function'
-      ? [value(1, 1, 1)]
+      ? [String(value(1, 1, 1))]
       : typeof value === 'string'
         ? [value]
         : Object.values(value).flatMap(stringsOf);

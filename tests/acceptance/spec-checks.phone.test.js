@@ -1,4 +1,4 @@
-// The numbered acceptance checks, on the real routes. Check 10 is in widget-tap.android.test.js.
+// The numbered acceptance checks, on the real routes. Check 10 is in tests/bundles/widget.android.spec.js.
 import { within } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { fetchCalendar } from '@/lib/device/calendar-feed';
