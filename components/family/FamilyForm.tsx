@@ -5,7 +5,7 @@ import { usePageScroll } from '@/components/frame/ScrollingPage';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Choices';
 import { TextField } from '@/components/ui/TextField';
-import { draftOf, EMPTY_DRAFT, type FamilyDraft, readDraft } from '@/lib/calendar/family-draft';
+import { draftOf, EMPTY_DRAFT, readDraft } from '@/lib/calendar/family-draft';
 import { newUuid } from '@/lib/device/uuid';
 import { FAMILY_KINDS, type FamilyDay, isSameFamilyDay } from '@/lib/rules';
 import { deleteFamilyDay, saveFamilyDay, useFamilyDays } from '@/lib/store/family';
@@ -17,8 +17,11 @@ import { DateFields } from './DateFields';
 import { DraftPreview } from './DraftPreview';
 import { LeaveQuestion } from './LeaveQuestion';
 import { TithiFields } from './TithiFields';
+import { useKeptDraft } from './use-kept-draft';
 
 const WAYS = ['date', 'tithi'] as const;
+/** The form stays this long after a save, so that a second tap lands on it and not on the list behind. */
+const LEAVING_DELAY = 300;
 
 /** Edits `saved`, or adds an entry if there is none. */
 export function FamilyForm({ saved }: { saved?: FamilyDay }): ReactElement {
@@ -31,13 +34,14 @@ export function FamilyForm({ saved }: { saved?: FamilyDay }): ReactElement {
   // The id is fixed when the form opens, so that a double tap on Save makes one entry.
   const [id] = useState(() => saved?.id ?? newUuid());
   const [opened] = useState(() => (saved ? draftOf(saved, system) : EMPTY_DRAFT));
-  const [draft, setDraft] = useState(opened);
+  const { draft, hasChanges, change, drop } = useKeptDraft(saved?.id, opened);
   const [hasTried, setHasTried] = useState(false);
   const [isDone, setIsDone] = useState(false);
 
-  // It leaves only after a render, by when the question about unsaved changes has been lifted.
   useEffect(() => {
-    if (isDone) goBack();
+    if (!isDone) return undefined;
+    const timer = setTimeout(goBack, LEAVING_DELAY);
+    return () => clearTimeout(timer);
   }, [isDone]);
 
   const { name, nameProblem, when, dateProblems = [], unchosen = [] } = readDraft(draft, { place, system, saved });
@@ -51,7 +55,10 @@ export function FamilyForm({ saved }: { saved?: FamilyDay }): ReactElement {
   // A date is not faulted while it may be half typed.
   const isDateTyped = draft.day !== '' && draft.month !== '' && draft.year.length >= 4;
 
-  const change = (part: Partial<FamilyDraft>): void => setDraft((was) => ({ ...was, ...part }));
+  function finish(): void {
+    drop();
+    setIsDone(true);
+  }
 
   function save(): void {
     Keyboard.dismiss();
@@ -60,12 +67,12 @@ export function FamilyForm({ saved }: { saved?: FamilyDay }): ReactElement {
     if (!day) return scroll.reveal(whenFields.current);
     if (!saveFamilyDay(day)) return showToast(t.family.full);
     showToast(t.family.saved(name));
-    setIsDone(true);
+    finish();
   }
 
   function remove(entry: FamilyDay): void {
     deleteFamilyDay(entry);
-    setIsDone(true);
+    finish();
   }
 
   return (
@@ -105,7 +112,7 @@ export function FamilyForm({ saved }: { saved?: FamilyDay }): ReactElement {
       {saved && (
         <Button icon="trash-outline" label={t.familyForm.delete} disabled={isDone} onPress={() => remove(saved)} />
       )}
-      <LeaveQuestion hasChanges={!isDone && JSON.stringify(draft) !== JSON.stringify(opened)} />
+      <LeaveQuestion hasChanges={!isDone && hasChanges} onDiscard={drop} />
     </>
   );
 }

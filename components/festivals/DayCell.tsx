@@ -19,6 +19,9 @@ type Props = Pick<WallDay, 'date' | 'moon'> & {
 };
 
 const CELL = 'min-h-16 flex-1 items-center pb-1 active:opacity-60';
+/** Two digits must fit a seventh of a small phone, so they grow less than other text. */
+const DATE_GROWTH = 1.75;
+const DATE = '-mt-0.5 web:text-[length:min(1rem,28px)] web:leading-[1.5]';
 const NAME = 'text-center text-[length:0.625rem] leading-[0.875rem] web:text-[length:min(0.625rem,12.5px)]';
 
 export function DayCell(props: Props): ReactElement {
@@ -36,9 +39,9 @@ export function DayCell(props: Props): ReactElement {
       </Text>
       <Text
         strong
-        maxFontSizeMultiplier={1.75}
+        maxFontSizeMultiplier={DATE_GROWTH}
         tone={isToday ? 'active' : 'text'}
-        className={isToday ? '-mt-0.5 underline' : '-mt-0.5'}
+        className={isToday ? `${DATE} underline` : DATE}
       >
         {dayOfMonth(date)}
       </Text>

@@ -12,8 +12,9 @@ import { DayCell } from './DayCell';
 import { GridKey } from './Marks';
 
 const WIDEST_GRID = 608;
-/** The width in points that a square needs for a festival's short name. */
-const ROOM_FOR_NAME = 50;
+/** The widths in points that a square needs for a festival's name, and for its short name. */
+const ROOM_FOR_NAME = 66;
+const ROOM_FOR_SHORT_NAME = 50;
 /** The weekdays' band is taller than this only when the user's text is enlarged, which a browser does not report. */
 const USUAL_BAND_HEIGHT = 33;
 const LARGE_TEXT = 1.25;
@@ -29,6 +30,7 @@ export function MonthGrid({ days, occurrences, selected, onSelect }: Props): Rea
   const [isTextLarge, setIsTextLarge] = useState(fontScale > 1);
   const room = Math.min(width, WIDEST_GRID) / 7 / (isTextLarge ? LARGE_TEXT : 1);
   const hasShortTithis = room < t.monthView.roomForTithi;
+  const names = room >= ROOM_FOR_NAME ? t.observanceNames : room >= ROOM_FOR_SHORT_NAME ? t.monthView.shortNames : null;
   const onDate = groupByDate(occurrences);
 
   function cellOf(day: WallDay | null, column: number): ReactElement {
@@ -36,7 +38,7 @@ export function MonthGrid({ days, occurrences, selected, onSelect }: Props): Rea
     const { date, tithi, moon } = day;
     const here = onDate[date] ?? NONE;
     const said = [longDate(t, date), tithi && tithiName(t, tithi), ...here.map((each) => observanceName(t, each))];
-    const name = here.map(({ key }) => key && t.monthView.shortNames[key]).find(Boolean);
+    const named = here.find(({ key }) => key && key in t.monthView.shortNames)?.key;
     return (
       <DayCell
         key={column}
@@ -44,7 +46,7 @@ export function MonthGrid({ days, occurrences, selected, onSelect }: Props): Rea
         moon={moon}
         label={said.filter(Boolean).join('. ')}
         tithi={tithi ? cellTithi(t, tithi, hasShortTithis) : ' '}
-        name={(room >= ROOM_FOR_NAME && name) || undefined}
+        name={named ? names?.[named] : undefined}
         hasVrat={here.some(({ type }) => type === 'vrat')}
         hasFestival={here.some(({ type }) => type !== 'vrat' && type !== 'family')}
         hasFamily={here.some(({ type }) => type === 'family')}

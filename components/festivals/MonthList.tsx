@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { type Calendar, monthStart, upcomingObservances } from '@/lib/calendar';
@@ -41,7 +41,9 @@ function List({ title, occurrences }: { title: string; occurrences: Occurrence[]
 type Props = { month: string; occurrences: Occurrence[]; filter: Filter };
 
 /** The whole of a month. The present one leads with what is coming up, and its past days follow. */
-export function MonthList({ month, occurrences, filter }: Props): ReactElement {
+export function MonthList(props: Props): ReactElement {
+  // The grid answers a tap first, and quick steps skip the lists between.
+  const { month, occurrences, filter } = useDeferredValue(props);
   const t = useWords();
   const today = useToday();
   const calendar = useCalendar();

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { FamilyDraft } from '@/lib/calendar/family-draft';
 import { type FamilyDay, MOST_FAMILY_DAYS } from '@/lib/rules';
 import type { Route } from './routes';
 import { showToast } from './toast';
@@ -7,6 +8,9 @@ import { currentWords } from './words';
 export const useFamily = create<{ days: FamilyDay[] }>(() => ({ days: [] }));
 
 export const useFamilyDays = (): FamilyDay[] => useFamily(({ days }) => days);
+
+/** Changes made in the form, by the id of their entry. A new entry has none yet. They are never stored. */
+export const unsavedDrafts = new Map<string | undefined, FamilyDraft>();
 
 export const FAMILY_ROUTE: Route = '/family';
 

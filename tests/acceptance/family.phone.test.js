@@ -1,8 +1,11 @@
 import { fireEvent } from 'expo-router/testing-library';
+import { unsavedDrafts } from '@/lib/store/family';
 import { ist } from '@/tests/support/examples';
 import { doesNotSee, flip, openApp, pick, press, reopenApp, screen, sees, stored, wait } from '@/tests/support/phone';
 
 const AT = '2027-01-06 09:00';
+
+beforeEach(() => unsavedDrafts.clear());
 
 async function fill(fields) {
   for (const [label, text] of Object.entries(fields)) fireEvent.changeText(screen.getByLabelText(label), text);

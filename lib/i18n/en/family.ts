@@ -91,6 +91,7 @@ export const familyForm = {
   } satisfies Record<LunarField, string>,
   leaveTitle: 'Leave without saving?',
   leaveWarning: 'What you entered here will be lost.',
+  unsaved: 'That family day is not saved yet.',
   stay: 'Keep editing',
   leave: 'Discard',
 };

@@ -4,7 +4,7 @@ export const monthView = {
   shortPakshas: { Shukla: 'S', Krishna: 'K' },
   /** The width in points that a square needs for the longest tithi's name. */
   roomForTithi: 76,
-  /** Names short enough for a square of the grid. A line may break after a hyphen. */
+  /** The days that the grid names, in words short enough for a phone's square. A line may break after a hyphen. */
   shortNames: {
     'makar-sankranti': 'Makar Sankranti',
     'vasant-panchami': 'Vasant Panchami',

@@ -73,6 +73,7 @@ export const familyForm: typeof en.familyForm = {
   unchosen: { lunarMonth: 'मास चुनें।', paksh: 'पक्ष चुनें।', tithiNumber: 'तिथि चुनें।' },
   leaveTitle: 'बिना सहेजे जाएँ?',
   leaveWarning: 'यहाँ भरी हुई जानकारी मिट जाएगी।',
+  unsaved: 'वह तिथि अभी सहेजी नहीं गई है।',
   stay: 'भरना जारी रखें',
   leave: 'बिना सहेजे जाएँ',
 };
