@@ -250,8 +250,10 @@ test.each([
   ['iOS', 60],
 ])('the five promises hold within %s’s limit of %i', async (_, capacity) => {
   let rung = 0;
-  const steps = fc.array(anyStep, { minLength: 40, maxLength: 40 });
-  const property = fc.asyncProperty(upTo(700), fc.subarray([...REMINDER_TYPES]), steps, async (days, typesOn, life) => {
+  let mostPending = 0;
+  const switches = fc.noBias(fc.oneof(fc.constant(REMINDER_TYPES), fc.subarray([...REMINDER_TYPES])));
+  const steps = fc.noBias(fc.array(anyStep, { minLength: 40, maxLength: 40 }));
+  const property = fc.asyncProperty(upTo(700), switches, steps, async (days, typesOn, life) => {
     const firstDate = addDays('2027-01-06', days);
     await start(`${firstDate} 09:00`, { capacity, typesOn });
     const model = { firstDate, said: new Map(), bells: new Map(), askedAgain: new Map(), excused: new Set() };
@@ -261,7 +263,10 @@ test.each([
       check(model);
     }
     rung += scheduler.delivered.length;
+    mostPending = Math.max(mostPending, scheduler.mostPending);
   });
   await fc.assert(property, { numRuns: RUNS, seed: capacity, endOnFailure: true });
+  // The lives were busy enough to mean something.
   expect(rung).toBeGreaterThan(200);
+  expect(mostPending).toBeGreaterThanOrEqual(60);
 });

@@ -13,9 +13,6 @@ export type Permission = 'granted' | 'denied' | 'undetermined' | 'lapsed';
 
 export const usePermission = create<{ permission: Permission }>(() => ({ permission: 'undetermined' }));
 
-export const useIsAllowed = (): boolean => usePermission(({ permission }) => permission === 'granted');
-export const useIsDenied = (): boolean => usePermission(({ permission }) => permission === 'denied');
-
 function note(status: DevicePermission): Permission {
   const { choices, hasAskedPermission } = useReminders.getState();
   const isAnySet = isAnySwitchOn(useSettings.getState().reminderPrefs) || choices.some(({ on }) => on);

@@ -89,6 +89,13 @@ describe('what the user set stays until the user removes it', () => {
     expect(pending()).toEqual([expect.stringMatching(/^2027-07-31 .* Paran: Kamika Ekadashi \(Vaishnava\)/)]);
   });
 
+  test('with the Paran switch on and the Vaishnavas’ left out in Kolkata, Patna still has one', async () => {
+    await start('2027-07-27 09:00', { settings: { locationId: 'kolkata' }, typesOn: ['paran'] });
+    await toggle('paran', observance('2027-07-29', 'ekadashi'), false, 1);
+    await moveTo('patna');
+    expect(pending(/Kamika/)).toHaveLength(1);
+  });
+
   test('leaving out one of two Parans leaves a city with one fast its Paran', async () => {
     await start('2027-01-06 09:00', { typesOn: ['paran'] });
     const counts = [];
