@@ -22,6 +22,8 @@ const CELL = 'min-h-16 flex-1 items-center pb-1 active:opacity-60';
 /** Two digits must fit a seventh of a small phone, so they grow less than other text. */
 const DATE_GROWTH = 1.75;
 const DATE = '-mt-0.5 web:text-[length:min(1rem,28px)] web:leading-[1.5]';
+/** A plain style, as resolving a class in every cell slows a step. */
+const MARKS = { height: 12, flexDirection: 'row', alignItems: 'center', gap: 2 } as const;
 const NAME = 'text-center text-[length:0.625rem] leading-[0.875rem] web:text-[length:min(0.625rem,12.5px)]';
 
 export function DayCell(props: Props): ReactElement {
@@ -46,7 +48,7 @@ export function DayCell(props: Props): ReactElement {
         {dayOfMonth(date)}
       </Text>
       {(moon || hasVrat || hasFestival || hasFamily) && (
-        <View className="h-3 flex-row items-center gap-0.5">
+        <View style={MARKS}>
           {moon && <Moon phase={moon} />}
           {hasVrat && <Dot kind="vrat" />}
           {hasFestival && <Dot kind="festival" />}

@@ -50,7 +50,7 @@ export const familyForm = {
   addTitle: 'New family day',
   editTitle: 'Edit family day',
   name: 'Name',
-  nameExample: 'For example, Pitaji',
+  nameExample: 'Such as Pitaji',
   kind: 'Kind',
   knownBy: 'What do you know?',
   ways: { date: 'The date', tithi: 'The tithi' } satisfies Record<FamilyDraft['knownBy'], string>,

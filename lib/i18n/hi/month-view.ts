@@ -43,6 +43,6 @@ export const monthView: typeof en.monthView = {
 export const festivalSearch: typeof en.festivalSearch = {
   title: 'खोजें',
   label: 'पर्व या व्रत खोजें',
-  noMatch: 'कुछ नहीं मिला। हिन्दी या अंग्रेज़ी में शुरू के कुछ अक्षर लिखें, जैसे “करवा” या “diwali”।',
+  noMatch: 'कुछ नहीं मिला। हिन्दी या अंग्रेज़ी में शुरू के कुछ अक्षर लिखें, जैसे “करवा” या “दिवाली”।',
   noneUntil: (year) => `यहाँ ${year} के अंत तक नहीं है`,
 };
