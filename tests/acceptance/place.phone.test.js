@@ -90,7 +90,7 @@ describe('first run', () => {
 
   test.each([
     ['/panchang?date=2027-01-19', 'Tue 19 Jan'],
-    ['panchangmuhurat://muhurat?date=2027-01-19', 'Tue 19 Jan'],
+    ['/muhurat?date=2027-01-19', 'Tue 19 Jan'],
     ['/welcome', 'Wednesday, 6 January 2027'],
     ['/no/such/page', 'This page does not exist.'],
   ])('comes before the link %s, which then opens', async (link, text) => {

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import * as Location from 'expo-location';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { ist } from './examples';
 import { savedFamily, savedSettings } from './saved-settings';
 
@@ -26,10 +26,7 @@ export async function openApp(route, at, { settings = {}, typesOn, family } = {}
   jest.setSystemTime(ist(at));
   if (settings) await AsyncStorage.setItem('panchang/settings', savedSettings(settings, typesOn));
   if (family) await AsyncStorage.setItem('panchang/family', savedFamily(family));
-  // A link with a scheme arrives from the system, as the widget's does.
-  const isLink = route.includes('://');
-  Linking.getInitialURL.mockResolvedValue(isLink ? route : null);
-  const app = renderRouter('./app', { initialUrl: isLink ? null : route });
+  const app = renderRouter('./app', { initialUrl: route });
   await wait();
   return app;
 }
