@@ -10,7 +10,7 @@ import { useWords } from '@/lib/store/words';
 import { classNames } from '@/lib/theme/class-names';
 import { ScrollingPage } from './ScrollingPage';
 
-/** Room for the floating tab bar, above the safe area. */
+/** The room that the floating tab bar needs above the safe area. */
 export const TAB_CLEARANCE = 84;
 
 function StorageNotice({ className }: { className?: string }): ReactElement | null {
@@ -44,7 +44,7 @@ export type ScreenProps = {
   onBack?: () => void;
   trailing?: ReactNode;
   hasColumns?: boolean;
-  /** For a screen that is a list of its own. */
+  /** Set it where the contents are a list that does its own scrolling. */
   scrollsItself?: boolean;
   children: ReactNode;
 };

@@ -61,8 +61,8 @@ function About(): ReactElement {
   const { settings } = useWords();
   return (
     <Card title={settings.about}>
-      {settings.aboutSections.map(([title, text], i) => (
-        <View key={i} className="gap-1 border-t border-border px-4 py-3">
+      {settings.aboutSections.map(([title, text]) => (
+        <View key={title} className="gap-1 border-t border-border px-4 py-3">
           <Text heading={3} strong>
             {title}
           </Text>

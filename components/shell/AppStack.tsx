@@ -10,7 +10,6 @@ import { openRoute } from '@/components/frame/navigation';
 import { TAB_CLEARANCE } from '@/components/frame/Screen';
 import { Toast } from '@/components/frame/Toast';
 import { scheduler } from '@/lib/device/notifications';
-import { isBrowser } from '@/lib/device/platform';
 import type { Route } from '@/lib/store/routes';
 import { useStartedApp } from '@/lib/store/start';
 import { FONTS } from '@/lib/theme/tokens';
@@ -45,11 +44,9 @@ function Routes(): ReactElement {
   );
 }
 
-// Started as the module loads, so that the files arrive while the router is setting up.
+// The fonts start loading with this module, so that they arrive while the router is setting up.
 const fontsLoading = loadAsync(FONT_FILES).catch(() => {});
-// A browser redraws text when its font arrives, and a phone does not.
-const fontsReady = isBrowser ? Promise.resolve() : fontsLoading;
 
 export function AppStack(): ReactElement | null {
-  return useStartedApp(fontsReady) ? <Routes /> : null;
+  return useStartedApp(fontsLoading) ? <Routes /> : null;
 }

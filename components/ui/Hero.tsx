@@ -34,8 +34,8 @@ export function HeroFact({ kicker, badge, headline, details }: HeroFactProps): R
       <Text size="headline" tone="on-hero" strong>
         {withNumbersUnbroken(headline)}
       </Text>
-      {details.map((detail, i) => (
-        <Text key={i} size="secondary" tone="on-hero-quiet">
+      {details.map((detail) => (
+        <Text key={detail} size="secondary" tone="on-hero-quiet">
           {detail}
         </Text>
       ))}

@@ -17,7 +17,7 @@ const SIZES = {
 type Props = { name: IconName; color?: Tone; size?: keyof typeof SIZES };
 
 /**
- * Decorative: whatever holds it carries the label.
+ * An icon is decorative, so whatever holds it carries the label.
  * The font is loaded at start, so a bare glyph does the work of the library's component more cheaply.
  */
 export function Icon({ name, color = 'text', size = 20 }: Props): ReactElement {

@@ -19,8 +19,8 @@ export function LinkRow({ title, details = [], badge, isFirst, onPress }: Props)
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <View className="max-w-full">
           <Text strong>{title}</Text>
-          {details.map((detail, i) => (
-            <Text key={i} size="secondary" tone="quiet">
+          {details.map((detail) => (
+            <Text key={detail} size="secondary" tone="quiet">
               {detail}
             </Text>
           ))}
