@@ -32,8 +32,8 @@ function layoutFaults() {
         faults.push(`clipped: ${word}`);
       if (new Set([...range.getClientRects()].map(({ top }) => Math.round(top))).size > 1)
         faults.push(`split: ${word}`);
-      // Content scrolls under the floating tab bar.
-      const layer = element.closest('[role=navigation]');
+      // Content scrolls under the header, the floating tab bar and toasts.
+      const layer = element.closest('[role=navigation], [role=main], [role=status]');
       const crosses = (other) =>
         Math.min(box.right, other.right) - Math.max(box.left, other.left) > 2 &&
         Math.min(box.bottom, other.bottom) - Math.max(box.top, other.top) > 2;
