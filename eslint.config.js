@@ -9,6 +9,7 @@ const WORDED = ['i18n', ...PURE];
 /** What each folder of lib may import from lib. Imports run one way, down this list. */
 const LAYERS = {
   store: ['widget', 'files', 'saved', 'device', ...WORDED],
+  search: WORDED,
   files: ['saved', ...WORDED],
   widget: ['saved', 'device', 'theme', ...WORDED],
   saved: ['device', ...WORDED],

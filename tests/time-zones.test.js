@@ -3,12 +3,12 @@ import { buildSync } from 'esbuild';
 
 const PROGRAM = `
   import { computeDay } from './lib/engine';
-  import { keyTimingLines, longDate, WORDS } from './lib/i18n';
-  import { ekadashisIn, festivalsIn, findTimes, verdictAt } from './lib/rules';
+  import { keyTimings, longDate, WORDS } from './lib/i18n';
+  import { ekadashisIn, festivalsIn, findTimes, rahukaalOf, verdictAt } from './lib/rules';
   const place = { lat: 28.64, lon: 77.22, nameEn: 'New Delhi' };
   const days = ['1900-01-01', '1943-06-01', '2027-03-14', '2027-11-07', '2100-12-31'].map((date) => computeDay(date, place));
   const results = [
-    days.map((day) => [day, longDate(WORDS.en, day.date), keyTimingLines(WORDS.en, day), verdictAt(day.sunset, place)]),
+    days.map((day) => [day, longDate(WORDS.en, day.date), keyTimings(WORDS.en, day, rahukaalOf(day)), verdictAt(day.sunset, place)]),
     findTimes(days[2].sunrise, place, 45, { from: '10:00', to: '18:00' }),
     ekadashisIn(2027, place),
     festivalsIn(2027),

@@ -1,5 +1,5 @@
-import { useNavigation } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { useChangeParams } from '@/components/frame/navigation';
 import { OpensAtTop } from '@/components/frame/OpensAtTop';
 import { Notice } from '@/components/ui/Notice';
 import type { Day } from '@/lib/engine';
@@ -11,11 +11,11 @@ import { useRouteDay } from './use-route-day';
 /** Draws the route's day under a stepper, or says why there is none. */
 export function RouteDay({ children }: { children: (day: Day) => ReactNode }): ReactElement {
   const t = useWords();
-  const navigation = useNavigation<{ replaceParams(params: { date?: string }): void }>();
+  const changeParams = useChangeParams();
   const today = useToday();
   const { date, isAsked, day, problem } = useRouteDay();
   // Today has no date in its link, so that it rolls over at midnight.
-  const show = (next: string): void => navigation.replaceParams(next === today ? {} : { date: next });
+  const show = (next: string): void => changeParams({ date: next === today ? undefined : next, at: undefined });
   return (
     <>
       <OpensAtTop />

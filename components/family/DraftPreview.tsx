@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { CustomRemarks, FamilyDateRow, LunarDateRow, Remark } from '@/components/observances/FamilyFacts';
 import { Card } from '@/components/ui/Card';
 import { longDate, tithisThatDay } from '@/lib/i18n';
-import { comingFamilyDates, type FamilyDay } from '@/lib/rules';
+import { comingFamilyDates, type FamilyDay, tithisOnDate } from '@/lib/rules';
 import { useToday } from '@/lib/store/clock';
 import { useLocation } from '@/lib/store/settings';
 import { useWords } from '@/lib/store/words';
@@ -15,7 +15,7 @@ export function DraftPreview({ day }: { day: FamilyDay }): ReactElement {
   const next = coming.find(({ isPitruPaksha }) => !isPitruPaksha);
   const inPitruPaksha = coming.find(({ isPitruPaksha }) => isPitruPaksha);
   const { origin } = day;
-  const doubt = origin && !origin.time && tithisThatDay(t, origin.date);
+  const doubt = origin && !origin.time && tithisThatDay(t, origin.date, tithisOnDate(origin.date));
   return (
     <View aria-live="polite">
       <Card title={origin ? longDate(t, origin.date) : t.family.everyYear}>

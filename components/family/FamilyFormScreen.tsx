@@ -5,7 +5,7 @@ import { goBack } from '@/components/frame/navigation';
 import { Screen } from '@/components/frame/Screen';
 import { Notice } from '@/components/ui/Notice';
 import { MOST_FAMILY_DAYS } from '@/lib/rules';
-import { FAMILY_ROUTE, useFamily } from '@/lib/store/family';
+import { useFamily } from '@/lib/store/family';
 import { useWords } from '@/lib/store/words';
 import { FamilyForm } from './FamilyForm';
 
@@ -19,7 +19,7 @@ function FormOrRefusal({ id }: { id?: string }): ReactElement {
     <Notice
       isProblem
       message={id ? t.family.unknown : t.family.full}
-      action={{ label: t.family.title, onPress: () => router.dismissTo(FAMILY_ROUTE) }}
+      action={{ label: t.family.title, onPress: () => router.dismissTo('/family') }}
     />
   );
 }

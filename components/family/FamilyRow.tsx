@@ -6,9 +6,8 @@ import { Text } from '@/components/ui/Text';
 import { lunarDateName, relativeDate } from '@/lib/i18n';
 import type { NextFamilyDate } from '@/lib/rules';
 import { useToday } from '@/lib/store/clock';
-import { familyFormRoute } from '@/lib/store/family';
 import { useHousehold } from '@/lib/store/household';
-import { observanceRoute } from '@/lib/store/routes';
+import { familyFormRoute, observanceRoute } from '@/lib/store/routes';
 import { useWords } from '@/lib/store/words';
 
 export function FamilyRow({ day, next }: NextFamilyDate): ReactElement {

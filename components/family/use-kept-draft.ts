@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { openRoute } from '@/components/frame/navigation';
 import type { FamilyDraft } from '@/lib/calendar/family-draft';
-import { familyFormRoute, unsavedDrafts } from '@/lib/store/family';
+import { unsavedDrafts } from '@/lib/store/family';
+import { familyFormRoute } from '@/lib/store/routes';
 import { showToast } from '@/lib/store/toast';
 import { currentWords } from '@/lib/store/words';
 

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { goIfInRange } from '@/components/day/in-range';
 import { PlacePage } from '@/components/day/PlacePage';
-import { goBack } from '@/components/frame/navigation';
+import { goBack, useChangeParams } from '@/components/frame/navigation';
 import { Choices } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
 import { Stepper } from '@/components/ui/Stepper';
@@ -21,6 +21,7 @@ const stepTo = (year: number, season: string): void =>
 export function ChhathScreen(): ReactElement {
   const t = useWords();
   const today = useToday();
+  const changeParams = useChangeParams();
   const calendar = useCalendar();
   const params = useLocalSearchParams<{ year?: string; season?: string }>();
   const askedYear = String(params.year ?? '').trim();
@@ -30,7 +31,7 @@ export function ChhathScreen(): ReactElement {
   const year = askedYear ? Number(foldText(askedYear)) : nextChhathYear(today, calendar, season);
   const { problem } = attempt(() => checkDate(makeDate(year, 1, 1)));
   const hasData = !problem && isCovered(makeDate(year, 1, 1), today);
-  const reset = askedYear ? { label: t.chhath.next, onPress: () => router.setParams({ year: undefined }) } : undefined;
+  const reset = askedYear ? { label: t.chhath.next, onPress: () => changeParams({ year: undefined }) } : undefined;
 
   return (
     <PlacePage title={t.calendar.chhath} onBack={goBack}>

@@ -4,9 +4,7 @@ import { openRoute } from '@/components/frame/navigation';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { FAMILY_ROUTE } from '@/lib/store/family';
-import { SEARCH_ROUTE, vratYearRoute } from '@/lib/store/festival-routes';
-import { chhathRoute } from '@/lib/store/routes';
+import { chhathRoute, vratYearRoute } from '@/lib/store/routes';
 import { useWords } from '@/lib/store/words';
 
 export function SearchAndFamily(): ReactElement {
@@ -16,13 +14,13 @@ export function SearchAndFamily(): ReactElement {
       <Button
         icon="search"
         label={t.festivalSearch.title}
-        onPress={() => openRoute(SEARCH_ROUTE)}
+        onPress={() => openRoute('/search')}
         className="min-h-11 grow py-1"
       />
       <Button
         icon="people-outline"
         label={t.family.title}
-        onPress={() => openRoute(FAMILY_ROUTE)}
+        onPress={() => openRoute('/family')}
         className="min-h-11 grow py-1"
       />
     </View>

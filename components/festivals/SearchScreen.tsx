@@ -10,10 +10,10 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { coverageOn } from '@/lib/calendar';
 import { yearOf } from '@/lib/engine';
-import { festivalSearchOn, type SearchResult, YEAR_LISTS } from '@/lib/i18n/festival-search';
+import { festivalSearchOn, type SearchResult, YEAR_LISTS } from '@/lib/search/festival-search';
 import { useCalendar } from '@/lib/store/calendar';
 import { useToday } from '@/lib/store/clock';
-import { vratYearRoute } from '@/lib/store/festival-routes';
+import { vratYearRoute } from '@/lib/store/routes';
 import { useWords } from '@/lib/store/words';
 
 const SCREENFUL = 8;

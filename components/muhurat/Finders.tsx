@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { openRoute } from '@/components/frame/navigation';
+import { openRoute, useChangeParams } from '@/components/frame/navigation';
 import { Sheet } from '@/components/frame/Sheet';
 import { Button } from '@/components/ui/Button';
 import { SECOND } from '@/lib/engine';
 import type { FoundTime } from '@/lib/rules';
 import { useToday } from '@/lib/store/clock';
-import { findDayRoute } from '@/lib/store/planning-routes';
+import { findDayRoute } from '@/lib/store/routes';
 import { useWords } from '@/lib/store/words';
 import { FindTime } from './FindTime';
 
@@ -15,6 +14,7 @@ import { FindTime } from './FindTime';
 export function Finders({ date }: { date: string }): ReactElement {
   const t = useWords();
   const today = useToday();
+  const changeParams = useChangeParams();
   const [isFinding, setIsFinding] = useState(false);
   // The list keeps its date while the sheet closes over the day that was picked from it.
   const [searchedDate, setSearchedDate] = useState(date);
@@ -29,7 +29,7 @@ export function Finders({ date }: { date: string }): ReactElement {
   };
   const show = (found: FoundTime): void => {
     setIsFinding(false);
-    router.setParams({ date: found.date === today ? undefined : found.date, at: String(found.start + SECOND) });
+    changeParams({ date: found.date === today ? undefined : found.date, at: String(found.start + SECOND) });
   };
 
   return (

@@ -6,7 +6,7 @@ import { FactRow } from '@/components/ui/FactRow';
 import { addDays, dayNumberOf, istInstantOf } from '@/lib/engine';
 import { longDate, time } from '@/lib/i18n';
 import { comingFamilyDates, type FamilyDate } from '@/lib/rules';
-import { familyFormRoute } from '@/lib/store/family';
+import { familyFormRoute } from '@/lib/store/routes';
 import { useLocation } from '@/lib/store/settings';
 import { useWords } from '@/lib/store/words';
 import { CustomRemarks, FamilyDateRow, LunarDateRow } from './FamilyFacts';

@@ -3,7 +3,17 @@ import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
 import { Text } from '@/components/ui/Text';
 import { type Day, type Element, indexInCycle, SIGNS } from '@/lib/engine';
-import { ELEMENT_KINDS, elementName, monthName, moonTime, pakshName, signName, time, type Words } from '@/lib/i18n';
+import {
+  ELEMENT_KINDS,
+  elementName,
+  monthName,
+  moonTime,
+  pakshName,
+  signName,
+  time,
+  untilEnd,
+  type Words,
+} from '@/lib/i18n';
 import { ayanaOf, MONTH_SYSTEMS, rituOf } from '@/lib/rules';
 import { useHousehold } from '@/lib/store/household';
 import { useWords } from '@/lib/store/words';
@@ -29,8 +39,6 @@ function TermRow({ term, value, detail, later = [] }: TermProps): ReactElement {
     </FactRow>
   );
 }
-
-const untilEnd = (t: Words, { endsAt }: Element, day: Day): string => t.panchang.until(time(t, endsAt, day.date));
 
 /** The sign that is entered before the next sunrise, if one is. */
 const nextSignOf = ({ index, endsAt }: Element, day: Day): number[] =>

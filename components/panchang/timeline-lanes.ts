@@ -2,7 +2,16 @@
 // The track's width in pixels only decides which words fit.
 import { percentAt } from '@/components/day/bar/geometry';
 import { type Day, HOUR, IST_OFFSET } from '@/lib/engine';
-import { ELEMENT_KINDS, type ElementKind, elementName, moonTime, shortTithiName, time, type Words } from '@/lib/i18n';
+import {
+  bareTithiName,
+  ELEMENT_KINDS,
+  type ElementKind,
+  elementName,
+  moonTime,
+  time,
+  untilEnd,
+  type Words,
+} from '@/lib/i18n';
 import { wholeDayOf } from '@/lib/rules';
 
 /** What would not fit its box is shortened or left out, since the rows beneath give every fact. */
@@ -58,7 +67,7 @@ function boxesOf(t: Words, day: Day, trackWidth: number, kind: ElementKind): Box
     const left = i === 0 ? 0 : xAt(day, all[i - 1].endsAt);
     const width = xAt(day, endsAt) - left;
     const room = (width * trackWidth) / 100;
-    const name = kind === 'tithi' ? shortTithiName(t, index) : elementName(t, kind, index);
+    const name = kind === 'tithi' ? bareTithiName(t, index) : elementName(t, kind, index);
     const end = endsAt < day.nextSunrise ? ifItFits(time(t, endsAt), room) : null;
     return { left, width, name: shortened(name, room), end };
   });
@@ -109,7 +118,7 @@ export function spokenTimeline(t: Words, day: Day, moonset: number | null): stri
   const { panchang } = t;
   const runOf = (kind: ElementKind): string[] =>
     [day[kind], ...day[kind].following].map(
-      ({ index, endsAt }) => `${elementName(t, kind, index)} ${panchang.until(time(t, endsAt, day.date))}`,
+      (element) => `${elementName(t, kind, element.index)} ${untilEnd(t, element, day)}`,
     );
   return [
     `${panchang.sunrise}: ${time(t, day.sunrise, day.date)}`,

@@ -13,7 +13,6 @@ import { dateAndTime, ownName, placeName } from '@/lib/i18n';
 import { startOfMinute } from '@/lib/rules';
 import { refreshCalendar, useFeed } from '@/lib/store/calendar';
 import { useToday } from '@/lib/store/clock';
-import { FAMILY_ROUTE } from '@/lib/store/family';
 import { useLocation, useSettings } from '@/lib/store/settings';
 import { useWords } from '@/lib/store/words';
 import { AvoidedPeriods } from './AvoidedPeriods';
@@ -91,7 +90,7 @@ export function SettingsScreen(): ReactElement {
           <AvoidedPeriods />
         </TraditionCard>
         <Card>
-          <LinkRow isFirst title={t.family.title} onPress={() => openRoute(FAMILY_ROUTE)} />
+          <LinkRow isFirst title={t.family.title} onPress={() => openRoute('/family')} />
         </Card>
         <ReminderSwitches />
         <UpcomingReminders />

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { DOUBLE_TAP_TIME } from '@/components/ui/use-has-settled';
 import { dateAndTime } from '@/lib/i18n';
 import type { ReminderRef } from '@/lib/reminders';
 import { useToday } from '@/lib/store/clock';
@@ -16,10 +17,9 @@ import { useWords } from '@/lib/store/words';
 
 const SHOWN_AT_FIRST = 5;
 
-/** The next row slides under the finger, so a second tap this soon is not meant for it. */
-const DOUBLE_TAP_TIME = 400;
 let isRemoving = false;
 
+/** The next row slides under the finger, so the second tap of a double tap is not meant for it. */
 function remove(reminder: ReminderRef): void {
   if (isRemoving) return;
   isRemoving = true;

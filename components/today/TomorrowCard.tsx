@@ -5,6 +5,7 @@ import { FactRow } from '@/components/ui/FactRow';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { addDays } from '@/lib/engine';
 import { keyTimings, relativeDate, tithiEnd, tithiName } from '@/lib/i18n';
+import { rahukaalOf } from '@/lib/rules';
 import { panchangRoute } from '@/lib/store/routes';
 import { useDay } from '@/lib/store/sky';
 import { useWords } from '@/lib/store/words';
@@ -20,7 +21,7 @@ export function TomorrowCard({ today }: { today: string }): ReactElement | null 
         details={[tithiEnd(t, day)]}
         onPress={() => openRoute(panchangRoute(day.date))}
       />
-      {Object.values(keyTimings(t, day)).map(([label, value]) => (
+      {Object.values(keyTimings(t, day, rahukaalOf(day))).map(([label, value]) => (
         <FactRow key={label} label={label} value={value} />
       ))}
     </Card>

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 /** The second tap of a double tap comes within this time. */
-const DOUBLE_TAP_TIME = 400;
+export const DOUBLE_TAP_TIME = 400;
 
 /** False for a moment after a screen or sheet appears, so that a double tap cannot press whatever lands under the finger. */
 export function useHasSettled(): boolean {

@@ -22,6 +22,10 @@ const weekdayOn = (date: string): number => weekdayOf(dayNumberOf(date));
 export const dayAndMonth = (t: Words, date: string): string =>
   `${dayOfMonth(date)} ${t.dates.shortMonths[monthOf(date) - 1]}`;
 
+/** "8 January" */
+export const dayAndFullMonth = (t: Words, date: string): string =>
+  `${dayOfMonth(date)} ${t.dates.months[monthOf(date) - 1]}`;
+
 /** "Fri 8 Jan", with the year unless it is that of `today`. */
 export const shortDate = (t: Words, date: string, today: string = date): string =>
   `${t.dates.shortWeekdays[weekdayOn(date)]} ${dayAndMonth(t, date)}${yearOf(date) === yearOf(today) ? '' : ` ${yearOf(date)}`}`;
@@ -68,6 +72,12 @@ export function time(t: Words, instant: number, dateInView?: string): string {
   return onDate(t, say(t, clock), clock, dateInView);
 }
 
+/** "1:54 AM, 8 Jan", whatever date is in view. */
+export function timeWithDate(t: Words, instant: number): string {
+  const clock = clockAt(t, instant, false);
+  return dated(t, say(t, clock), clock, dayAndMonth(t, clock.date));
+}
+
 /** "1:54 AM, Fri 8 Jan" */
 export function dateAndTime(t: Words, instant: number, today?: string): string {
   const clock = clockAt(t, instant, false);
@@ -76,9 +86,6 @@ export function dateAndTime(t: Words, instant: number, today?: string): string {
 
 /** The date by which the language names an instant. Use it for a date that stands beside or above a bare time. */
 export const spokenDateOf = (t: Words, instant: number): string => clockAt(t, instant, false).date;
-
-/** The date of an instant once it is rounded for display. */
-export const shownDateOf = (instant: number): string => istDateAt(nearestMinute(instant));
 
 /** "1:45 – 3:03 PM", or "10:36 PM – 12:19 AM, 22 Dec". Ends that read alike are said once. */
 export function timeRange(t: Words, span: Span & { hasSeconds?: boolean }, dateInView?: string): string {

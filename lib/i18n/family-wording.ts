@@ -1,5 +1,5 @@
-import { indexInCycle, TITHIS } from '@/lib/engine';
-import { type FamilyDate, tithisOnDate, type LunarDate, monthInSystem, type MonthSystem } from '@/lib/rules';
+import { indexInCycle, TITHIS, type TithiSpan } from '@/lib/engine';
+import { type FamilyDate, type LunarDate, monthInSystem, type MonthSystem } from '@/lib/rules';
 import type { Words } from './catalogue';
 import { time } from './date-time';
 import { tithiName } from './panchang-wording';
@@ -15,8 +15,7 @@ export function lunarDateName(t: Words, lunar: LunarDate, system: MonthSystem): 
 }
 
 /** Says that a date had more than one tithi, and when each gave way. Null if it had only one. */
-export function tithisThatDay(t: Words, date: string): string | null {
-  const tithis = tithisOnDate(date);
+export function tithisThatDay(t: Words, date: string, tithis: TithiSpan[]): string | null {
   if (tithis.length === 1) return null;
   const parts = tithis.map(({ serial, end }, i) => {
     const name = tithiName(t, indexInCycle(serial, TITHIS));

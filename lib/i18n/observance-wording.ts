@@ -15,7 +15,7 @@ import {
 import type { Words } from './catalogue';
 import { longDate, shortDate, time, timeRange } from './date-time';
 import { familyDateName } from './family-wording';
-import { placeName } from './panchang-wording';
+import { bareTithiName, placeName } from './panchang-wording';
 import { overlapText } from './period-wording';
 
 const PAUSH = 10;
@@ -27,10 +27,6 @@ function withMonth(t: Words, { month }: Occurrence, name: string): string {
   const monthName = t.panchang.months[month.index - 1];
   return `${month.adhik ? t.panchang.adhik(monthName) : monthName} ${name}`;
 }
-
-/** "Tritiya", without its paksh. */
-export const bareTithiName = ({ panchang }: Words, index: number): string =>
-  index === 15 ? panchang.purnima : index === 30 ? panchang.amavasya : panchang.tithis[(index % 15) - 1];
 
 function nameByKey(t: Words, occurrence: Occurrence, key: ObservanceKey): string {
   const name = t.observanceNames[key];

@@ -1,39 +1,26 @@
-import { dayOfMonth, monthOf } from '@/lib/engine';
 import type { Location } from '@/lib/places/locations';
 import {
   allows,
-  type DateRange,
   type DaySearch,
-  eclipsesDuring,
   type EmptyRange,
   type FoundDay,
   indicesDuring,
   type Limb,
-  nextFoundDay,
+  type NoDays,
   type Obstacle,
   type Occasion,
-  overlaps,
-  periodsOf,
   type Quality,
   ruleOf,
-  wholeDayOf,
-  whyEmpty,
+  type Shortlist,
 } from '@/lib/rules';
 import type { Words } from './catalogue';
-import { longDate, monthAndYear, timeRange } from './date-time';
-import { karanName, monthName, nakshatraName, placeName, tithiName, yogName } from './panchang-wording';
+import { dayAndFullMonth, longDate, monthAndYear, timeRange } from './date-time';
+import { elementName, monthName, placeName } from './panchang-wording';
 import { cautionNote, eclipseName, periodMeaning, periodName, seasonUntil } from './period-wording';
-
-const LIMB_NAMES: Record<Limb, (t: Words, index: number) => string> = {
-  nakshatra: nakshatraName,
-  tithi: tithiName,
-  yog: yogName,
-  karan: karanName,
-};
 
 /** "Rohini, Mrigashira nakshatra". A tithi's name is known without the word. */
 function limbNames(t: Words, limb: Limb, indices: number[]): string {
-  const names = indices.map((index) => LIMB_NAMES[limb](t, index)).join(', ');
+  const names = indices.map((index) => elementName(t, limb, index)).join(', ');
   return limb === 'tithi' ? names : t.occasions.whyNot.limbs[limb](names);
 }
 
@@ -54,10 +41,11 @@ export function obstacleWords(t: Words, obstacle: Obstacle, occasion: Occasion):
       return [words.month(monthName(t, obstacle.month, 'amanta')), words.monthMeaning(monthsOf(t, occasion))];
     case 'season':
       return [seasonUntil(t, obstacle.season), t.seasons[obstacle.season.kind][1]];
-    case 'combust': {
-      const until = `${dayOfMonth(obstacle.lastDate)} ${t.dates.months[monthOf(obstacle.lastDate) - 1]}`;
-      return [words.combust(periodName(t, obstacle.planet), until), words.combustMeaning];
-    }
+    case 'combust':
+      return [
+        words.combust(periodName(t, obstacle.planet), dayAndFullMonth(t, obstacle.lastDate)),
+        words.combustMeaning,
+      ];
     default:
       return words.plain[obstacle.kind];
   }
@@ -84,12 +72,9 @@ export function foundDayLines(t: Words, { date, day, spans }: FoundDay): string[
 export type DayNote = { name: string; detail: string; meaning: string; quality: Quality };
 
 /** What else is worth knowing of a found day: an eclipse, a season or a Siddhi yog. */
-export function foundDayNotes(t: Words, { date, day, spans, seasons }: FoundDay, place: Location): DayNote[] {
-  const yogs = periodsOf(day, place, ['amrit-siddhi', 'sarvartha-siddhi']).filter((yog) =>
-    spans.some((span) => overlaps(span, yog)),
-  );
+export function foundDayNotes(t: Words, { date, eclipses, seasons, siddhiYogs }: FoundDay): DayNote[] {
   return [
-    ...eclipsesDuring(wholeDayOf(day), place).map((eclipse): DayNote => ({
+    ...eclipses.map((eclipse): DayNote => ({
       name: eclipseName(t, eclipse),
       detail: timeRange(t, eclipse, date),
       meaning: periodMeaning(t, eclipse.body === 'sun' ? 'solar-eclipse' : 'lunar-eclipse'),
@@ -101,7 +86,7 @@ export function foundDayNotes(t: Words, { date, day, spans, seasons }: FoundDay,
       meaning: t.seasons[season.kind][1],
       quality: 'ashubh',
     })),
-    ...yogs.map((yog) => ({
+    ...siddhiYogs.map((yog) => ({
       name: periodName(t, yog.kind),
       detail: timeRange(t, yog, date),
       meaning: periodMeaning(t, yog.kind),
@@ -110,14 +95,14 @@ export function foundDayNotes(t: Words, { date, day, spans, seasons }: FoundDay,
   ];
 }
 
-function sharedDayLines(t: Words, found: FoundDay, place: Location): string[] {
+function sharedDayLines(t: Words, found: FoundDay): string[] {
   const windows = found.windows.map((window) =>
     [`• ${timeRange(t, window, found.date)}`, cautionNote(t, window)].filter(Boolean).join(' · '),
   );
   return [
     longDate(t, found.date),
     ...foundDayLines(t, found),
-    ...foundDayNotes(t, found, place).map(({ name, detail }) => `${name} · ${detail}`),
+    ...foundDayNotes(t, found).map(({ name, detail }) => `${name} · ${detail}`),
     `${t.occasions.clearWindows}:`,
     ...windows,
     '',
@@ -126,29 +111,25 @@ function sharedDayLines(t: Words, found: FoundDay, place: Location): string[] {
 
 export type PlacedSearch = DaySearch & { place: Location };
 
-function emptyMonthLines(t: Words, range: DateRange, search: PlacedSearch): string[] {
-  const empty = whyEmpty(range, search);
+function emptyMonthLines(t: Words, { empty, next }: NoDays, occasion: Occasion): string[] {
   const obstacles = empty.cause === 'conditions' ? empty.obstacles : [];
-  const note = emptyRangeNote(t, empty, search.occasion);
-  const next = nextFoundDay(range.to, search);
+  const note = emptyRangeNote(t, empty, occasion);
   return [
     `${t.occasions.empty.title}:`,
-    ...obstacles.map((obstacle) => obstacleWords(t, obstacle, search.occasion)[0]),
+    ...obstacles.map((obstacle) => obstacleWords(t, obstacle, occasion)[0]),
     ...(note ? [note] : []),
     '',
-    ...(next ? [`${t.occasions.empty.next}:`, ...sharedDayLines(t, next, search.place)] : []),
+    ...(next ? [`${t.occasions.empty.next}:`, ...sharedDayLines(t, next)] : []),
   ];
 }
 
 /** A month's shortlist as plain text, for the family or the pandit. */
-export const shortlistText = (t: Words, range: DateRange, search: PlacedSearch, days: FoundDay[]): string =>
+export const shortlistText = (t: Words, month: string, search: PlacedSearch, { days, none }: Shortlist): string =>
   [
-    `${t.occasions.names[search.occasion][1]} · ${monthAndYear(t, range.from)}`,
+    `${t.occasions.names[search.occasion][1]} · ${monthAndYear(t, month)}`,
     [placeName(t, search.place), ...(search.isWeekendsOnly ? [t.occasions.weekendsOnly] : [])].join(' · '),
     '',
-    ...(days.length > 0
-      ? days.flatMap((found) => sharedDayLines(t, found, search.place))
-      : emptyMonthLines(t, range, search)),
+    ...(none ? emptyMonthLines(t, none, search.occasion) : days.flatMap((found) => sharedDayLines(t, found))),
     t.occasions.noHoroscope,
     t.app.disclaimer,
   ].join('\n');

@@ -1,22 +1,25 @@
-import { type Day, type LunarMonth, pakshOf } from '@/lib/engine';
+import { type Day, type Element, indexInCycle, type LunarMonth, pakshOf, type Span } from '@/lib/engine';
 import type { Location } from '@/lib/places/locations';
-import { rahukaalOf } from '@/lib/rules';
 import type { Words } from './catalogue';
 import { time, timeRange } from './date-time';
 
 /** "Dwadashi", without its paksh. */
-export function shortTithiName({ panchang }: Words, index: number): string {
+export function bareTithiName({ panchang }: Words, index: number): string {
   if (index % 15 === 0) return index === 15 ? panchang.purnima : panchang.amavasya;
   return panchang.tithis[(index % 15) - 1];
 }
 
 export const tithiName = (t: Words, index: number): string =>
-  index % 15 === 0 ? shortTithiName(t, index) : `${t.panchang.pakshas[pakshOf(index)]} ${shortTithiName(t, index)}`;
+  index % 15 === 0 ? bareTithiName(t, index) : `${t.panchang.pakshas[pakshOf(index)]} ${bareTithiName(t, index)}`;
+
+/** A tithi for a square of the grid: "Shashthi", or "S 6" where there is no room. */
+export const cellTithi = (t: Words, tithi: number, isShort: boolean): string =>
+  isShort ? `${t.monthView.shortPakshas[pakshOf(tithi)]} ${indexInCycle(tithi - 1, 15)}` : bareTithiName(t, tithi);
 
 export const nakshatraName = (t: Words, index: number): string => t.panchang.nakshatras[index - 1];
-export const yogName = (t: Words, index: number): string => t.panchang.yogs[index - 1];
+const yogName = (t: Words, index: number): string => t.panchang.yogs[index - 1];
 
-export function karanName({ panchang }: Words, index: number): string {
+function karanName({ panchang }: Words, index: number): string {
   if (index === 1) return panchang.firstKaran;
   return index < 58 ? panchang.cyclingKarans[(index - 2) % 7] : panchang.lastKarans[index - 58];
 }
@@ -50,15 +53,17 @@ export const placeName = (t: Words, location: Location): string =>
   location.source === 'gps' ? t.places.myLocation : ownName(t, location);
 
 /** "until 1:54 AM, 8 Jan" */
-export const tithiEnd = (t: Words, day: Day): string => t.panchang.until(time(t, day.tithi.endsAt, day.date));
+export const untilEnd = (t: Words, { endsAt }: Element, day: Day): string =>
+  t.panchang.until(time(t, endsAt, day.date));
+export const tithiEnd = (t: Words, day: Day): string => untilEnd(t, day.tithi, day);
 
-/** A label and a value each. */
-export const keyTimings = (t: Words, day: Day): Record<'sunrise' | 'sunset' | 'rahukaal', [string, string]> => ({
+/** Sunrise, sunset and Rahukaal, each as a label and a value. */
+export const keyTimings = (
+  t: Words,
+  day: Day,
+  rahukaal: Span,
+): Record<'sunrise' | 'sunset' | 'rahukaal', [string, string]> => ({
   sunrise: [t.panchang.sunrise, time(t, day.sunrise, day.date)],
   sunset: [t.panchang.sunset, time(t, day.sunset, day.date)],
-  rahukaal: [t.windows.rahukaal[0], timeRange(t, rahukaalOf(day), day.date)],
+  rahukaal: [t.windows.rahukaal[0], timeRange(t, rahukaal, day.date)],
 });
-
-/** "Sunrise 7:15 AM" and so on. */
-export const keyTimingLines = (t: Words, day: Day): string[] =>
-  Object.values(keyTimings(t, day)).map((pair) => pair.join(' '));

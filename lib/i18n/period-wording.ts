@@ -1,4 +1,3 @@
-import { dayOfMonth, monthOf } from '@/lib/engine';
 import {
   type Eclipse,
   type Overlap,
@@ -10,7 +9,7 @@ import {
   type WindowName,
 } from '@/lib/rules';
 import type { Words } from './catalogue';
-import { time, timeRange } from './date-time';
+import { dayAndFullMonth, time, timeRange } from './date-time';
 
 /** Any window, period or eclipse. */
 export type PeriodName = ReasonName | PeriodKind;
@@ -36,8 +35,7 @@ export const cautionNote = (t: Words, stretch: Stretch, dateInView?: string): st
     .join(' · ') || null;
 
 /** "until 10 November" */
-export const seasonEnd = (t: Words, { lastDate }: Season): string =>
-  t.panchang.until(`${dayOfMonth(lastDate)} ${t.dates.months[monthOf(lastDate) - 1]}`);
+export const seasonEnd = (t: Words, { lastDate }: Season): string => t.panchang.until(dayAndFullMonth(t, lastDate));
 
 /** "Chaturmas until 10 November" */
 export const seasonUntil = (t: Words, season: Season): string => `${t.seasons[season.kind][0]} ${seasonEnd(t, season)}`;

@@ -12,7 +12,7 @@ import type { Words } from './catalogue';
 import { shortDate, time, timeRange } from './date-time';
 import { fullWindowName, stretchNames } from './muhurat-wording';
 import { keyTimeLine, keyTimeWords, observanceName, paranLines } from './observance-wording';
-import { keyTimingLines, tithiEnd, tithiName } from './panchang-wording';
+import { keyTimings, tithiEnd, tithiName } from './panchang-wording';
 import { cautionNote, overlapText, periodName } from './period-wording';
 
 /** A phone may deliver late, so the text gives dates and times and never says "now". */
@@ -75,9 +75,10 @@ export function reminderName(t: Words, candidate: Candidate): string {
 
 export function reminderText(t: Words, content: ReminderContent): ReminderText {
   if ('day' in content) {
-    const { day } = content;
+    const { day, rahukaal } = content;
     const label = `${content.type === 'tomorrow' ? t.dates.tomorrow : t.dates.today}, ${shortDate(t, day.date)}`;
-    const facts = [`${t.panchang.tithi} ${tithiEnd(t, day)}`, ...keyTimingLines(t, day)];
+    const timings = Object.values(keyTimings(t, day, rahukaal)).map((fact) => fact.join(' '));
+    const facts = [`${t.panchang.tithi} ${tithiEnd(t, day)}`, ...timings];
     return { title: `${label}: ${tithiName(t, day.tithi.index)}`, facts };
   }
   if (content.type === 'muhurat') return bellText(t, content.bell);

@@ -5,7 +5,7 @@ import type { Avoided, KeyTime, MonthSystem, Occurrence, Overlap, Stretch, TimeW
 import type { Words } from './catalogue';
 import { longDate, time, timeRange } from './date-time';
 import { keyTimeLine, observanceName } from './observance-wording';
-import { karanName, monthName, nakshatraName, pakshName, placeName, tithiName, yogName } from './panchang-wording';
+import { ELEMENT_KINDS, elementName, monthName, pakshName, placeName, untilEnd } from './panchang-wording';
 import { cautionNote, overlapText, periodName } from './period-wording';
 
 export type SharedDay = {
@@ -21,16 +21,15 @@ export type SharedDay = {
   clearWindows?: Stretch[];
 };
 
-const NAME_OF = { tithi: tithiName, nakshatra: nakshatraName, yog: yogName, karan: karanName };
-
+/** The last element of the day runs past the next sunrise, so its end is given only if it is also the first. */
 const elementLines = (t: Words, day: Day): string[] =>
-  (Object.keys(NAME_OF) as (keyof typeof NAME_OF)[]).map((kind) => {
-    const [first, ...following] = [day[kind], ...day[kind].following].map(({ index }) => NAME_OF[kind](t, index));
-    const ends = [day[kind], ...day[kind].following].map(({ endsAt }) => t.panchang.until(time(t, endsAt, day.date)));
-    const later = following.map(
-      (name, i) => `; ${t.panchang.then(name)}${i + 1 < following.length ? `, ${ends[i + 1]}` : ''}`,
-    );
-    return `${t.panchang[kind]}: ${first}, ${ends[0]}${later.join('')}`;
+  ELEMENT_KINDS.map((kind) => {
+    const { index, following } = day[kind];
+    const later = following.map((next, i) => {
+      const then = t.panchang.then(elementName(t, kind, next.index));
+      return i + 1 < following.length ? `${then}, ${untilEnd(t, next, day)}` : then;
+    });
+    return [`${t.panchang[kind]}: ${elementName(t, kind, index)}, ${untilEnd(t, day[kind], day)}`, ...later].join('; ');
   });
 
 function skyLines(t: Words, { day, moonset }: SharedDay): string[] {

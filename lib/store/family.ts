@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 import type { FamilyDraft } from '@/lib/calendar/family-draft';
 import { type FamilyDay, MOST_FAMILY_DAYS } from '@/lib/rules';
-import type { Route } from './routes';
 import { showToast } from './toast';
 import { currentWords } from './words';
 
@@ -11,11 +10,6 @@ export const useFamilyDays = (): FamilyDay[] => useFamily(({ days }) => days);
 
 /** Changes made in the form, by the id of their entry. A new entry has none yet. They are never stored. */
 export const unsavedDrafts = new Map<string | undefined, FamilyDraft>();
-
-export const FAMILY_ROUTE: Route = '/family';
-
-/** The form for a family day, or for a new one if there is no id. */
-export const familyFormRoute = (id?: string): Route => (id ? `/family-day?id=${id}` : '/family-day');
 
 /** Adds an entry, or replaces the one with its id. Returns false, and changes nothing, if the list is full. */
 export function saveFamilyDay(day: FamilyDay): boolean {

@@ -110,6 +110,6 @@ test('half of a surrogate pair in a name stops nothing, and never reaches the de
     remote: [{ ...entry, id: '2027-01-20_fair\ud83d', nameEn: 'Fair 🪔\ud83d', date: '2027-01-20' }],
   });
   await settle();
-  expect([pending().length, pending(/Fair/)]).toEqual([before + 1, ['2027-01-19 06:00 Fair 🪔\ufffd']]);
+  expect([pending().length, pending(/Fair/)]).toEqual([before + 1, ['2027-01-19 06:00 Fair 🪔']]);
   expect(() => scheduler.reminders.forEach(({ id, body }) => encodeURIComponent(id + body))).not.toThrow();
 });

@@ -1,5 +1,6 @@
 // Puts planned reminders into words, as the notices that a scheduler takes.
 import { attempt, istDateAt, MINUTE, type Place } from '@/lib/engine';
+import { wellFormed } from '@/lib/feed';
 import { callText, type ReminderText, reminderText } from '@/lib/i18n';
 import {
   type Bell,
@@ -10,8 +11,7 @@ import {
   reminderKey,
   type ReminderNotice,
 } from '@/lib/reminders';
-import { clearWindowRoute } from './planning-routes';
-import { muhuratRoute, observanceRoute, panchangRoute, type Route } from './routes';
+import { clearWindowRoute, muhuratRoute, observanceRoute, panchangRoute, type Route } from './routes';
 import { currentWords } from './words';
 
 export type WantedNotice = ReminderNotice & { marks: string[] };
@@ -23,10 +23,6 @@ function bellRoute(bell: Bell): Route {
   if (bell.kind === 'clear') return clearWindowRoute(bell.date, bell.moment + MINUTE);
   return bell.kind === 'row' ? muhuratRoute(bell.date) : panchangRoute(bell.date);
 }
-
-/** Half of a surrogate pair, which a phone's native side cannot store and a link cannot hold. */
-const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
-const wellFormed = (text: string): string => text.replace(SURROGATES, (found) => (found.length > 1 ? found : '\ufffd'));
 
 export function reminderRoute(candidate: Candidate): Route {
   if (candidate.type === 'muhurat') return bellRoute(candidate.bell);

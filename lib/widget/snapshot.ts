@@ -3,18 +3,16 @@ import type { Calendar } from '@/lib/calendar';
 import { attempt, computeDay, istDayNumberAt, istMidnightOf } from '@/lib/engine';
 import {
   cautionNote,
-  dayAndMonth,
   keyTimeWords,
   keyTimings,
   type Language,
   observanceName,
   placeName,
   shortDate,
-  shownDateOf,
-  time,
+  timeRange,
+  timeWithDate,
   tithiEnd,
   tithiName,
-  timeRange,
   WORDS,
   type Words,
 } from '@/lib/i18n';
@@ -66,7 +64,7 @@ function daySnapshot(
       keyTimes: keyTimes.map((keyTime) => keyTimeWords(t, keyTime, date)),
       nextClear: [t.muhurat.nextClear, timeRange(t, nextClear, date)],
       caution: cautionNote(t, nextClear, date),
-      ...keyTimings(t, day),
+      ...keyTimings(t, day, rahukaal),
     },
     changes: [rahukaal.start, rahukaal.end, ...(isNearIndia(place) ? [] : [day.nextSunrise])].map(nearestMinute),
   };
@@ -75,7 +73,7 @@ function daySnapshot(
 export function widgetSnapshot(clock: number, { language, location, calendar }: WidgetSources): Snapshot {
   const t = WORDS[language];
   const now = middleOfMinute(clock);
-  const updated = t.widget.updated(t.dates.dated(time(t, now), dayAndMonth(t, shownDateOf(now))));
+  const updated = t.widget.updated(timeWithDate(t, now));
   const midnight = istMidnightOf(istDayNumberAt(now) + 1);
   if (!location) return { updated, redrawAt: midnight, message: t.widget.setUp };
   const { value, problem } = attempt(() => daySnapshot(t, now, location, calendar));

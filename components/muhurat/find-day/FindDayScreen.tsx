@@ -8,22 +8,21 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { rangeOfMonth } from '@/lib/calendar/months';
 import { shortlistText } from '@/lib/i18n';
-import { findDays, OCCASIONS } from '@/lib/rules';
+import { OCCASIONS, shortlistOf } from '@/lib/rules';
 import { useToday } from '@/lib/store/clock';
-import { readMonth, readOccasion, readYes } from '@/lib/store/planning-routes';
 import { shareMessage } from '@/lib/store/share';
 import { useWords } from '@/lib/store/words';
 import { EmptyMonth } from './EmptyMonth';
 import { FoundDayCard } from './FoundDayCard';
+import { readMonth, readOccasion, readYes } from './read-link';
 import { OccasionChoice, SearchControls, showMonth } from './SearchControls';
 import { type Question, useDaySearch } from './use-day-search';
 
 function Shortlist({ question, month }: { question: Question; month: string }): ReactElement {
   const t = useWords();
   const search = useDaySearch(question, month);
-  const range = rangeOfMonth(month);
-  const days = findDays(range, search);
-  const share = (): void => void shareMessage(shortlistText(t, range, search, days));
+  const shortlist = shortlistOf(rangeOfMonth(month), search);
+  const share = (): void => void shareMessage(shortlistText(t, month, search, shortlist));
   return (
     <PlacePage title={t.occasions.title} onBack={goBack} onShare={share}>
       <SearchControls question={question} month={month} />
@@ -31,10 +30,10 @@ function Shortlist({ question, month }: { question: Question; month: string }): 
         {t.occasions.noHoroscope}
       </Text>
       <PermissionNotice />
-      {days.map((found) => (
+      {shortlist.days.map((found) => (
         <FoundDayCard key={found.date} found={found} />
       ))}
-      {days.length === 0 && <EmptyMonth range={range} search={search} />}
+      {shortlist.none && <EmptyMonth {...shortlist.none} occasion={question.occasion} />}
     </PlacePage>
   );
 }

@@ -8,7 +8,6 @@ import { type DayNote, foundDayLines, foundDayNotes, relativeDate } from '@/lib/
 import { type FoundDay, overlaps, type Stretch } from '@/lib/rules';
 import { useToday } from '@/lib/store/clock';
 import { dayMuhuratRoute } from '@/lib/store/routes';
-import { useLocation } from '@/lib/store/settings';
 import { useWords } from '@/lib/store/words';
 import { ClearWindowRow } from '../ClearWindowRow';
 
@@ -49,7 +48,6 @@ function Windows({ found, windows, label }: { found: FoundDay; windows: Stretch[
 export function FoundDayCard({ found }: { found: FoundDay }): ReactElement {
   const t = useWords();
   const today = useToday();
-  const location = useLocation();
   const [isNightAsked, setIsNightAsked] = useState(false);
   const byDay = found.windows.filter(({ start }) => start < found.day.sunset);
   const atNight = found.windows.slice(byDay.length);
@@ -64,7 +62,7 @@ export function FoundDayCard({ found }: { found: FoundDay }): ReactElement {
           onPress={() => openRoute(dayMuhuratRoute(found.date))}
         />
       </View>
-      {foundDayNotes(t, found, location).map((note) => (
+      {foundDayNotes(t, found).map((note) => (
         <Note key={note.name + note.detail} note={note} />
       ))}
       <Windows found={found} windows={byDay} label={t.occasions.clearWindows} />

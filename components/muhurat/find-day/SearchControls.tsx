@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DateTitle } from '@/components/day/DateStepper';
 import { goIfInRange } from '@/components/day/in-range';
+import { useChangeParams } from '@/components/frame/navigation';
 import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Choices';
 import { Stepper } from '@/components/ui/Stepper';
@@ -10,7 +11,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { monthStart } from '@/lib/calendar/months';
 import { monthAndYear } from '@/lib/i18n';
 import { type Occasion, OCCASIONS } from '@/lib/rules';
-import { monthParam } from '@/lib/store/planning-routes';
+import { monthParam } from '@/lib/store/routes';
 import { useWords } from '@/lib/store/words';
 import type { Question } from './use-day-search';
 import { WhyNot } from './WhyNot';
@@ -37,6 +38,7 @@ export function OccasionChoice({ occasion }: { occasion: Occasion | null }): Rea
 /** The question lives in the route, so that Back from a day returns to the same list. */
 export function SearchControls({ question, month }: { question: Question; month: string }): ReactElement {
   const t = useWords();
+  const changeParams = useChangeParams();
   return (
     <>
       <Card>
@@ -44,7 +46,7 @@ export function SearchControls({ question, month }: { question: Question; month:
         <SwitchRow
           title={t.occasions.weekendsOnly}
           value={question.isWeekendsOnly}
-          onChange={(isOn) => router.setParams({ weekends: isOn ? '1' : undefined })}
+          onChange={(isOn) => changeParams({ weekends: isOn ? '1' : undefined })}
         />
         <WhyNot question={question} month={month} />
       </Card>

@@ -14,8 +14,11 @@ import type { Household } from '../household';
 import { clearWindowsWithin } from '../muhurat/clear-windows';
 import { type Stretch, stretchesWithin } from '../muhurat/stretches';
 import type { DateRange } from '../observances/date-range';
+import { type Period, periodsOf } from '../periods/day-periods';
+import { wholeDayOf } from '../periods/day-spans';
+import { type Eclipse, eclipsesDuring } from '../periods/eclipses';
 import { type Season, seasonsBetween } from '../periods/seasons';
-import { startOfMinute } from '../spans';
+import { overlaps, startOfMinute } from '../spans';
 import { lastsAsShown } from './find-times';
 import type { Obstacle } from './obstacles';
 import { datesIn, obstaclesOn, type OccasionDay, occasionDayOn } from './occasion-days';
@@ -30,7 +33,7 @@ export type DaySearch = {
 };
 
 /** Its spans are cut at now. Its windows are cut to those, and are in time order, so daytime's come first. */
-export type FoundDay = OccasionDay & { windows: Stretch[] };
+export type FoundDay = OccasionDay & { windows: Stretch[]; eclipses: Eclipse[]; siddhiYogs: Period[] };
 
 /** A sliver shorter than this is no time to begin anything in. */
 const SHORTEST_WINDOW_MINUTES = 15;
@@ -60,7 +63,11 @@ export function foundDayOn(date: string, search: DaySearch, seasons: Season[]): 
   if (!allowed) return null;
   const spans = spansAhead(allowed.spans, search.now);
   const windows = windowsIn(spans, allowed.day, search);
-  return windows.length > 0 ? { ...allowed, spans, windows } : null;
+  if (windows.length === 0) return null;
+  const siddhiYogs = periodsOf(allowed.day, search.place, ['amrit-siddhi', 'sarvartha-siddhi']).filter((yog) =>
+    spans.some((span) => overlaps(span, yog)),
+  );
+  return { ...allowed, spans, windows, siddhiYogs, eclipses: eclipsesDuring(wholeDayOf(allowed.day), search.place) };
 }
 
 export function findDays(range: DateRange, search: DaySearch): FoundDay[] {

@@ -5,3 +5,4 @@ export type { Obstacle, PlainObstacle } from './obstacles';
 export { occasionDays } from './occasion-days';
 export { indicesDuring } from './occasion-spans';
 export { allows, type Limb, type Occasion, OCCASIONS, ruleOf } from './occasions';
+export { type NoDays, type Shortlist, shortlistOf } from './shortlist';

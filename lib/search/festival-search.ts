@@ -1,6 +1,7 @@
 // Finds vrats, festivals and family days by their names in either language.
 import { type Calendar, isCovered, nextOfEach, observancesBetween } from '@/lib/calendar';
 import { aliasesOf } from '@/lib/feed';
+import { observanceName, WORDS } from '@/lib/i18n';
 import {
   isMajor,
   lunarYearFrom,
@@ -11,9 +12,7 @@ import {
   type Occurrence,
 } from '@/lib/rules';
 import { createSearch, type Searchable } from '@/lib/text';
-import { WORDS } from './catalogue';
 import { FESTIVAL_NICKNAMES, VRAT_NICKNAMES } from './nicknames';
-import { observanceName } from './observance-wording';
 
 /** A vrat's year list, the next day of something, or something that has no day here within coverage. */
 export type SearchResult = { id: string } & (

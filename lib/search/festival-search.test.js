@@ -1,6 +1,6 @@
+import { WORDS } from '@/lib/i18n';
 import { DEFAULT_HOUSEHOLD, OBSERVANCE_KEYS } from '@/lib/rules';
 import { NEW_DELHI } from '@/tests/support/examples';
-import { WORDS } from '.';
 import { festivalSearchOn } from './festival-search';
 
 const familyDay = (id, name, month) => ({ id, name, kind: 'birthday', month, adhik: false, tithi: 6, origin: null });

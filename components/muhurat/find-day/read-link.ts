@@ -3,15 +3,6 @@ import { attempt, checkDate } from '@/lib/engine';
 import { LANGUAGES, WORDS } from '@/lib/i18n';
 import { type Occasion, OCCASIONS } from '@/lib/rules';
 import { foldText, readDate } from '@/lib/text';
-import type { Route } from './routes';
-
-/** Muhurat for a sunrise-to-sunrise day, scrolled to the clear window that holds an instant. */
-export const clearWindowRoute = (date: string, instant: number): Route => `/muhurat?date=${date}&at=${instant}`;
-
-/** A month as a link gives it: "2027-02". */
-export const monthParam = (date: string): string => date.slice(0, 7);
-
-export const findDayRoute = (date: string): Route => `/find-day?month=${monthParam(date)}`;
 
 /** The occasion that a link names by its key, or by its name in either language. */
 export function readOccasion(spelling: string): Occasion | undefined {

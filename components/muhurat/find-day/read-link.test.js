@@ -1,4 +1,4 @@
-import { readMonth, readOccasion } from './planning-routes';
+import { readMonth, readOccasion } from './read-link';
 
 test.each(['2027-02', '2027-2', '2/2027', 'Feb 2027', '2027 February', ' 2027-02 ', '2027-02-18', '२०२७-०२'])(
   '%j is February 2027',
