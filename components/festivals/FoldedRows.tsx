@@ -42,9 +42,8 @@ export function FoldedRows({ title, occurrences }: Props): ReactElement {
   return (
     <>
       {isFolded && <FamilyFold title={title} occurrences={family} />}
-      {/* Rows are keyed by position, so that a step to another month reuses their views. They hold no state. */}
-      {rows.map((occurrence, i) => (
-        <ObservanceRow key={i} occurrence={occurrence} />
+      {rows.map((occurrence) => (
+        <ObservanceRow key={occurrence.id} occurrence={occurrence} />
       ))}
     </>
   );

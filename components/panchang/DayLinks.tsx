@@ -32,7 +32,7 @@ function LastNightRow({ day }: { day: SolarDay }): ReactElement {
 function DayObservanceRow({ occurrence }: { occurrence: Occurrence }): ReactElement {
   const t = useWords();
   const place = useLocation();
-  const { date, eclipse, type } = occurrence;
+  const { date, eclipse, type, run } = occurrence;
   const details = (eclipse ? [] : keyTimesOf(occurrence, place)).flatMap((keyTime) => [
     keyTimeLine(t, keyTime, date),
     ...keyTimeNotes(t, keyTime, overlapsOfPrescribed(keyTime, place), date),
@@ -41,7 +41,7 @@ function DayObservanceRow({ occurrence }: { occurrence: Occurrence }): ReactElem
     <LinkRow
       title={observanceName(t, occurrence)}
       details={details}
-      badge={<TypeChip type={type} />}
+      badge={<TypeChip type={type} run={run} />}
       onPress={() => openRoute(observanceRoute(occurrence))}
     />
   );

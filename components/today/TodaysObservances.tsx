@@ -6,10 +6,10 @@ import { drawingOf } from '@/components/observances/pictures';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { withNumbersUnbroken } from '@/components/ui/unbroken';
-import { type Calendar, observancesOn } from '@/lib/calendar';
-import { addDays, type Day } from '@/lib/engine';
+import { type Calendar, carriedOverTo, highlightsOn } from '@/lib/calendar';
+import type { Day } from '@/lib/engine';
 import { keyTimeLine, observanceName } from '@/lib/i18n';
-import { DEFAULT_HOUSEHOLD, isFollowed, isMajor, keyTimesOf, type Occurrence } from '@/lib/rules';
+import { isMajor, keyTimesOf, type Occurrence } from '@/lib/rules';
 import { useCalendar } from '@/lib/store/calendar';
 import { useClock, useHasPassed } from '@/lib/store/clock';
 import { observanceRoute } from '@/lib/store/routes';
@@ -46,32 +46,23 @@ function Row({ occurrence, today }: { occurrence: Occurrence; today: string }): 
   );
 }
 
-/** It leaves out the monthly vrats that the household does not keep, but names every day of Navratri or Pitru Paksha. */
-const keptOn = (date: string, calendar: Calendar): Occurrence[] =>
-  observancesOn(date, calendar).filter(
-    (each) => each.run !== undefined || isFollowed(each, calendar.household ?? DEFAULT_HOUSEHOLD),
-  );
-
 /** A midnight puja or an eclipse runs past the change of date, and stays on Today until its time is over. */
 function useLastNights(day: Day, calendar: Calendar): Occurrence[] {
   const isNight = !useHasPassed(day.sunrise);
-  const ends = (isNight ? keptOn(addDays(day.date, -1), calendar) : []).flatMap((occurrence) => {
-    const [keyTime] = keyTimesOf(occurrence, calendar.place);
-    return keyTime && keyTime.start < day.sunrise && !keyTime.fast
-      ? [{ occurrence, end: keyTime.end ?? keyTime.start }]
-      : [];
-  });
-  const lastEnded = useClock(({ now }) => Math.max(...ends.map(({ end }) => (end <= now ? end : -Infinity))));
-  return ends.filter(({ end }) => end > lastEnded).map(({ occurrence }) => occurrence);
+  const nightly = (isNight ? carriedOverTo(day.date, calendar) : []).filter(
+    ({ keyTime }) => keyTime.start < day.sunrise && !keyTime.fast,
+  );
+  const lastClosed = useClock(({ now }) =>
+    Math.max(...nightly.map(({ closesAt }) => (closesAt <= now ? closesAt : -Infinity))),
+  );
+  return nightly.filter(({ closesAt }) => closesAt > lastClosed).map(({ occurrence }) => occurrence);
 }
 
 /** What today is: each festival, vrat, family day or eclipse, with its one key time. */
 export function TodaysObservances({ day }: { day: Day }): ReactElement {
   const t = useWords();
   const calendar = useCalendar();
-  const kept = [...useLastNights(day, calendar), ...keptOn(day.date, calendar)];
-  // The headline already says Purnima or Amavasya, so beside a festival that row would add nothing.
-  const all = kept.filter(({ key }, rank) => rank === 0 || (key !== 'purnima' && key !== 'amavasya'));
+  const all = [...useLastNights(day, calendar), ...highlightsOn(day.date, calendar)];
   const shown = all.length > MOST_SHOWN ? all.slice(0, 1) : all;
   const others = all.slice(shown.length);
   return (

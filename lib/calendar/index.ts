@@ -9,6 +9,7 @@ export {
   nextArghya,
   nextChhathYear,
 } from './chhath';
+export { carriedOverTo, highlightsOn } from './day-highlights';
 export { ekadashiNear, type EkadashiOccurrence, hasEkadashi } from './ekadashi';
 export { monthStart, rangeOfMonth, weeksOfMonth } from './months';
 export { runOf } from './runs';

@@ -52,9 +52,10 @@ describe('an Ekadashi with two fasts', () => {
     ]);
   });
 
-  test('keeps a fast’s ids once its tradition is chosen', () => {
-    const uidsFor = (tradition) => eventsFor(tradition).map(({ uid }) => uid);
-    expect([...uidsFor('smarta'), ...uidsFor('vaishnava')]).toEqual(uidsFor(null));
+  test.each([null, 'smarta'])('a Vaishnava who first imported as %s is left with no event of the Smartas', (first) => {
+    const own = eventsFor('vaishnava');
+    const inCalendar = new Map([...eventsFor(first), ...own].map((event) => [event.uid, event.start]));
+    expect(new Set(inCalendar.values())).toEqual(new Set(['2027-07-30', own[1].start]));
   });
 });
 

@@ -24,9 +24,9 @@ function instantsOf({ start, end, fast }: KeyTime): Pick<ICalEventData, 'start' 
 }
 
 function eventsOf(t: Words, occurrence: Occurrence, place: Location): ICalEventData[] {
-  const { id, date, fasts } = occurrence;
-  // An Ekadashi's two fasts share its id. Their dates tell them apart, before a tradition is chosen and after.
-  const subject = fasts ? [id, date] : [id];
+  const { id, date, whose } = occurrence;
+  // The household's own fast has the bare id, so that a new city or tradition moves its event and leaves no wrong one.
+  const subject = whose === 'vaishnava' ? [id, whose] : [id];
   const name = observanceName(t, occurrence);
   const noteOf = (lines: string[]): string => [...lines, t.files.calendar.timesFor(placeName(t, place))].join('\n');
 

@@ -19,7 +19,7 @@ export const cellTithi = (t: Words, tithi: number, isShort: boolean): string =>
 export const nakshatraName = (t: Words, index: number): string => t.panchang.nakshatras[index - 1];
 const yogName = (t: Words, index: number): string => t.panchang.yogs[index - 1];
 
-function karanName({ panchang }: Words, index: number): string {
+export function karanName({ panchang }: Words, index: number): string {
   if (index === 1) return panchang.firstKaran;
   return index < 58 ? panchang.cyclingKarans[(index - 2) % 7] : panchang.lastKarans[index - 58];
 }

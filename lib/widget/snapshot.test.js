@@ -20,6 +20,16 @@ test('a festival comes with its key time', () => {
   expect(highlights('2027-10-18 09:00')).toEqual(['Karwa Chauth', 'Moonrise 7:30 PM']);
 });
 
+test('it names the day as Today does: a day of Navratri by its goddess, and Diwali without its Amavasya', () => {
+  expect(dayAt('2027-10-02 09:00').observances).toEqual(['Navratri Tritiya: Chandraghanta']);
+  expect(dayAt('2027-10-29 09:00').observances).toEqual(['Diwali']);
+});
+
+test('in Hindi, an update just after midnight is dated by the night before', () => {
+  const { updated } = widgetSnapshot(ist('2027-01-08 00:01'), { language: 'hi', location: null, calendar: {} });
+  expect(updated).toMatch(/^अपडेट: 7 जन.* की देर रात 12:01$/);
+});
+
 test('a midnight puja stays after the date has changed, until it is over', () => {
   const [, puja] = dayAt('2027-03-06 20:00').keyTimes[0];
   expect(puja).toMatch(/^12:\d\d – 12:\d\d AM, 7 Mar$/);

@@ -19,7 +19,7 @@ export const calendar: typeof en.calendar = {
   calculatedDate: (date) => `यह तारीख़ सार्वजनिक कैलेंडर की है। हमारी गणना से यह ${date} को है।`,
   feedDate: (date) => `सार्वजनिक कैलेंडर में यह ${date} को है। यहाँ की तारीख़ आपके स्थान और परंपरा के अनुसार है।`,
   timingsFor: (place) => `${place} के समय`,
-  sharedFor: (place) => `${place} · भारतीय समय (IST)`,
+  sharedFor: (place) => `${place} · भारतीय मानक समय`,
   familyDay: 'आपके परिवार का यह दिन हर वर्ष तिथि के अनुसार आता है।',
   begins: (tithi) => `${tithi} आरंभ`,
   ends: (tithi) => `${tithi} समाप्त`,
