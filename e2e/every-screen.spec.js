@@ -18,6 +18,8 @@ function layoutFaults() {
   const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   const faults = [];
   const words = [];
+  const scrollerOf = (each) =>
+    !each || /auto|scroll/.test(getComputedStyle(each).overflowY) ? each : scrollerOf(each.parentElement);
   while (walker.nextNode()) {
     const node = walker.currentNode;
     const element = node.parentElement;
@@ -32,8 +34,8 @@ function layoutFaults() {
         faults.push(`clipped: ${word}`);
       if (new Set([...range.getClientRects()].map(({ top }) => Math.round(top))).size > 1)
         faults.push(`split: ${word}`);
-      // Content scrolls under the header, the floating tab bar and toasts.
-      const layer = element.closest('[role=navigation], [role=main], [role=status]');
+      // Content scrolls under bars and toasts, so only text that scrolls together can collide.
+      const layer = scrollerOf(element);
       const crosses = (other) =>
         Math.min(box.right, other.right) - Math.max(box.left, other.left) > 2 &&
         Math.min(box.bottom, other.bottom) - Math.max(box.top, other.top) > 2;
@@ -89,7 +91,7 @@ for (const [language, colorScheme] of [
 
         if (language === 'hi') {
           const text = await page.locator('body').innerText();
-          const credits = /शहर: GeoNames.*/;
+          const credits = /शहर: GeoNames.*|फ़ोटो: \w+/;
           expect(
             text
               .replace(credits, '')

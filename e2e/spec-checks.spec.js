@@ -111,7 +111,7 @@ test('9. Chhath view', async ({ page, open }) => {
     /Sandhya Arghya/,
     /Usha Arghya/,
   ]);
-  await expect(page.getByRole('main')).toContainText(/Sandhya Arghya.*Sunset5:07 PM.*Usha Arghya.*Sunrise6:00 AM/);
+  await expect(page.getByRole('main')).toContainText(/Sandhya Arghya.*Sunset5:07 PM.*Usha Arghya.*Sunrise6:00 AM/s);
 });
 
 for (const timezoneId of ['UTC', 'America/Los_Angeles', 'Asia/Kolkata']) {

@@ -1,4 +1,4 @@
-import { MAJOR_FESTIVALS, OBSERVANCE_KEYS } from '@/lib/rules';
+import { isMajor, OBSERVANCE_KEYS } from '@/lib/rules';
 import { drawingOf, photographOf } from './pictures';
 
 const drawingName = (occurrence) => /([\w-]+)\.webp$/.exec(drawingOf(occurrence).testUri)[1];
@@ -23,7 +23,7 @@ const MAJOR_DRAWINGS = {
 };
 
 test('every major festival has a drawing of itself, which no other major festival has', () => {
-  const drawn = [...MAJOR_FESTIVALS].map((key) => [key, drawingName({ key })]);
+  const drawn = OBSERVANCE_KEYS.filter((key) => isMajor({ key })).map((key) => [key, drawingName({ key })]);
   expect(Object.fromEntries(drawn)).toEqual(MAJOR_DRAWINGS);
   expect(new Set(drawn.map(([, name]) => name)).size).toBe(drawn.length);
 });

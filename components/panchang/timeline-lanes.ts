@@ -13,6 +13,7 @@ import {
   type Words,
 } from '@/lib/i18n';
 import { wholeDayOf } from '@/lib/rules';
+import { emsIn } from '@/lib/text';
 
 /** What would not fit its box is shortened or left out, since the rows beneath give every fact. */
 export type Box = { left: number; width: number; name: string | null; end: string | null };
@@ -34,13 +35,13 @@ const HOURS_PER_TICK = 3;
 const HOURS_PER_LABEL = 6;
 /** A label further along would leave the card. */
 const LAST_LABEL_AT = 96;
-const LETTER_WIDTH = 6.2;
-const BOX_PADDING = 8;
+const FONT_SIZE = 11;
+const BOX_PADDING = 6;
 
 export const xAt = (day: Day, instant: number): number => Math.min(100, percentAt(wholeDayOf(day), instant));
 
 const ifItFits = (text: string, width: number): string | null =>
-  text.length * LETTER_WIDTH + BOX_PADDING <= width ? text : null;
+  emsIn(text) * FONT_SIZE + BOX_PADDING <= width ? text : null;
 
 /** A Devanagari letter with its marks, and any that a virama joins to it, must not be cut apart. */
 const SYLLABLE = /(?:.\u093c?\u094d)*.[\u0900-\u0903\u093c\u093e-\u094c]*/g;

@@ -34,8 +34,9 @@ export function HeroFact({ kicker, badge, headline, details }: HeroFactProps): R
       <Text size="headline" tone="on-hero" strong>
         {withNumbersUnbroken(headline)}
       </Text>
-      {details.map((detail) => (
-        <Text key={detail} size="secondary" tone="on-hero-quiet">
+      {/* A line keeps its place as its words change each minute, so its place is its key. */}
+      {details.map((detail, place) => (
+        <Text key={place} size="secondary" tone="on-hero-quiet">
           {detail}
         </Text>
       ))}

@@ -1,4 +1,5 @@
 // Sizes the widget's text to its box. A bitmap cannot scroll, and a time that is cut off would be a wrong one.
+import { emsIn } from '@/lib/text';
 import type { ColorName } from '@/lib/theme/tokens';
 
 /** In dp. */
@@ -29,23 +30,6 @@ const LARGEST_SCALE = 1.3;
 const SCALE_STEP = 0.05;
 /** A line may shrink to this share of its size to save a break, and no line breaks only to grow. */
 const SQUEEZE = 0.85;
-
-/** The widget's task cannot measure text. These are Noto Sans Devanagari's widths in ems, erring on the wide side. */
-const LETTER_WIDTHS: [RegExp, number][] = [
-  [/[\u0900-\u0902\u093c\u0941-\u0948\u094d]/, 0],
-  [/[ .,:·ijlI()\u093e-\u0940\u0949-\u094c]/, 0.3],
-  [/[frt1-]/, 0.5],
-  [/[mwMW]/, 0.96],
-  [/[\da-z–]/, 0.61],
-  [/[A-Z]/, 0.72],
-  [/[\u0900-\u097f]/, 0.74],
-];
-const WIDEST_LETTER = 1.2;
-
-function emsIn(text: string): number {
-  const widthOf = (letter: string): number => LETTER_WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? WIDEST_LETTER;
-  return [...text].reduce((sum, letter) => sum + widthOf(letter), 0);
-}
 
 type Measured = { text: string; ems: number };
 

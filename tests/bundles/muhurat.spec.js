@@ -28,8 +28,8 @@ test('Back from a found day returns to the same list, and then to Muhurat', asyn
   await phone.press('button', 'Next month');
   await phone.doubleTap('button', /^Thu 18 Feb/);
   sees(phone, 'Longest clear daytime window');
-  await phone.back();
+  await phone.press('button', 'Back');
   expect(phone.textsInView()).toContain('Thu 18 Feb');
-  await phone.back();
+  await phone.press('button', 'Back');
   sees(phone, 'Best to wait until 3:03\u00a0PM');
 });

@@ -61,7 +61,7 @@ export async function pick(buttonName, instant) {
       : screen.UNSAFE_getByType('DateTimePicker').props;
   await act(async () => props.onValueChange({}, new Date(instant)));
   await wait();
-  if (Platform.OS === 'ios') await press('button', 'Done');
+  if (Platform.OS === 'ios') await press('button', /^(Done|ठीक है)$/);
   return props;
 }
 
