@@ -169,8 +169,10 @@ export class Phone {
 
   /** The texts that can be read without scrolling. */
   textsInView(): string[] {
+    const tabBar = boxesIn(this.topLayer).find(({ view }) => views.roleOf(view) === 'navigation');
     const isInView = (box: Box): boolean => {
       const { y } = centreOf(box);
+      if (tabBar && y > tabBar.y && !ancestorsOf(box).includes(tabBar)) return false;
       const windows = ancestorsOf(box).filter(({ view, parent }) => views.isScroller(view) || !parent);
       return windows.every((window) => y >= window.y && y <= window.y + window.height);
     };

@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { type ReactElement, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, ScrollView } from 'react-native';
 import { Sheet } from '@/components/frame/Sheet';
 import { Button } from '@/components/ui/Button';
 import { useWords } from '@/lib/store/words';
@@ -16,7 +16,7 @@ export function Picker({ mode, value, onChange, label, className, children }: Pi
         {children}
       </Pressable>
       <Sheet title={mode === 'date' ? t.dates.pick : t.dates.pickTime} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <View className="items-center gap-3 p-4">
+        <ScrollView contentContainerClassName="items-center gap-3 p-4">
           <DateTimePicker
             {...nativePickerProps(mode, value)}
             display={mode === 'date' ? 'inline' : 'spinner'}
@@ -24,7 +24,7 @@ export function Picker({ mode, value, onChange, label, className, children }: Pi
             onValueChange={(_, picked) => onChange(pickedValue(mode, picked))}
           />
           <Button look="primary" label={t.app.done} onPress={() => setIsOpen(false)} className="self-stretch" />
-        </View>
+        </ScrollView>
       </Sheet>
     </>
   );

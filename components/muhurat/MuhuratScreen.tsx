@@ -22,7 +22,7 @@ import { BellLead } from './BellLead';
 import { Finders } from './Finders';
 import { usePickedInstant } from './PickedWindow';
 import { useAvoided } from './use-avoided';
-import { DayRows, LastNight, MainWindows } from './WindowLists';
+import { LastNight, MainWindows, WindowTabs } from './WindowLists';
 
 function DayMuhurat({ day }: { day: Day }): ReactElement {
   const t = useWords();
@@ -59,7 +59,7 @@ function DayMuhurat({ day }: { day: Day }): ReactElement {
         )}
         <MainWindows day={day} avoided={avoided} />
         <View ref={lastNight ? undefined : barRows}>
-          <DayRows day={day} avoided={avoided} pickedAt={pickedAt} />
+          <WindowTabs day={day} avoided={avoided} pickedAt={pickedAt} />
         </View>
         <BellLead />
       </View>

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { openRoute } from '@/components/frame/navigation';
 import { Card, Subheading } from '@/components/ui/Card';
@@ -88,7 +88,7 @@ type ListProps = JudgedDay & {
   pickedAt?: number;
 };
 
-function WindowTabs({ title, dateInView, after = -Infinity, ...shared }: ListProps): ReactElement {
+export function WindowTabs({ title, dateInView, after = -Infinity, ...shared }: ListProps): ReactElement {
   const t = useWords();
   const [kind, setKind] = useState<ListedKind>('choghadiya');
   const windows = dayWindows(shared.day).filter((window) => window.kind === kind && window.end > after);
@@ -106,12 +106,6 @@ function WindowTabs({ title, dateInView, after = -Infinity, ...shared }: ListPro
       ))}
     </Card>
   );
-}
-
-/** A day's rows are half of the screen's views and lie below its first screenful, so they are drawn after the answer. */
-export function DayRows(props: JudgedDay & { pickedAt?: number }): ReactElement | null {
-  const shown = useDeferredValue<typeof props | null>(props, null);
-  return shown && <WindowTabs {...shown} />;
 }
 
 /** What is left of yesterday's night. */

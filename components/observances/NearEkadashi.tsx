@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
 import { openRoute } from '@/components/frame/navigation';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
-import { Card } from '@/components/ui/Card';
-import { LinkRow } from '@/components/ui/LinkRow';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { ekadashiNear, type EkadashiOccurrence } from '@/lib/calendar';
 import { keyTimeLine, observanceName } from '@/lib/i18n';
 import { type Fast, type Occurrence, paranClosesAt, paranTimeOf, splitByFast, stageOfFast } from '@/lib/rules';
@@ -25,14 +26,21 @@ function FastRow({ day, fast, today }: { day: Occurrence; fast: Fast; today: str
   if (!stage) return null;
   const whose = day.whose ? ` (${t.tradition.names[day.whose]})` : '';
   return (
-    <Card>
-      <LinkRow
-        isFirst
-        title={t.ekadashi[stage] + whose}
-        details={[keyTimeLine(t, paranTimeOf(fast), today)]}
-        onPress={() => openRoute(observanceRoute(day))}
-      />
-    </Card>
+    <Pressable
+      role="button"
+      onPress={() => openRoute(observanceRoute(day))}
+      className="min-h-11 flex-row items-center border-b border-border bg-active-fill py-0.5 pl-4 pr-3 active:opacity-70"
+    >
+      <View className="flex-1 flex-row flex-wrap gap-x-2">
+        <Text size="secondary" tone="active" strong className="max-w-full">
+          {t.ekadashi[stage] + whose}
+        </Text>
+        <Text size="secondary" strong className="max-w-full">
+          {keyTimeLine(t, paranTimeOf(fast), today)}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" color="quiet" size={18} />
+    </Pressable>
   );
 }
 

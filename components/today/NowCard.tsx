@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { DayBar } from '@/components/day/DayBar';
 import { QualityChip } from '@/components/day/QualityChip';
 import { openRoute } from '@/components/frame/navigation';
+import { FastInProgress } from '@/components/observances/NearEkadashi';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
 import { Icon } from '@/components/ui/Icon';
@@ -71,6 +72,7 @@ export function NowCard({ day }: { day: Day }): ReactElement {
   const t = useWords();
   return (
     <Card>
+      <FastInProgress today={day.date} />
       <ShortAnswer />
       <DayBar day={day} saysWhenDark onPress={() => openRoute('/panchang')} />
       <FactRow

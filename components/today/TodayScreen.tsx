@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { PlacePage } from '@/components/day/PlacePage';
-import { FastInProgress, NearEkadashi } from '@/components/observances/NearEkadashi';
+import { NearEkadashi } from '@/components/observances/NearEkadashi';
 import { Notice } from '@/components/ui/Notice';
 import { useToday } from '@/lib/store/clock';
 import { shareDay } from '@/lib/store/share-day';
@@ -19,7 +19,6 @@ export function TodayScreen(): ReactElement {
       {day ? (
         <>
           <TithiHero day={day} />
-          <FastInProgress today={day.date} />
           <NowCard day={day} />
           <TomorrowCard today={day.date} />
           <NearEkadashi today={day.date} />

@@ -62,7 +62,10 @@ describe('a document cut at any point', () => {
     const days = JSON.parse(text).data;
     const endOf = (day) => text.indexOf(JSON.stringify(day)) + JSON.stringify(day).length - '}'.length;
     for (const cut of cutsOf(text)) {
-      expect(decode(FAMILY, cut)).toEqual({ value: days.filter((day) => endOf(day) <= cut.length), trouble: 'damaged' });
+      expect(decode(FAMILY, cut)).toEqual({
+        value: days.filter((day) => endOf(day) <= cut.length),
+        trouble: 'damaged',
+      });
     }
   });
 

@@ -19,6 +19,20 @@ function bundleAddress({ isDevelopment, device: { os } }: NativeSide): string {
   return os === 'ios' ? 'file:///app/main.jsbundle' : 'assets://index.bundle';
 }
 
+const MOST_TASKS_AT_AN_INSTANT = 5000;
+
+/** An app that renders for ever would hang its test, so it is stopped and reported. */
+function microtasks({ clock, problems }: NativeSide): object {
+  let [instant, count] = [clock.now, 0];
+  return {
+    queueMicrotask(task: () => void) {
+      [instant, count] = [clock.now, instant === clock.now ? count + 1 : 1];
+      if (count <= MOST_TASKS_AT_AN_INSTANT) queueMicrotask(task);
+      else problems.push('The app never comes to rest.');
+    },
+  };
+}
+
 function asyncStorage({ device }: NativeSide): object {
   type Done = (errors: object[] | null, pairs?: [string, string | null][]) => void;
   const write = (done: Done, change: () => void): void => {
@@ -102,7 +116,7 @@ export function reactNativeModules(native: NativeSide, dom: object): object {
       reportException: ({ message, stack }: { message: string; stack: { methodName: string }[] }) =>
         problems.push([message, ...stack.slice(0, 5).map(({ methodName }) => methodName)].join('\n  in ')),
     },
-    NativeMicrotasksCxx: { queueMicrotask },
+    NativeMicrotasksCxx: microtasks(native),
     NativeDOMCxx: dom,
     NativeAnimatedModule: nativeAnimations(native),
     NativeAnimatedTurboModule: nativeAnimations(native),
