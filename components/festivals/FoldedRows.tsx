@@ -1,13 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { FlatList } from 'react-native';
-import { Sheet } from '@/components/frame/Sheet';
+import { ListSheet } from '@/components/frame/ListSheet';
 import { ObservanceRow, TypeChip } from '@/components/observances/ObservanceList';
 import { LinkRow } from '@/components/ui/LinkRow';
 import type { Occurrence } from '@/lib/rules';
 import { useWords } from '@/lib/store/words';
 
 const MOST_FAMILY_ROWS = 5;
-const SCREENFUL = 8;
 
 function FamilyFold({ title, occurrences }: Props): ReactElement {
   const t = useWords();
@@ -19,15 +17,14 @@ function FamilyFold({ title, occurrences }: Props): ReactElement {
         badge={<TypeChip type="family" />}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isTall title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <FlatList
-          data={occurrences}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <ObservanceRow occurrence={item} />}
-          initialNumToRender={SCREENFUL}
-          windowSize={5}
-        />
-      </Sheet>
+      <ListSheet
+        title={title}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        data={occurrences}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ObservanceRow occurrence={item} />}
+      />
     </>
   );
 }

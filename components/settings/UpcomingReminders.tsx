@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
+import { ListSheet } from '@/components/frame/ListSheet';
 import { openRoute } from '@/components/frame/navigation';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -15,7 +16,7 @@ import { ringAgain } from '@/lib/store/reminder-warnings';
 import { type UpcomingReminder, useRangAheadCount, useUpcomingReminders } from '@/lib/store/upcoming-reminders';
 import { useWords } from '@/lib/store/words';
 
-const SHOWN_AT_FIRST = 5;
+const SHOWN_ON_PAGE = 5;
 
 let isRemoving = false;
 
@@ -59,7 +60,7 @@ export function UpcomingReminders(): ReactElement {
   const upcoming = useUpcomingReminders();
   const rangAhead = useRangAheadCount();
   const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? upcoming : upcoming.slice(0, SHOWN_AT_FIRST);
+  const shown = upcoming.slice(0, SHOWN_ON_PAGE);
   return (
     <>
       {rangAhead > 0 && (
@@ -78,6 +79,14 @@ export function UpcomingReminders(): ReactElement {
           </Text>
         )}
       </Card>
+      <ListSheet
+        title={reminders.upcoming}
+        isOpen={showsAll}
+        onClose={() => setShowsAll(false)}
+        data={upcoming}
+        keyExtractor={({ key }) => key}
+        renderItem={({ item }) => <UpcomingRow upcoming={item} />}
+      />
     </>
   );
 }

@@ -26,6 +26,7 @@ const armed = new Set<string>();
 export const forgetArmedReminders = (): void => armed.clear();
 
 let isFirstSync = true;
+let timer: ReturnType<typeof setTimeout> | undefined;
 let latest: Promise<unknown> = Promise.resolve();
 
 export function resetReminderSync(): void {
@@ -167,8 +168,17 @@ async function syncOnce(): Promise<SyncResult> {
   return 'not-run';
 }
 
+export const cancelLaterSync = (): void => clearTimeout(timer);
+
+/** Any sync that starts meanwhile takes this one's place. */
+export function syncRemindersAfter(delay: number): void {
+  cancelLaterSync();
+  timer = setTimeout(syncReminders, delay);
+}
+
 /** Syncs run one at a time, so that two at once do no more than one. */
 export function syncReminders(): Promise<SyncResult> {
+  cancelLaterSync();
   const result = latest.then(syncOnce).catch((): SyncResult => 'not-run');
   latest = result;
   return result;

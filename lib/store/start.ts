@@ -11,7 +11,7 @@ import { startClock, stopClock, useClock } from './clock';
 import { loadDocuments } from './documents';
 import { useFamily } from './family';
 import { holdAlarmsAfterDamage } from './reminder-rescue';
-import { forgetArmedReminders, resetReminderSync, syncReminders } from './reminder-sync';
+import { cancelLaterSync, forgetArmedReminders, resetReminderSync, syncRemindersAfter } from './reminder-sync';
 import { lightBells, useReminders } from './reminders';
 import { useSettings } from './settings';
 import { hideToast } from './toast';
@@ -22,11 +22,11 @@ const SYNC_DELAY = 100;
 let syncTimer: ReturnType<typeof setTimeout> | undefined;
 
 function syncSoon(): void {
+  syncRemindersAfter(SYNC_DELAY);
   clearTimeout(syncTimer);
   syncTimer = setTimeout(() => {
     const t = currentWords();
     describePage(t.language, t.app.name.join(' '));
-    void syncReminders();
     void redrawWidgets(useSettings.getState(), currentCalendar());
   }, SYNC_DELAY);
 }
@@ -38,7 +38,8 @@ function onChange(): void {
 
 function onRemindersChange(reminders: SavedReminders, before: SavedReminders): void {
   if (reminders.choices !== before.choices) lightBells();
-  if (reminders.choices !== before.choices || reminders.rung.length < before.rung.length) syncSoon();
+  if (reminders.choices !== before.choices || reminders.rung.length < before.rung.length)
+    syncRemindersAfter(SYNC_DELAY);
 }
 
 function finishMigration(): void {
@@ -75,6 +76,7 @@ export async function startApp(): Promise<() => void> {
       syncSoon();
     }),
     () => clearTimeout(syncTimer),
+    cancelLaterSync,
     stopClock,
     hideToast,
   ];

@@ -14,6 +14,15 @@ test('a Paran is scheduled as time-sensitive, and Settings removes it', async ({
   expect(phone.device.scheduled.has(id)).toBe(true);
 });
 
+test('the whole list of reminders opens in a sheet, where one can be removed and put back', async ({ open }) => {
+  const phone = await open('/settings', AT, { typesOn: ['dailyPanchang'] });
+  await phone.press('button', 'Show all 30');
+  await phone.doubleTap('button', /^Remove reminder: .*Wed 13 Jan/);
+  expect([phone.device.scheduled.size, phone.device.scheduled.has('dailyPanchang 2027-01-13')]).toEqual([29, false]);
+  await phone.press('button', 'Undo');
+  expect(phone.device.scheduled.size).toBe(30);
+});
+
 for (const [name, change] of [
   ['the app’s notifications', { permission: 'turned-off' }],
   ['only its channel', { isChannelBlocked: true }],

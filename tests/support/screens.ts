@@ -120,6 +120,12 @@ export const SCREENS: Record<string, ScreenState> = {
     shows: 'Your other bells',
   },
   settings: { route: '/settings', typesOn: ALL_TYPES, shows: 'Reminders' },
+  'reminders-all': {
+    route: '/settings',
+    typesOn: ALL_TYPES,
+    steps: [['button', /^Show all|^सभी \d+/]],
+    shows: 'Upcoming reminders',
+  },
   diwali: { route: '/festival/2027-10-29_diwali', shows: 'Lakshmi Puja' },
   'holika-in-bhadra': { route: '/festival/2027-03-21_holika-dahan', shows: /lies in Bhadra/ },
   'pitru-paksha': { route: '/festival/2027-09-16_pitru-paksha', shows: 'Navami Shraddh' },
