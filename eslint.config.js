@@ -79,10 +79,6 @@ const BARE_TEXT = {
     ':matches(JSXText[value=/\\S/], :matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal):not(JSXElement[openingElement.name.name=/Text$/] *)',
   message: 'Put it in a Text.',
 };
-const DEFERRED_FIRST_VALUE = {
-  selector: "CallExpression[callee.name='useDeferredValue'][arguments.length=2]",
-  message: 'In a frozen screen, a first value can make React render for ever.',
-};
 
 const source = (...folders) => folders.map((folder) => `${folder}/**/*.{ts,tsx}`);
 const restrict = (...syntax) => ({ 'no-restricted-syntax': ['error', ...NOT_ON_HERMES, LOCAL_TIME, ...syntax] });
@@ -114,7 +110,7 @@ module.exports = defineConfig([
     files: source('components'),
     ignores: ['components/ui/{Text,Icon}.tsx'],
     rules: {
-      ...restrict(BARE_TEXT, DEFERRED_FIRST_VALUE),
+      ...restrict(BARE_TEXT),
       'no-restricted-imports': [
         'error',
         { name: 'react-native', importNames: ['Text'], message: 'Take it from components/ui.' },

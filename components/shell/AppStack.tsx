@@ -37,7 +37,7 @@ function Routes(): ReactElement {
       <StatusBar style="auto" />
       <Stack
         screenLayout={({ children }) => <FirstRunGate>{children}</FirstRunGate>}
-        screenOptions={{ headerShown: false, freezeOnBlur: true, contentStyle: { backgroundColor: page } }}
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
       />
       <Toast bottom={bottom + TAB_CLEARANCE} />
     </>

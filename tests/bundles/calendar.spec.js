@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { linkTo } from '@/rig';
 import { sees, test } from './phone';
 
 const AT = '2027-10-01 09:00';
@@ -40,4 +41,12 @@ test('Android’s Back asks before it drops typed text, also where a link opened
   sees(phone, 'Leave without saving?');
   await phone.press('button', 'Discard');
   expect(phone.texts()).not.toContain('New family day');
+});
+
+test('the app comes to rest with a changed form three screens above a hidden tab', async ({ open }) => {
+  const phone = await open('/', '2027-01-06 09:00');
+  await phone.press('tab', 'Muhurat');
+  for (const route of ['/find-day', '/search', '/family-day']) await phone.openLink(linkTo(route));
+  await phone.press('radio', 'Birthday');
+  expect(phone.problems).toEqual([]);
 });
