@@ -79,7 +79,11 @@ function Paran({ fast }: { fast: Fast }): ReactElement {
         {times}
       </Text>
       {(fast.customary || isCommonFirst) && <Text size="secondary">{label}</Text>}
-      {other && <Text strong>{other.join(' ')}</Text>}
+      {other && (
+        <Text strong className="pt-2">
+          {other.join(' ')}
+        </Text>
+      )}
       {remark && (
         <Text size="caption" tone="quiet">
           {remark}

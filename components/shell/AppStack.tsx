@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-devanagari/400Regular';
 import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
 import { loadAsync } from 'expo-font';
-import { SplashScreen, Stack } from 'expo-router';
+import { SplashScreen, Stack, useSegments } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,8 +24,14 @@ const FONT_FILES = {
   ...Ionicons.font,
 };
 
-function Routes(): ReactElement {
+/** Where there is no tab bar it sits lower, clear of the page's last button. */
+function PageToast(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const isOnTab = useSegments()[0] === '(tabs)';
+  return <Toast bottom={bottom + (isOnTab ? TAB_CLEARANCE : 8)} />;
+}
+
+function Routes(): ReactElement {
   const { page } = usePalette();
 
   useEffect(() => void SplashScreen.hideAsync(), []);
@@ -39,7 +45,7 @@ function Routes(): ReactElement {
         screenLayout={({ children }) => <FirstRunGate>{children}</FirstRunGate>}
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
       />
-      <Toast bottom={bottom + TAB_CLEARANCE} />
+      <PageToast />
     </>
   );
 }
