@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { Bell } from '@/components/reminders/Bell';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { withNumbersUnbroken } from '@/components/ui/unbroken';
 import type { Span } from '@/lib/engine';
 import { clearWindowDetail, shortDate, spokenDateOf, timeRange } from '@/lib/i18n';
 import type { Stretch } from '@/lib/rules';
@@ -40,7 +41,7 @@ export function ClearWindowRow({ label, note, dateInView, onPress, ...bell }: Pr
       </Text>
       {note && <Text size="secondary">{note}</Text>}
       <Text size="secondary" tone={quiet}>
-        {clearWindowDetail(t, clear)}
+        {withNumbersUnbroken(clearWindowDetail(t, clear))}
       </Text>
     </>
   );

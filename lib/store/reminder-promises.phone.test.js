@@ -147,6 +147,15 @@ describe('it can be found and turned off', () => {
     expect(pending()).toEqual(inDelhi);
   });
 
+  test('one set for 5 PM does not ring at 2:10 in Guwahati, where its window closes before 5', async () => {
+    await start('2027-01-06 09:00');
+    await setBell(clearWindowAt('2027-01-11 17:00', ['2027-01-11 17:00', '2027-01-11 19:00']), true);
+    expect(pending()).toEqual(['2027-01-11 17:00 Clear window at 5:00 PM']);
+    await moveTo('guwahati');
+    expect(pending()).toEqual([]);
+    expect(toast().message).toBe('“Clear window at 5:00 PM” cannot be kept here, so it will not ring.');
+  });
+
   test('a window that opens inside the hours does not leave them in a city further east', async () => {
     await start('2027-01-06 09:00');
     await setBell(clearWindowAt('2027-01-07 12:30', ['2027-01-07 12:00', '2027-01-07 17:30']), true);
