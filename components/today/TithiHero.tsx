@@ -36,7 +36,7 @@ function RunningTithi({ day }: { day: Day }): ReactElement | null {
   const running = useClock(({ now }) => runningElement(runningDay.tithi, now));
   if (running.index === day.tithi.index) return null;
   return (
-    <Text size="secondary" tone="on-hero" strong className="my-1 rounded-lg bg-hero-veil px-2 py-1">
+    <Text size="secondary" tone="on-hero" strong className="my-1 rounded-lg bg-hero-veil px-2 py-0.5">
       {withNumbersUnbroken(t.panchang.running(tithiName(t, running.index), time(t, running.endsAt, day.date)))}
     </Text>
   );
@@ -52,7 +52,7 @@ export function TithiHero({ day }: { day: Day }): ReactElement {
         role="button"
         accessibilityHint={t.panchang.open}
         onPress={() => openRoute('/panchang')}
-        className="px-4 py-3 active:opacity-70"
+        className="px-4 py-2.5 active:opacity-70"
       >
         <View className="flex-row items-center">
           <Text size="secondary" tone="on-hero-quiet" className="flex-1">

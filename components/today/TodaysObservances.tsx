@@ -19,7 +19,7 @@ import { useWords } from '@/lib/store/words';
 /** More would push the answer off a small phone's first screenful. */
 const MOST_SHOWN = 2;
 const PICTURE = { width: 44, height: 44, borderRadius: 8 };
-const ROW = 'mx-4 min-h-11 flex-row items-center gap-3 border-t border-hero-veil py-1.5 active:opacity-70';
+const ROW = 'mx-4 min-h-11 flex-row items-center gap-3 border-t border-hero-veil py-1 active:opacity-70';
 
 function Row({ occurrence, today }: { occurrence: Occurrence; today: string }): ReactElement {
   const t = useWords();
