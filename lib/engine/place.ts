@@ -11,9 +11,15 @@ export function checkPlace(place: Place): void {
   }
 }
 
-/** The date line passes between Samoa and American Samoa. */
-const SOUTH_PACIFIC_DATE_LINE = -171.1;
+/** The date line bends away from 180°, so some places keep the date of its other side. */
+function dateLineShift({ lat, lon }: Place): number {
+  const isWesternAleutians = lon > 172 && lat > 51 && lat < 54;
+  if (isWesternAleutians) return -1;
+  const isWestOfAmericanSamoa = lon < -171.1 && lat < 0;
+  const isLineIslands = lon < -157 && lon > -161 && lat > 1 && lat < 5;
+  const isChukotka = lon < -169 && lat > 64;
+  return isWestOfAmericanSamoa || isLineIslands || isChukotka ? 1 : 0;
+}
 
-/** How far local mean time runs ahead of UT, in days. Fiji, Tonga and Samoa keep Asia's date, though east of 180°. */
-export const daysAheadOfUt = ({ lat, lon }: Place): number =>
-  lon / 360 + (lat < 0 && lon < SOUTH_PACIFIC_DATE_LINE ? 1 : 0);
+/** How far local mean time runs ahead of UT, in days. */
+export const daysAheadOfUt = (place: Place): number => place.lon / 360 + dateLineShift(place);
