@@ -5,9 +5,11 @@ import {
   anchorDateOf,
   byDate,
   calculatedAround,
+  comingFamilyDates,
   type DateRange,
   eclipsesBetween,
   fallsIn,
+  type FamilyDate,
   type FamilyDay,
   familyDatesBetween,
   type Household,
@@ -43,11 +45,17 @@ function eclipses(range: DateRange, { place }: Calendar, wants?: KeyFilter): Occ
   });
 }
 
+function familyOccurrence(family: FamilyDate): Occurrence {
+  const { id, date, tithi } = family;
+  return { id, key: null, date, type: 'family', tithi, family };
+}
+
 const familyDays = (range: DateRange, { place, familyDays: days = [] }: Calendar): Occurrence[] =>
-  familyDatesBetween(range, days, place).map((family) => {
-    const { id, date, tithi } = family;
-    return { id, key: null, date, type: 'family', tithi, family };
-  });
+  familyDatesBetween(range, days, place).map(familyOccurrence);
+
+/** The next dates of every family day, however far off the first one is. */
+export const comingFamilyDays = (today: string, { place, familyDays: days = [] }: Calendar): Occurrence[] =>
+  comingFamilyDates(today, days, place).map(familyOccurrence);
 
 /** Everything in a range, by date, and the most important first within a day. With `wants`, only those keys. */
 export function observancesBetween(range: DateRange, calendar: Calendar, wants?: KeyFilter): Occurrence[] {

@@ -1,4 +1,12 @@
-export { type Calendar, coverageOn, isCovered, observanceById, observancesBetween, observancesOn } from './calendar';
+export {
+  type Calendar,
+  comingFamilyDays,
+  coverageOn,
+  isCovered,
+  observanceById,
+  observancesBetween,
+  observancesOn,
+} from './calendar';
 export {
   CHHATH_SEASONS,
   type ChhathDay,

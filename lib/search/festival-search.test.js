@@ -22,6 +22,7 @@ const { find } = festivalSearchOn('2027-01-06', {
     familyDay('b', 'Meera', 3),
     familyDay('c', 'Meera', 1),
     familyDay('d', 'முருகன்', 2),
+    { ...familyDay('e', 'Arjun and Tara', 11), kind: 'anniversary', origin: { date: '2028-02-02', time: null } },
   ],
 });
 
@@ -54,6 +55,13 @@ test('"grahan" finds both eclipses, though one is nearly two years off', () => {
 });
 
 test('namesakes are both found, the sooner first', () => expect(found('meera').slice(0, 2)).toEqual(['c', 'b']));
+
+test('a wedding that is still to come is found by its first anniversary, two years off', () => {
+  expect(find('arjun')[0].occurrence).toMatchObject({
+    date: expect.stringMatching(/^2029-01/),
+    family: { day: { id: 'e' } },
+  });
+});
 
 test('a Pradosh is found by its weekday’s name', () => {
   expect(new Date(find('shani pradosh')[0].occurrence.date).getUTCDay()).toBe(6);

@@ -1,8 +1,9 @@
 // Finds vrats, festivals and family days by their names in either language.
-import { type Calendar, isCovered, nextOfEach, observancesBetween } from '@/lib/calendar';
+import { type Calendar, comingFamilyDays, isCovered, nextOfEach, observancesBetween } from '@/lib/calendar';
 import { aliasesOf } from '@/lib/feed';
 import { observanceName, WORDS } from '@/lib/i18n';
 import {
+  byDate,
   isMajor,
   lunarYearFrom,
   MONTHLY_VRATS,
@@ -64,17 +65,16 @@ const resultOf = (occurrence: Occurrence): SearchResult => ({ id: occurrence.id,
 
 /** This order settles matches that are equally good: major festivals, year lists, then the rest by date. */
 function everythingFrom(today: string, calendar: Calendar): SearchResult[] {
-  const soon = observancesBetween(lunarYearFrom(today), calendar).filter(
-    (each) => each.family || isCovered(each.date, today),
-  );
+  const almanac = { ...calendar, familyDays: [] };
+  const soon = observancesBetween(lunarYearFrom(today), almanac).filter(({ date }) => isCovered(date, today));
   const keysMissingFrom = (occurrences: Occurrence[], keys: ObservanceKey[]): ObservanceKey[] => {
     const present = new Set(occurrences.flatMap(keysOf));
     return keys.filter((key) => !present.has(key));
   };
   // Eclipses and the Ekadashis of an adhik month may be further off.
   const rare = keysMissingFrom(soon, OBSERVANCE_KEYS);
-  const later = nextOfEach(rare, today, { ...calendar, familyDays: [] });
-  const dated = firstOfEachName([...soon, ...later]);
+  const later = nextOfEach(rare, today, almanac);
+  const dated = firstOfEachName([...soon, ...later, ...comingFamilyDays(today, calendar)].sort(byDate));
   return [
     ...dated.filter(isMajor).map(resultOf),
     ...YEAR_LISTS,
