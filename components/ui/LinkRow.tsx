@@ -12,7 +12,7 @@ export function LinkRow({ title, details = [], badge, isFirst, onPress }: Props)
       role="button"
       onPress={onPress}
       className={classNames(
-        'min-h-12 flex-row items-center gap-1 border-border py-2.5 pl-4 pr-2 active:bg-inset',
+        'min-h-12 flex-row items-center border-border py-2.5 pl-4 pr-1.5 active:bg-inset',
         !isFirst && 'border-t',
       )}
     >
