@@ -16,8 +16,8 @@ import {
   periodMeaning,
   periodName,
   runningPeriod,
-  time,
   timeRange,
+  untilEnd,
 } from '@/lib/i18n';
 import { rahukaalOf, runningElement } from '@/lib/rules';
 import { useClock } from '@/lib/store/clock';
@@ -57,13 +57,13 @@ function ShortAnswer(): ReactElement | null {
 function RunningNakshatra({ day }: { day: Day }): ReactElement {
   const t = useWords();
   const { nakshatra } = useRunningDay() ?? day;
-  const { index, endsAt } = useClock(({ now }) => runningElement(nakshatra, now));
+  const running = useClock(({ now }) => runningElement(nakshatra, now));
   return (
     <FactRow
       label={t.today.nakshatraNow}
       meaning={t.panchang.meanings.nakshatra}
-      value={nakshatraName(t, index)}
-      detail={t.panchang.until(time(t, endsAt, day.date))}
+      value={nakshatraName(t, running.index)}
+      detail={untilEnd(t, running, day)}
     />
   );
 }

@@ -19,8 +19,7 @@ import type { Words } from './catalogue';
 const weekdayOn = (date: string): number => weekdayOf(dayNumberOf(date));
 
 /** "8 Jan" */
-export const dayAndMonth = (t: Words, date: string): string =>
-  `${dayOfMonth(date)} ${t.dates.shortMonths[monthOf(date) - 1]}`;
+const dayAndMonth = (t: Words, date: string): string => `${dayOfMonth(date)} ${t.dates.shortMonths[monthOf(date) - 1]}`;
 
 /** "8 January" */
 export const dayAndFullMonth = (t: Words, date: string): string =>

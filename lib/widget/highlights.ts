@@ -8,19 +8,18 @@ export type Highlights = { observances: Occurrence[]; unnamed: number; keyTimes:
 
 const MOST_NAMED = 2;
 
+/** An eclipse's times are listed apart. Two traditions' Parans can stand together, so each must say whose it is. */
+const leadingTime = ({ eclipse, whose }: Occurrence, time?: KeyTime): KeyTime[] =>
+  time && !eclipse ? [{ ...time, whose }] : [];
+
 export function dayHighlights({ date, nextSunrise }: Day, now: number, calendar: Calendar): Highlights {
   const { place } = calendar;
-  // Two traditions' Parans can stand together here, so each must say whose it is.
-  const leadingTime = (occurrence: Occurrence): KeyTime[] =>
-    (occurrence.eclipse ? [] : keyTimesOf(occurrence, place))
-      .slice(0, 1)
-      .map((time) => ({ ...time, whose: occurrence.whose }));
-
   const todays = highlightsOn(date, calendar);
   const observances = todays.slice(0, MOST_NAMED);
+  const todaysTimes = observances.flatMap((each) => leadingTime(each, keyTimesOf(each, place)[0]));
   const carriedOver = carriedOverTo(date, calendar)
     .filter(({ closesAt }) => closesAt > now)
-    .flatMap(({ occurrence }) => leadingTime(occurrence));
+    .flatMap(({ occurrence, keyTime }) => leadingTime(occurrence, keyTime));
   // Sutak can begin the night before its eclipse.
   const around = { from: addDays(date, -1), to: addDays(date, 1) };
   const eclipseTimes = observancesBetween(around, calendar, (key) => key.endsWith('-eclipse'))
@@ -29,6 +28,6 @@ export function dayHighlights({ date, nextSunrise }: Day, now: number, calendar:
   return {
     observances,
     unnamed: todays.length - observances.length,
-    keyTimes: [...carriedOver, ...eclipseTimes, ...observances.flatMap(leadingTime).slice(0, 1)],
+    keyTimes: [...carriedOver, ...eclipseTimes, ...todaysTimes.slice(0, 1)],
   };
 }
