@@ -7,6 +7,7 @@ const ANSWER = /^(Good|Best to wait|Neutral) until|तक (शुभ|साम�
 const DAYS = {
   '2027-01-06 09:00': [/^(Krishna Chaturdashi|कृष्ण चतुर्दशी)$/],
   '2027-01-18 19:00': [/^(Shukla Dashami|शुक्ल दशमी)$/, /Putrada|पुत्रदा/],
+  '2027-01-19 07:00': [/^(Shukla Ekadashi|शुक्ल एकादशी)$/, /Putrada|पुत्रदा/],
   '2027-01-19 09:00': [/^(Shukla Ekadashi|शुक्ल एकादशी)$/, /Putrada|पुत्रदा/],
   '2027-03-07 00:20': [/^(Krishna Chaturdashi|कृष्ण चतुर्दशी)$/, /Maha Shivaratri|महाशिवरात्रि/],
   '2027-07-31 00:20': [/^(Krishna Trayodashi|कृष्ण त्रयोदशी)$/, /Sawan Shivaratri|सावन शिवरात्रि/],

@@ -24,12 +24,13 @@ test('a tap on the day bar brings its Choghadiyas into view', async ({ open }) =
 
 test('Back from a found day returns to the same list, and then to Muhurat', async ({ open }) => {
   const phone = await open('/muhurat', '2027-01-06 09:00');
+  const goBack = () => (phone.device.os === 'android' ? phone.back() : phone.press('button', 'Back'));
   await phone.doubleTap('button', 'Find a day');
   await phone.press('button', 'Next month');
   await phone.doubleTap('button', /^Thu 18 Feb/);
   sees(phone, 'Longest clear daytime window');
-  await phone.press('button', 'Back');
+  await goBack();
   expect(phone.textsInView()).toContain('Thu 18 Feb');
-  await phone.press('button', 'Back');
+  await goBack();
   sees(phone, 'Best to wait until 3:03\u00a0PM');
 });
